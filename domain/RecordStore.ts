@@ -1,0 +1,94 @@
+import { LOOKUPS, type KeyOf, type Lookup } from './lookups';
+import {
+  ENTITIES,
+  type AnyRecord,
+  type Entity,
+  type IdSet,
+  type RecordSet,
+  type RecordTypes,
+} from './records';
+import { RecordTable } from './RecordTable';
+
+/** The records of one organization that are at hand. Lists are fresh arrays in no set order. */
+export interface Records {
+  get<E extends Entity>(entity: E, id: string | null | undefined): RecordTypes[E] | undefined;
+  all<E extends Entity>(entity: E): RecordTypes[E][];
+  where<E extends Entity>(entity: E, lookup: Lookup<E>, key: string): RecordTypes[E][];
+}
+
+export interface Writes {
+  changes: RecordSet;
+  removed: IdSet;
+}
+
+/**
+ * Records in memory. Given a base, it is a layer over it: reads see both and the base is never written.
+ * Records are replaced, never edited, so an unchanged one keeps its identity.
+ */
+export class RecordStore implements Records {
+  private readonly tables: Partial<Record<Entity, RecordTable<AnyRecord>>> = {};
+  private readonly hidden: Partial<Record<Entity, Set<string>>> = {};
+  private readonly base: Records | undefined;
+
+  constructor(base?: Records) {
+    this.base = base;
+  }
+
+  get<E extends Entity>(entity: E, id: string | null | undefined): RecordTypes[E] | undefined {
+    if (!id || this.hidden[entity]?.has(id)) return undefined;
+    return this.table(entity).rows.get(id) ?? this.base?.get(entity, id);
+  }
+
+  all<E extends Entity>(entity: E): RecordTypes[E][] {
+    return this.over(entity, this.base?.all(entity), Array.from(this.table(entity).rows.values()));
+  }
+
+  where<E extends Entity>(entity: E, lookup: Lookup<E>, key: string): RecordTypes[E][] {
+    const keyOf = LOOKUPS[entity][lookup] as KeyOf<RecordTypes[E]>;
+    return this.over(entity, this.base?.where(entity, lookup, key), this.table(entity).where(keyOf, key));
+  }
+
+  put<E extends Entity>(entity: E, record: RecordTypes[E]): void {
+    this.hidden[entity]?.delete(record.id);
+    this.table(entity).write(record.id, record);
+  }
+
+  remove(entity: Entity, id: string): void {
+    this.table(entity).write(id, undefined);
+    if (this.base?.get(entity, id)) (this.hidden[entity] ??= new Set()).add(id);
+  }
+
+  /** Takes in a pull, or another layer's writes. Entities that this release does not know are passed over. */
+  absorb({ changes, removed }: Partial<Writes>): this {
+    for (const entity of ENTITIES) {
+      for (const id of removed?.[entity] ?? []) this.remove(entity, id);
+      for (const record of changes?.[entity] ?? []) this.put(entity, record);
+    }
+    return this;
+  }
+
+  /** What this layer holds that its base does not. */
+  writes(): Writes {
+    const changes: Partial<Record<Entity, AnyRecord[]>> = {};
+    const removed: IdSet = {};
+    for (const entity of ENTITIES) {
+      const rows = this.tables[entity]?.rows;
+      const hidden = this.hidden[entity];
+      if (rows?.size) changes[entity] = Array.from(rows.values());
+      if (hidden?.size) removed[entity] = Array.from(hidden);
+    }
+    return { changes: changes as RecordSet, removed };
+  }
+
+  private table<E extends Entity>(entity: E): RecordTable<RecordTypes[E]> {
+    return (this.tables[entity] ??= new RecordTable()) as unknown as RecordTable<RecordTypes[E]>;
+  }
+
+  private over<R extends AnyRecord>(entity: Entity, below: R[] | undefined, own: R[]): R[] {
+    if (!below) return own;
+    const { rows } = this.table(entity);
+    const hidden = this.hidden[entity];
+    if (rows.size === 0 && !hidden) return below;
+    return below.filter(({ id }) => !rows.has(id) && !hidden?.has(id)).concat(own);
+  }
+}

@@ -1,0 +1,52 @@
+import { minuteOfDay } from './mineTime';
+import type { Mine, Shift } from './records';
+import type { Records } from './RecordStore';
+import { DAY, HOUR, plus, type Instant } from './time';
+import type { ShiftState } from './vocabulary';
+
+export function closesAt(shift: Pick<Shift, 'endAt'>): Instant {
+  return plus(shift.endAt, 2 * HOUR);
+}
+
+export function shiftStateAt(shift: Omit<Shift, 'version'>, now: Instant): ShiftState {
+  if (shift.state === 'closed' || (now >= shift.endAt && now >= closesAt(shift))) return 'closed';
+  if (!shift.publishedAt) return 'draft';
+  return shift.state === 'active' || now >= shift.startAt ? 'active' : 'published';
+}
+
+export function unclosedShifts(records: Records): Shift[] {
+  return ['active', 'published', 'draft'].flatMap((state) => records.where('shift', 'state', state));
+}
+
+function firstShift(records: Records, fits: (shift: Shift) => boolean): Shift | undefined {
+  let first: Shift | undefined;
+  for (const shift of records.all('shift')) {
+    if (fits(shift) && (!first || shift.startAt < first.startAt)) first = shift;
+  }
+  return first;
+}
+
+/** The shift running at that moment or, in a gap, the next. */
+export function shiftAt(records: Records, at: Instant): Shift | undefined {
+  return firstShift(records, (shift) => shift.endAt > at);
+}
+
+/** People arrive early: within an hour of a shift's start, a clock-in is for that shift. */
+export function clockInShift(records: Records, at: Instant): Shift | undefined {
+  const next = firstShift(records, (shift) => shift.startAt > at);
+  return next && next.startAt <= plus(at, HOUR) ? next : shiftAt(records, at);
+}
+
+/** Devices hold the shifts that end after this moment, with their records. */
+export function heldFrom(now: Instant): Instant {
+  return plus(now, -DAY);
+}
+
+export function shiftsOverlap({
+  shiftStarts,
+  shiftHours,
+}: Pick<Mine, 'shiftStarts' | 'shiftHours'>): boolean {
+  const starts = shiftStarts.map(minuteOfDay).sort((a, b) => a - b);
+  const firstTomorrow = (starts[0] ?? 0) + 24 * 60;
+  return starts.some((start, i) => start + Math.round(shiftHours * 60) > (starts[i + 1] ?? firstTomorrow));
+}
