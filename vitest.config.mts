@@ -8,7 +8,9 @@ export default defineConfig({
     expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'unit', include: ['{domain,src,server,dev,scripts}/**/*.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['test/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['test/**/*.test.ts'], exclude: ['test/build/**'] } },
+      // These read dist/, so they run after `npm run build`.
+      { extends: true, test: { name: 'dist', include: ['test/build/*.test.ts'] } },
     ],
   },
 });

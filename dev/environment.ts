@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '..');
+export const CACHE = path.join(ROOT, '.cache');
 
 /** Reads the git-ignored `.env`. A variable that is already set wins. */
 export function loadEnvironment(): void {

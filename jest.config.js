@@ -1,0 +1,25 @@
+// Packages that ship source or ES modules, which Jest has to compile.
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'color',
+  'uuid',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/phone'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/@react-native/babel-preset/'],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // A file's first render compiles most of React Native when the cache is cold.
+  testTimeout: 120_000,
+};

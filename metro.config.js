@@ -1,0 +1,15 @@
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
+
+const config = getDefaultConfig(__dirname);
+
+// Public settings and the app config are compiled into modules, so a change of either must miss Metro's cache.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([version, settings.sort()]))
+  .update(readFileSync(require.resolve('./app.config.ts')))
+  .digest('hex');
+
+module.exports = config;

@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+import { loadEnvironment, SetupError } from '../../dev/environment';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
+const USUAL_PLACES = [
+  '/usr/bin/chromium',
+  '/usr/bin/chromium-browser',
+  '/snap/bin/chromium',
+  '/opt/google/chrome/chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+export const CHROMIUM_ADVICE =
+  'Install Chromium or Chrome, or set CHROMIUM_PATH, in the environment or in .env, to its executable.';
+
+function findChromium(): string {
+  loadEnvironment();
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  const onPath = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
+  const found = [...onPath, ...USUAL_PLACES].find((file) => existsSync(file));
+  if (!found) throw new SetupError(`Chromium was not found. ${CHROMIUM_ADVICE}`);
+  return found;
+}
+
+export function chromiumOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}
