@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  solid?: boolean;
+}
+
+export function Badge({ label, tone = 'neutral', icon, solid }: BadgeProps): ReactElement {
+  const colors = useTheme().tone[tone];
+  const color = solid ? colors.onSolid : colors.solid;
+  // The outer row keeps the badge at its own width inside a column.
+  return (
+    <Row>
+      <Row gap={4} style={[styles.badge, { backgroundColor: solid ? colors.solid : colors.tint }]}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <AppText variant="smallStrong" style={{ color }}>
+          {label}
+        </AppText>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: space[8],
+    paddingVertical: space[4],
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { toneIcon } from './icons';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+interface CalloutProps {
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  onDismiss?: () => unknown;
+  children?: ReactNode;
+}
+
+export function Callout({
+  title,
+  message,
+  tone = 'teal',
+  icon = toneIcon(tone),
+  action,
+  onDismiss,
+  children,
+}: CalloutProps): ReactElement {
+  const { solid, tint } = useTheme().tone[tone];
+  return (
+    <Stack
+      role={tone === 'brick' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.callout, { backgroundColor: tint, borderColor: solid }]}
+    >
+      <Row gap={4} align="flex-start">
+        <Row grow wrap gap={12} style={styles.main}>
+          <Row align="flex-start" style={styles.words}>
+            <Icon name={icon} size={22} tone={tone} />
+            <Stack gap={0} grow>
+              {!!title && (
+                <AppText variant="strong" tone={tone}>
+                  {title}
+                </AppText>
+              )}
+              {!!message && <AppText>{message}</AppText>}
+            </Stack>
+          </Row>
+          {action && <Button {...action} tone={tone} />}
+        </Row>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </View>
+        )}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: space[12], borderRadius: radius.card, borderWidth: 1 },
+  main: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  dismiss: { margin: -space[12], marginLeft: 0 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+
+interface CardProps {
+  edge?: Tone;
+  title?: string;
+  badge?: ReactNode;
+  /** Makes the whole card a button, which must then hold no other. */
+  onPress?: () => unknown;
+  label?: string;
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function Card({
+  edge,
+  title,
+  badge,
+  onPress,
+  label,
+  selected,
+  style,
+  testID,
+  children,
+}: CardProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  const frame = [styles.card, edge && styles.edged, selected && styles.selected, style];
+  const content = (
+    <>
+      {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
+      {!!title && (
+        <Row wrap spread>
+          <AppText variant="heading">{title}</AppText>
+          {badge}
+        </Row>
+      )}
+      {children}
+    </>
+  );
+  if (onPress)
+    return (
+      <Tappable label={label} onPress={onPress} testID={testID} style={frame}>
+        {content}
+      </Tappable>
+    );
+
+  const name = label ?? title;
+  return (
+    <View role={name ? 'group' : undefined} aria-label={name} testID={testID} style={frame}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ color, tone, shadow }) => ({
+  card: {
+    gap: space[12],
+    padding: space[16],
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.surface,
+    boxShadow: shadow,
+  },
+  edged: { paddingLeft: space[20] },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
+  selected: { borderColor: tone.brand.solid, boxShadow: `0 0 0 1px ${tone.brand.solid}` },
+}));

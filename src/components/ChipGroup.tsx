@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip } from './Chip';
+import { Field, type FieldFrame } from './Field';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+
+interface ChipGroupProps<Value> extends FieldFrame {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  hideLabel?: boolean;
+  /** Keeps the chips on one line that scrolls sideways. */
+  scroll?: boolean;
+}
+
+export function ChipGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  scroll,
+  ...field
+}: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <Row role="radiogroup" aria-label={field.label} wrap={!scroll}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <Field {...field}>
+      {scroll ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { Chooser, type Choice } from './Chooser';
+import { Field, type FieldFrame } from './Field';
+import { FieldButton } from './FieldButton';
+import { Sheet } from './Sheet';
+
+interface ChooserFieldProps extends FieldFrame {
+  choices: readonly Choice[];
+  value: string | null;
+  onChange: (id: string | null) => void;
+  placeholder?: string;
+  /** Names a first choice that stands for none. */
+  noneLabel?: string;
+  emptyText?: string;
+  disabled?: boolean;
+}
+
+const NONE = '';
+
+export function ChooserField({
+  choices,
+  value,
+  onChange,
+  placeholder,
+  noneLabel,
+  emptyText,
+  disabled,
+  ...field
+}: ChooserFieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+
+  function choose(id: string): void {
+    setOpen(false);
+    onChange(id === NONE ? null : id);
+  }
+
+  return (
+    <Field {...field}>
+      <FieldButton
+        label={field.label}
+        chosen={choices.find((choice) => choice.id === value)?.title}
+        placeholder={placeholder ?? noneLabel ?? 'Choose…'}
+        expanded={open}
+        invalid={!!field.error}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={field.label} onClose={() => setOpen(false)}>
+          <Chooser
+            label={field.label}
+            choices={noneLabel ? [{ id: NONE, title: noneLabel }, ...choices] : choices}
+            value={value ?? NONE}
+            emptyText={emptyText}
+            onChoose={choose}
+          />
+        </Sheet>
+      )}
+    </Field>
+  );
+}

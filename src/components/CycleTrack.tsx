@@ -1,0 +1,58 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ACTIVITIES, type CycleStage } from '../../domain/vocabulary';
+import { label } from '../../domain/words';
+import { themedStyles, useTheme, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { stageIcon } from './icons';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+/** The mine cycle as a row of discs: those behind, the stage that the place is in, and those to come. */
+export function CycleTrack({ stage, tone = 'brand' }: { stage: CycleStage; tone?: Tone }): ReactElement {
+  const styles = useStyles();
+  const { solid, onSolid, tint } = useTheme().tone[tone];
+  const current = ACTIVITIES.findIndex((activity) => activity === stage);
+  const next = ACTIVITIES[current + 1] ?? ACTIVITIES[0];
+  const position =
+    current < 0 ? 'no stage under way' : `step ${current + 1} of ${ACTIVITIES.length} · next ${label(next)}`;
+  return (
+    <Stack accessible role="img" aria-label={`Mine cycle: ${label(stage)}, ${position}`} gap={4}>
+      <Row gap={0}>
+        {ACTIVITIES.map((activity, index) => (
+          <Fragment key={activity}>
+            {index > 0 && <View style={[styles.link, index <= current && { backgroundColor: solid }]} />}
+            {index === current ? (
+              <View style={[styles.disc, styles.current, { backgroundColor: solid }]}>
+                <Icon name={stageIcon(activity)} color={onSolid} />
+              </View>
+            ) : (
+              <View style={[styles.disc, index < current && { backgroundColor: tint, borderColor: solid }]}>
+                <Icon name={stageIcon(activity)} size={14} tone={index < current ? tone : undefined} soft />
+              </View>
+            )}
+          </Fragment>
+        ))}
+      </Row>
+      <AppText variant="small" soft>
+        <AppText variant="smallStrong">{label(stage)}</AppText> · {position}
+      </AppText>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  link: { flex: 1, height: 2, backgroundColor: color.rule },
+  disc: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.well,
+  },
+  current: { width: 36, height: 36, borderWidth: 0 },
+}));

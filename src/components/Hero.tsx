@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { OnBand, radius, space, themedStyles, useWide } from '../theme/theme';
+import { AppText } from './AppText';
+import { Gutter } from './Gutter';
+import { Row } from './Row';
+import { StatStrip, type Stat } from './StatStrip';
+
+interface HeroProps {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+  stats?: readonly Stat[];
+  children?: ReactNode;
+}
+
+const OVERLAP = space[32];
+
+/** Continues the dark header into a home screen. */
+export function Hero({ title, subtitle, action, stats, children }: HeroProps): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  return (
+    <View>
+      <View style={[styles.band, !wide && styles.rounded, stats && styles.overlapped]}>
+        <OnBand>
+          <Gutter style={styles.content}>
+            <Row wrap gap={12}>
+              <View style={styles.titles}>
+                <AppText role="heading" aria-level={1} variant={wide ? 'display' : 'title'}>
+                  {title}
+                </AppText>
+                {!!subtitle && <AppText soft>{subtitle}</AppText>}
+              </View>
+              {action}
+            </Row>
+            {children}
+          </Gutter>
+        </OnBand>
+      </View>
+      {stats && (
+        <Gutter style={styles.stats}>
+          <StatStrip stats={stats} />
+        </Gutter>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  band: { paddingTop: space[8], paddingBottom: space[16], backgroundColor: color.band },
+  rounded: { borderBottomLeftRadius: radius.chip, borderBottomRightRadius: radius.chip },
+  overlapped: { paddingBottom: OVERLAP + space[12] },
+  content: { gap: space[12] },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  stats: { marginTop: -OVERLAP },
+}));

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, touch, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+  label?: string;
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  label,
+  children,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Row grow wrap>
+        <View style={styles.words}>
+          <AppText variant="strong">{title}</AppText>
+          {!!description && (
+            <AppText variant="small" soft>
+              {description}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {trailing}
+      </Row>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable label={label} onPress={onPress} style={styles.row}>
+      {content}
+      <Icon name="chevron-forward" soft />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[12],
+    minHeight: touch.glove,
+    paddingHorizontal: space[16],
+    paddingVertical: space[12],
+    // The card around the rows would clip a focus ring drawn outside them.
+    outlineOffset: -3,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type FlexAlignType, type ViewProps } from 'react-native';
+import type { Gap } from '../theme/theme';
+
+interface RowProps extends ViewProps {
+  gap?: Gap;
+  align?: FlexAlignType;
+  wrap?: boolean;
+  spread?: boolean;
+  grow?: boolean;
+}
+
+export function Row({
+  gap = 8,
+  align = 'center',
+  wrap,
+  spread,
+  grow,
+  style,
+  ...view
+}: RowProps): ReactElement {
+  return (
+    <View
+      {...view}
+      style={[
+        styles.row,
+        { gap, alignItems: align },
+        wrap && styles.wrap,
+        spread && styles.spread,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  grow: { flex: 1 },
+});

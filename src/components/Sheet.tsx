@@ -1,0 +1,71 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space, useWide } from '../theme/theme';
+import { AppText } from './AppText';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Divider } from './Divider';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Something was typed, so closing asks first. */
+  dirty?: boolean;
+  /** Stays in view under the content, above the keyboard. */
+  footer?: ReactNode;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** Open while mounted. A sheet or dialog opened from it belongs among its children, which is how iOS stacks them. */
+export function Sheet({ title, subtitle, onClose, dirty, footer, wide, children }: SheetProps): ReactElement {
+  const placement = useWide() ? 'center' : 'bottom';
+  const [asking, setAsking] = useState(false);
+  const close = (): void => (dirty ? setAsking(true) : onClose());
+  return (
+    <Overlay label={title} placement={placement} maxWidth={wide ? 840 : 560} onDismiss={close}>
+      <Row align="flex-start" style={styles.head}>
+        <Stack gap={0} grow style={styles.titles}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {title}
+          </AppText>
+          {!!subtitle && <AppText soft>{subtitle}</AppText>}
+        </Stack>
+        <IconButton icon="close" label="Close" onPress={close} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {!!footer && (
+        <>
+          <Divider />
+          <Stack gap={8} style={styles.footer}>
+            {footer}
+          </Stack>
+        </>
+      )}
+      {asking && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          message="It has not been saved."
+          tone="brick"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: space[16], paddingRight: space[8], paddingTop: space[12], paddingBottom: space[4] },
+  titles: { paddingTop: space[8] },
+  body: { gap: space[16], padding: space[16], paddingTop: space[8] },
+  footer: { paddingHorizontal: space[16], paddingVertical: space[12] },
+});

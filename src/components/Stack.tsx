@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { Gap } from '../theme/theme';
+
+interface StackProps extends ViewProps {
+  gap?: Gap;
+  grow?: boolean;
+}
+
+export function Stack({ gap = 12, grow, style, ...view }: StackProps): ReactElement {
+  return <View {...view} style={[{ gap }, grow && styles.grow, style]} />;
+}
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { space, themedStyles, useWide, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export interface Stat {
+  label: string;
+  value: string;
+  /** Follows the value in small type: "/ 3,100 t". */
+  detail?: string;
+  tone?: Tone;
+}
+
+export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.cells}>
+        {stats.map(({ label, value, detail, tone }) => (
+          <View key={label} accessible style={styles.cell}>
+            <AppText variant={wide ? 'display' : 'title'} tone={tone} center>
+              {value}
+              {!!detail && <AppText variant="smallStrong" soft style={styles.detail}>{` ${detail}`}</AppText>}
+            </AppText>
+            <AppText variant="caps" soft center>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  card: { padding: 0 },
+  // Every cell has a rule on its left; the card clips that of the first in each line.
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space[12],
+    marginLeft: -1,
+    paddingVertical: space[12],
+  },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space[8],
+    borderLeftWidth: 1,
+    borderColor: color.rule,
+  },
+  detail: { letterSpacing: 0 },
+}));

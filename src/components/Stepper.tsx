@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, themedStyles } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface StepperProps {
+  /** What is stepped through, for the buttons' names: "shift" gives "Previous shift". */
+  noun: string;
+  previous: string | undefined;
+  next: string | undefined;
+  onChange: (value: string) => void;
+  children: ReactNode;
+}
+
+export function Stepper({ noun, previous, next, onChange, children }: StepperProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap={0} align="stretch" style={styles.frame}>
+      <IconButton
+        icon="chevron-back"
+        label={`Previous ${noun}`}
+        repeatable
+        disabled={!previous}
+        onPress={() => previous && onChange(previous)}
+      />
+      <View style={styles.value}>{children}</View>
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${noun}`}
+        repeatable
+        disabled={!next}
+        onPress={() => next && onChange(next)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  frame: {
+    width: 420,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.surface,
+  },
+  value: {
+    flex: 1,
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: color.rule,
+  },
+}));

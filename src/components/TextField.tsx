@@ -1,0 +1,64 @@
+import { useId, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { lettering, space, touch, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { Field, type FieldFrame } from './Field';
+import { useInputStyles } from './useInputStyles';
+
+interface TextFieldProps extends FieldFrame, TextInputProps {
+  /** The unit of measure, shown after what is typed. */
+  suffix?: string;
+  large?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  suffix,
+  large,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const theme = useTheme();
+  const shared = useInputStyles();
+  const messageId = useId();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} messageId={messageId}>
+      <View style={[shared.box, focused && shared.focused, !!error && shared.invalid]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? messageId : undefined}
+          placeholderTextColor={theme.color.inkSoft}
+          keyboardAppearance={theme.dark ? 'dark' : 'light'}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[shared.input, large && styles.large, input.multiline && styles.multiline, style]}
+        />
+        {!!suffix && (
+          <AppText variant={large ? 'heading' : 'strong'} soft style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  large: { minHeight: touch.glove, fontSize: lettering.display.fontSize, fontWeight: '800' },
+  multiline: { minHeight: 88, paddingVertical: space[12], textAlignVertical: 'top' },
+  suffix: { flexShrink: 0, paddingRight: space[16] },
+});

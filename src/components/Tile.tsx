@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { radius, space, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { AppText } from './AppText';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface TileProps extends Action {
+  icon: IconName;
+  tone?: Tone;
+  /** Given, the tile is one of a set of choices; left out, it acts at once. */
+  selected?: boolean;
+}
+
+const NARROWEST = 100;
+
+export function Tile({ icon, label, onPress, tone = 'brand', selected }: TileProps): ReactElement {
+  const styles = useStyles();
+  const { solid, onSolid } = useTheme().tone[tone];
+  const minWidth = NARROWEST * useWindowDimensions().fontScale;
+  const isChoice = selected !== undefined;
+  return (
+    <Tappable
+      role={isChoice ? 'radio' : 'button'}
+      checked={selected}
+      repeatable={isChoice}
+      onPress={onPress}
+      style={[styles.tile, { minWidth }, selected && { backgroundColor: solid, borderColor: solid }]}
+    >
+      <Icon name={icon} size={28} color={selected ? onSolid : solid} />
+      <AppText variant="strong" center style={selected && { color: onSolid }}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minHeight: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space[4],
+    paddingHorizontal: space[4],
+    paddingVertical: space[8],
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.well,
+  },
+}));

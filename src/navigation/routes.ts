@@ -1,0 +1,44 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+/** The Dashboard figure that a Shift Board was opened to explain. */
+export type BoardFocus = 'tonnes' | 'metres' | 'tasks' | 'availability' | 'utilisation';
+
+export type TabParams = {
+  MyTasks: { taskId?: string } | undefined;
+  Report: undefined;
+  Dashboard: undefined;
+  ShiftBoard:
+    { shiftId?: string; from?: string; to?: string; focus?: BoardFocus; placeId?: string } | undefined;
+  Plan: { shiftId?: string } | undefined;
+  Fleet: { equipmentId?: string } | undefined;
+  More: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PlaceDetail: { placeId: string; shiftId?: string };
+  Crew: undefined;
+  MineSetup: undefined;
+  SyncStatus: undefined;
+  Profile: undefined;
+  Notifications: undefined;
+};
+
+export type Navigation = CompositeNavigationProp<
+  BottomTabNavigationProp<TabParams>,
+  NativeStackNavigationProp<StackParams>
+>;
+
+export type ScreenProps<Name extends keyof TabParams | keyof StackParams> = Name extends keyof TabParams
+  ? {
+      route: RouteProp<TabParams, Name>;
+      navigation: CompositeNavigationProp<
+        BottomTabNavigationProp<TabParams, Name>,
+        NativeStackNavigationProp<StackParams>
+      >;
+    }
+  : Name extends keyof StackParams
+    ? { route: RouteProp<StackParams, Name>; navigation: NativeStackNavigationProp<StackParams, Name> }
+    : never;

@@ -1,0 +1,58 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { PALETTES, type Theme } from './palettes';
+
+export { DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
+export { lettering, monospace, radius, space, touch, type Gap } from './scales';
+
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+const WIDE_FROM = 900;
+
+const SchemeContext = createContext<'light' | 'dark'>('light');
+const GroundContext = createContext<'page' | 'band'>('page');
+
+export function ThemeProvider({
+  choice,
+  children,
+}: {
+  choice: ThemeChoice;
+  children: ReactNode;
+}): ReactElement {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={choice === 'system' ? system : choice}>{children}</SchemeContext>;
+}
+
+/** Gives its children the colours that read on the dark band. */
+export function OnBand({ children }: { children: ReactNode }): ReactElement {
+  return <GroundContext value="band">{children}</GroundContext>;
+}
+
+/** Undoes `OnBand`, for a sheet that was opened from the band. */
+export function OnPage({ children }: { children: ReactNode }): ReactElement {
+  return <GroundContext value="page">{children}</GroundContext>;
+}
+
+export function useTheme(): Theme {
+  return PALETTES[use(SchemeContext)][use(GroundContext)];
+}
+
+/** Returns a hook whose styles are made once for each theme, however many components use them. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const made = new Map<Theme, Styles>();
+  function stylesFor(theme: Theme): Styles {
+    const styles = made.get(theme) ?? StyleSheet.create<Styles>(describe(theme));
+    made.set(theme, styles);
+    return styles;
+  }
+  return function useStyles() {
+    return stylesFor(useTheme());
+  };
+}
+
+/** True where there is room for a side rail, and for a list beside its detail. */
+export function useWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
