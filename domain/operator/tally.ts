@@ -1,0 +1,63 @@
+import type { Equipment, Task, TaskEntry } from '../records';
+import { isRadio } from '../taskLog';
+import { formatQuantity } from '../words';
+
+/** What one tap of the progress button adds, in the task's unit of measure, and what the button says. */
+export interface TallyStep {
+  qty: number;
+  words: string;
+}
+
+/** Null where work does not come in equal pieces: metres, and tonnes without a capacity, are typed. */
+export function tallyStep(
+  { unit }: Pick<Task, 'unit'>,
+  machine: Pick<Equipment, 'capacityT'> | undefined,
+): TallyStep | null {
+  const capacity = machine?.capacityT;
+  if (capacity && (unit === 't' || unit === 'loads')) {
+    return { qty: unit === 't' ? capacity : 1, words: `+ 1 load (${formatQuantity(capacity, 't')})` };
+  }
+  return unit === 't' || unit === 'm' ? null : { qty: 1, words: `+ ${formatQuantity(1, unit)}` };
+}
+
+/** Rounded at each step, or three loads of 10.2 t would come to 30.599999999999998. */
+export function addQuantities(a: number, b: number): number {
+  return Math.round((a + b) * 1e6) / 1e6;
+}
+
+export function ownTotal(task: Pick<Task, 'credits'>, operatorId: string): number {
+  return task.credits.find((credit) => credit.operatorId === operatorId)?.qty ?? 0;
+}
+
+/** What other operators did on the task, before or after a handover. */
+export function othersTotal(task: Pick<Task, 'credits'>, operatorId: string): number {
+  return task.credits.reduce(
+    (sum, credit) => (credit.operatorId === operatorId ? sum : addQuantities(sum, credit.qty)),
+    0,
+  );
+}
+
+/**
+ * The total that Undo goes back to, or null. An Undo is logged as one more total, so the trail is read back
+ * from the log: it survives a restart, and each further Undo goes one further back.
+ */
+export function undoTotal(
+  log: readonly TaskEntry[],
+  operatorId: string,
+  step: TallyStep | null,
+): number | null {
+  const trail = [0];
+  const latest = { own: 0, radio: 0 };
+  for (const entry of log) {
+    if (entry.operatorId !== operatorId || entry.qty === null || entry.keptAsNote) continue;
+    latest[isRadio(entry) ? 'radio' : 'own'] = entry.qty;
+    const total = Math.max(latest.own, latest.radio);
+    const before = trail[trail.length - 1] ?? 0;
+    const tapped = step !== null && total === addQuantities(before, step.qty);
+    if (total === trail[trail.length - 2] && !tapped) trail.pop();
+    else if (total !== before) trail.push(total);
+  }
+  const previous = trail[trail.length - 2];
+  // The larger of the two totals counts, so going below the radio's would change nothing.
+  return previous === undefined || previous < latest.radio ? null : previous;
+}
