@@ -47,7 +47,7 @@ export const emailField = v.pipe(
   v.transform(nameKey),
   v.maxLength(254, 'An email address can be at most 254 characters'),
   v.rfcEmail('Enter an email address like name@mine.example'),
-  v.regex(/@.+\./, 'Enter an email address like name@mine.example'),
+  v.regex(/@[^@]+\./, 'Enter an email address like name@mine.example'),
 );
 
 const TIME_RULE = 'A time must be ISO 8601, like 2027-01-07T06:00:00Z';
