@@ -60,7 +60,7 @@ interface HoldUp {
 export const HOLD_UPS: HoldUp[] = [
   {
     category: 'breakdown',
-    percent: 3,
+    percent: 2.5,
     minutes: [50, 170],
     notes: ['Burst hydraulic hose', 'Flat tyre', 'Engine overheating', 'Brake fault alarm'],
   },

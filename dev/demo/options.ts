@@ -39,7 +39,7 @@ export function demoOptions(now: Instant, chosen: Partial<DemoOptions> = {}): De
     places,
     units: Math.ceil(Math.min(places * 0.75, 10 + places / 4)),
     people: 4 + 3 * Math.ceil(Math.min(places * 0.45, 4 + places / 4)),
-    tasksPerShift: Math.ceil(Math.min(places * 1.4, 12 + places * 0.8)),
+    tasksPerShift: Math.ceil(Math.min(places * 1.7, 18 + places * 0.8)),
     days: 14,
     seed: 'caplamp',
     domain: 'kestrel.example',

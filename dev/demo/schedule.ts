@@ -1,7 +1,7 @@
+import { canCarryOver } from '../../domain/carryOver';
 import type { Equipment, Shift, User, WorkingPlace } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { minutesBetween } from '../../domain/time';
-import { isFinished } from '../../domain/vocabulary';
 import { nextStage, remainderOf, type Stage } from './cycles';
 import type { Dice } from './dice';
 import { workSteps, type TimedStep } from './work';
@@ -46,7 +46,7 @@ export function scheduleJobs(
 
   const queue = places.map((place) => {
     const last = records.get('task', place.lastWork?.taskId);
-    const rest = last && !isFinished(last.status) ? remainderOf(last, place) : undefined;
+    const rest = last && canCarryOver(records, last) ? remainderOf(last, place) : undefined;
     return {
       place,
       stage: rest ?? nextStage(place, place.lastWork?.activity, dice),

@@ -29,6 +29,7 @@ async function writeServiceWorker(webDir: string): Promise<void> {
     skipWaiting: false,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
+    importScripts: ['/notifications.js'],
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,

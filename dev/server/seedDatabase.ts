@@ -1,0 +1,55 @@
+import type { User } from '../../domain/records';
+import { RecordStore, type Records } from '../../domain/RecordStore';
+import { agedOut } from '../../domain/retention';
+import type { Instant } from '../../domain/time';
+import type { PullReply, SessionReply } from '../../domain/wire';
+import type { DemoOptions } from '../demo/options';
+import { playDemo, type Demo } from '../demo/playDemo';
+import type { DemoSite } from '../demo/site';
+import { startLocalServer } from './localServer';
+
+/**
+ * Plays a demo mine into a database, through a real server whose clock starts in the past.
+ * No other server may be running on that database: it would close the shifts as they are played.
+ */
+export async function seedDatabase(
+  databaseUrl: string,
+  now: Instant,
+  options: Partial<DemoOptions> = {},
+  playedUntil?: Instant,
+): Promise<Demo> {
+  // Until the demo sets it, a time at which nothing can be due.
+  let time = new Date(0).toISOString();
+  const server = await startLocalServer({ databaseUrl, port: 0, clock: { now: () => Date.parse(time) } });
+  const signIn = async (email: string, timeZone?: string): Promise<SessionReply> =>
+    server.auth.verify({ email, timeZone, code: await server.fetchCode(email) });
+
+  let records = new RecordStore();
+  let query = '';
+  async function read({ email }: User): Promise<Records> {
+    const headers = { authorization: `Bearer ${(await signIn(email ?? '')).token}` };
+    for (let more = true; more;) {
+      const response = await fetch(`http://127.0.0.1:${server.port}/sync/pull${query}`, { headers });
+      if (!response.ok) throw new Error(`The demo could not read its mine: ${await response.text()}`);
+      const reply: PullReply = await response.json();
+      records = (reply.reset ? new RecordStore() : records).absorb(reply);
+      query = `?since=${encodeURIComponent(reply.cursor)}`;
+      more = reply.more;
+    }
+    return records.absorb({ removed: agedOut(records, time) });
+  }
+
+  const site: DemoSite = {
+    setTime: (at) => (time = at),
+    signIn: async (email, timeZone) => (await signIn(email, timeZone)).user,
+    push: server.push,
+    read,
+  };
+  try {
+    const demo = await playDemo(site, now, options, playedUntil);
+    await server.catchUp();
+    return demo;
+  } finally {
+    await server.stop();
+  }
+}
