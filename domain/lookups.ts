@@ -41,6 +41,7 @@ export const LOOKUPS = {
     taskId: (entry) => entry.taskId,
     editedTaskId: (entry) => (entry.action === 'assign' ? entry.taskId : null),
     equipmentId: (entry) => entry.equipmentId,
+    startedBy: (entry) => (entry.action === 'start' || entry.action === 'resume' ? entry.operatorId : null),
   },
   delay: {
     shiftId: (delay) => delay.shiftId,
@@ -53,7 +54,7 @@ export const LOOKUPS = {
   attendance: {
     shiftId: (attendance) => attendance.shiftId,
     userId: (attendance) => attendance.userId,
-    joinedId: (attendance) => attendance.joinedIds,
+    clockInId: (attendance) => attendance.clockIns.map(({ id }) => id),
     openIn: (attendance) => (attendance.clockOut ? null : attendance.shiftId),
   },
   notice: {

@@ -234,8 +234,8 @@ export interface Attendance extends Versioned {
   clockIn: Instant;
   clockOut: Instant | null;
   autoClosed: boolean;
-  /** Ids of clock-ins that joined this one; their devices clock out under those ids. */
-  joinedIds: string[];
+  /** Its own clock-in and those that joined it, in time order. Each device clocks out under its own id. */
+  clockIns: { id: string; at: Instant }[];
 }
 
 /** What "Report my total" needs once the task itself has left the operator's device. */

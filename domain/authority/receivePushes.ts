@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { Draft } from '../Draft';
+import type { Records, Writes } from '../RecordStore';
+import { applyChange, type Change } from '../rules/applyChanges';
+import { passTime } from '../rules/passTime';
+import { resettle } from '../settle/resettle';
+import type { Instant } from '../time';
+import { pushItemSchema, type PushResult, type Verdict } from '../wire';
+import { isShortOfShifts, layOutShifts } from './layOutShifts';
+import { boundTapTimes } from './tapTimes';
+
+export interface Push {
+  authorId: string;
+  items: unknown[];
+}
+
+/** Kept for every item, so that one sent again gets the same answer and has no second effect. */
+export interface KeptVerdict {
+  authorId: string;
+  verdict: Verdict;
+}
+
+export interface Reception {
+  /** For each push, one result per item, in order. */
+  results: PushResult[][];
+  /** The verdicts to keep, by item id. */
+  verdicts: Map<string, KeptVerdict>;
+  writes: Writes;
+}
+
+const TAKEN_ID: Verdict = {
+  status: 'rejected',
+  code: 'duplicate',
+  reason: 'Someone else has used that item id',
+};
+
+function idAsSent(item: unknown): string {
+  return typeof item === 'object' && item && 'id' in item && typeof item.id === 'string' ? item.id : '';
+}
+
+/** What a server does with one organization's pushes. With none, it only lets time pass. */
+export function receivePushes(
+  records: Records,
+  pushes: readonly Push[],
+  known: ReadonlyMap<string, KeptVerdict>,
+  now: Instant,
+): Reception {
+  const draft = new Draft(records, now);
+  const verdicts = new Map<string, KeptVerdict>();
+  passTime(draft);
+  if (pushes.length === 0 || isShortOfShifts(draft)) followPattern();
+
+  function followPattern(): void {
+    layOutShifts(draft);
+    passTime(draft);
+  }
+
+  function decide(change: Change): Verdict {
+    const { item, authorId } = change;
+    const kept = verdicts.get(item.id) ?? known.get(item.id);
+    if (kept) return kept.authorId === authorId ? kept.verdict : TAKEN_ID;
+    const verdict = applyChange(draft, change);
+    verdicts.set(item.id, { authorId, verdict });
+    if (item.entity === 'mine' && verdict.status === 'applied') followPattern();
+    return verdict;
+  }
+
+  const results = pushes.map(({ authorId, items }) => {
+    const parsed = items.map((item) => v.safeParse(pushItemSchema, item, { abortEarly: true }));
+    const sound = parsed.flatMap((item) => (item.success ? [item.output] : []));
+    const decided = boundTapTimes(sound, now)
+      .map((change) => decide({ ...change, authorId }))
+      .reverse();
+    return parsed.map(({ issues }, i): PushResult => {
+      const verdict = issues ? undefined : decided.pop();
+      return {
+        id: idAsSent(items[i]),
+        ...(verdict ?? { status: 'rejected', code: 'invalid', reason: issues?.[0].message ?? '' }),
+      };
+    });
+  });
+
+  resettle(draft);
+  if (draft.mineDeleted) for (const { id } of draft.all('mine')) draft.remove('mine', id);
+  return { results, verdicts, writes: draft.writes() };
+}

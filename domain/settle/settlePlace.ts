@@ -1,0 +1,39 @@
+import type { Draft } from '../Draft';
+import type { LastWork, Task, WorkingPlace } from '../records';
+import { isFinished } from '../vocabulary';
+
+function workOf(task: Task): LastWork | null {
+  if (!task.startedAt) return null;
+  const doneAt = task.status === 'done' ? task.finishedAt : null;
+  return { taskId: task.id, activity: task.activity, startedAt: task.startedAt, doneAt };
+}
+
+function follows(work: LastWork, other: LastWork): boolean {
+  if (work.startedAt !== other.startedAt) return work.startedAt > other.startedAt;
+  return Boolean(other.doneAt) && !work.doneAt;
+}
+
+/** A place's stage follows the most recent start by tap time. */
+export function settlePlace(draft: Draft, place: WorkingPlace): void {
+  const tasks = draft.where('task', 'placeId', place.id);
+  const incumbent = draft.get('task', place.lastWork?.taskId);
+  let lastWork = incumbent ? workOf(incumbent) : place.lastWork;
+  for (const work of tasks.map(workOf)) {
+    if (work && (!lastWork || follows(work, lastWork))) lastWork = work;
+  }
+  if (!lastWork) return;
+
+  const isSuccessor = (task: Task): boolean => {
+    const state = draft.get('shift', task.shiftId)?.state;
+    return !isFinished(task.status) && (state === 'published' || state === 'active');
+  };
+  // Work that is planned after a place fell idle does not put it back to muck.
+  const fellIdle = place.cycleStage === 'idle' && place.lastWork?.taskId === lastWork.taskId;
+  const idleSince =
+    lastWork.activity === 'muck' && (fellIdle || !tasks.some(isSuccessor)) ? lastWork.doneAt : null;
+  draft.amend('place', place, {
+    lastWork,
+    cycleStage: idleSince ? 'idle' : lastWork.activity,
+    stageSince: idleSince ?? lastWork.startedAt,
+  });
+}
