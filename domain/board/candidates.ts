@@ -1,10 +1,11 @@
 import { mineTime } from '../mineTime';
 import type { Equipment, Task, User } from '../records';
 import type { Records } from '../RecordStore';
+import { personName, placeName, taskTitle } from '../taskWords';
 import { minutesBetween, type Instant } from '../time';
 import { isFinished, isOutOfService, type Activity, type EquipmentKind } from '../vocabulary';
 import { counted, formatDuration, formatQuantity, label } from '../words';
-import { compareNames, personName, placeName, taskName } from './names';
+import { compareNames } from './names';
 
 /** The work that needs a person or a unit. */
 export interface Work {
@@ -65,7 +66,7 @@ function otherWork(held: Task[], work: Work, begun: boolean): { running?: Task; 
 function waitingWords(records: Records, waiting: Task[]): string {
   const [only] = waiting;
   if (!only || waiting.length > 1) return `${counted(waiting.length, 'task')} waiting`;
-  return `${only.status === 'paused' ? 'Paused' : 'Next'}: ${taskName(records, only)}`;
+  return `${only.status === 'paused' ? 'Paused' : 'Next'}: ${taskTitle(records, only)}`;
 }
 
 function rankOperator(records: Records, person: User, work: Work, now: Instant): Ranked {
@@ -89,7 +90,10 @@ function rankOperator(records: Records, person: User, work: Work, now: Instant):
   const badge = { busy: 'Busy', away: 'Not here', booked: counted(waiting.length, 'task'), free: 'Free' };
   const absence = left && mine ? `Clocked out at ${mineTime(mine, left)}` : 'Not clocked in';
   const reason = running
-    ? joined(`Working: ${taskName(records, running)}`, waiting.length > 0 && `${waiting.length} more waiting`)
+    ? joined(
+        `Working: ${taskTitle(records, running)}`,
+        waiting.length > 0 && `${waiting.length} more waiting`,
+      )
     : joined(
         clockedIn ? 'Clocked in' : away && absence,
         !clockedIn && crew && (rostered ? `${crew}, rostered` : crew),
@@ -139,7 +143,7 @@ function unitStanding(
   }
   return load > 0
     ? { standing: 'booked', badge: counted(load, 'task'), holder: waitingWords(records, waiting), load }
-    : { standing: 'free', badge: label('available'), holder: 'No other tasks', load };
+    : { standing: 'free', badge: label('available'), holder: label('available'), load };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { taskName } from '../board/names';
+import { taskTitle } from '../taskWords';
 import { formatDate, mineTime, shiftName } from '../mineTime';
 import type { Assignment, Entity } from '../records';
 import type { Records } from '../RecordStore';
@@ -67,7 +67,7 @@ function nameOf(records: Records, entity: string, id: string): string | undefine
       return records.get(entity, id)?.text;
     case 'task': {
       const task = knownTask(records, id);
-      return task && taskName(records, task);
+      return task && taskTitle(records, task);
     }
     case 'delay': {
       const delay = records.get(entity, id);

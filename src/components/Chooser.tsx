@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { matchesSearch } from '../../domain/matchesSearch';
 import { formatNumber } from '../../domain/words';
 import { radius, space, themedStyles, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { matchesSearch } from './matchesSearch';
 import { SearchField } from './SearchField';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';

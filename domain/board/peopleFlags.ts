@@ -1,0 +1,93 @@
+import type { Notice } from '../records';
+import { unclosedShifts } from '../shifts';
+import { personName } from '../taskWords';
+import { compareInstants, earliest, later, MINUTE, plus } from '../time';
+import { counted } from '../words';
+import { flag, type Flag, type Watch } from './flag';
+import { groupBy } from './groupBy';
+
+/** A device in range answers well within this, so an order that is merely on its way raises no line. */
+const DELIVERY_GRACE = 15_000;
+const ARRIVAL_GRACE = 30 * MINUTE;
+
+export function undeliveredOrders({ records, scope, queued, now, remaining }: Watch): Flag[] {
+  const overdue = plus(now, -DELIVERY_GRACE);
+  const shifts = unclosedShifts(records).filter(
+    ({ id, endAt }) => (id === scope.shiftId && endAt > now) || remaining.some((task) => task.shiftId === id),
+  );
+  const onBoard = new Set(remaining.map(({ id }) => id));
+  const matters = (notice: Notice, begun: boolean): boolean =>
+    notice.kind === 'published'
+      ? begun && notice.shiftId === scope.shiftId
+      : notice.shiftId === scope.shiftId || onBoard.has(notice.taskId ?? '');
+  const waiting = shifts
+    .flatMap(({ id, startAt }) =>
+      records
+        .where('notice', 'shiftId', id)
+        .filter((notice) => !notice.deliveredAt && !notice.acknowledgedAt && notice.createdAt <= overdue)
+        .filter((notice) => matters(notice, startAt <= now) && records.get('user', notice.userId)?.active),
+    )
+    .sort((a, b) => compareInstants(b.createdAt, a.createdAt) || (a.id < b.id ? -1 : 1));
+
+  return Array.from(
+    groupBy(waiting, (notice) => notice.userId),
+    ([userId, notices]) => {
+      const [latest] = notices;
+      const one = latest.kind === 'published' ? 'Plan' : 'Change';
+      const state = queued.has(latest.orderId) ? 'still queued on this device' : 'not delivered';
+      return flag('undelivered', latest.id, {
+        text: `${notices.length > 1 ? `${notices.length} orders` : one} for ${personName(records, userId)} ${state}: use the radio`,
+        detail: latest.text,
+        since: earliest(notices.map(({ createdAt }) => createdAt)),
+        placeId: records.get('task', latest.taskId)?.placeId ?? null,
+        waveOff: 'Told by radio',
+      });
+    },
+  );
+}
+
+export function idleOperators({ records, scope, now, remaining }: Watch): Flag[] {
+  const shift = records.get('shift', scope.shiftId);
+  if (!shift?.publishedAt || shift.endAt <= now) return [];
+  const occupied = new Set(remaining.map((task) => task.operatorId));
+  return records.where('attendance', 'openIn', shift.id).flatMap(({ userId, clockIn }) => {
+    const person = records.get('user', userId);
+    if (occupied.has(userId) || person?.role !== 'operator' || !person.active) return [];
+    return flag('idle_operator', userId, {
+      text: `${person.displayName} is clocked in with nothing left to do`,
+      since: records
+        .where('task', 'workedBy', userId)
+        .reduce((at, task) => later(at, task.stoppedAt), clockIn),
+      remedy: { label: 'Give work', action: 'giveWork', operatorId: userId },
+    });
+  });
+}
+
+/** People with tasks who have gone home, or show no sign of having come. */
+export function absentOperators({ records, scope, now, remaining }: Watch): Flag[] {
+  const shift = records.get('shift', scope.shiftId);
+  if (!shift?.publishedAt || shift.endAt <= now) return [];
+  const attendances = groupBy(records.where('attendance', 'shiftId', shift.id), ({ userId }) => userId);
+  // A crew that does not use the clock is not absent.
+  const overdue = attendances.size > 0 && plus(shift.startAt, ARRIVAL_GRACE) <= now;
+  const ownTasks = remaining.filter((task) => task.shiftId === shift.id);
+
+  return Array.from(groupBy(ownTasks, (task) => task.operatorId)).flatMap(([userId, tasks]) => {
+    const visits = attendances.get(userId);
+    if (visits ? visits.some(({ clockOut }) => !clockOut) : !overdue) return [];
+    if (!visits && records.where('task', 'workedBy', userId).some((task) => task.shiftId === shift.id))
+      return [];
+    return flag('absent_operator', `${shift.id}/${userId}/${visits?.length ?? 0}`, {
+      text: `${personName(records, userId)} ${visits ? 'clocked out' : 'has not clocked in'}, ${counted(tasks.length, 'task')} waiting`,
+      since: (visits ?? []).reduce((at, visit) => later(at, visit.clockOut), shift.startAt),
+      placeId: tasks[0].placeId,
+      remedy: {
+        label: 'Reassign',
+        action: 'reassign',
+        holder: 'operatorId',
+        taskIds: tasks.map(({ id }) => id),
+      },
+      waveOff: 'Leave',
+    });
+  });
+}
