@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   glove: { minHeight: touch.glove, borderRadius: radius.card, borderWidth: 2 },
   plain: { borderWidth: 0, paddingHorizontal: space[12] },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space[8] },
 });

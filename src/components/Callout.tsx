@@ -16,6 +16,8 @@ interface CalloutProps {
   icon?: IconName;
   action?: Action;
   onDismiss?: () => unknown;
+  /** Spans the screen from edge to edge, as a banner. */
+  flush?: boolean;
   children?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Callout({
   icon = toneIcon(tone),
   action,
   onDismiss,
+  flush,
   children,
 }: CalloutProps): ReactElement {
   const { solid, tint } = useTheme().tone[tone];
@@ -33,7 +36,7 @@ export function Callout({
     <Stack
       role={tone === 'brick' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.callout, { backgroundColor: tint, borderColor: solid }]}
+      style={[styles.callout, flush && styles.flush, { backgroundColor: tint, borderColor: solid }]}
     >
       <Row gap={4} align="flex-start">
         <Row grow wrap gap={12} style={styles.main}>
@@ -63,6 +66,7 @@ export function Callout({
 
 const styles = StyleSheet.create({
   callout: { padding: space[12], borderRadius: radius.card, borderWidth: 1 },
+  flush: { paddingLeft: space[16], borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   main: { justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   dismiss: { margin: -space[12], marginLeft: 0 },

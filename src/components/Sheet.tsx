@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space, useWide } from '../theme/theme';
 import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -48,17 +48,7 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, wide, children 
           </Stack>
         </>
       )}
-      {asking && (
-        <ConfirmDialog
-          title="Discard what you typed?"
-          message="It has not been saved."
-          tone="brick"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {asking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { space, themedStyles, useWide, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -12,15 +12,18 @@ export interface Stat {
   tone?: Tone;
 }
 
+const ROOMY_FROM = 360;
+
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
   const styles = useStyles();
-  const wide = useWide();
+  const phoneSize = useWindowDimensions().width < ROOMY_FROM ? 'heading' : 'title';
+  const size = useWide() ? 'display' : phoneSize;
   return (
     <Card style={styles.card}>
       <View style={styles.cells}>
         {stats.map(({ label, value, detail, tone }) => (
           <View key={label} accessible style={styles.cell}>
-            <AppText variant={wide ? 'display' : 'title'} tone={tone} center>
+            <AppText variant={size} tone={tone} center>
               {value}
               {!!detail && <AppText variant="smallStrong" soft style={styles.detail}>{` ${detail}`}</AppText>}
             </AppText>
@@ -47,7 +50,7 @@ const useStyles = themedStyles(({ color }) => ({
   cell: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: space[8],
+    paddingHorizontal: space[4],
     borderLeftWidth: 1,
     borderColor: color.rule,
   },

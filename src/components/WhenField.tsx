@@ -23,7 +23,7 @@ type Shortcut = 'now' | 'typed' | number;
 
 const SHORTCUTS: { value: Shortcut; label: string }[] = [
   { value: 'now', label: 'Now' },
-  ...[10, 30].map((minutes) => ({ value: minutes, label: `${formatDuration(minutes)} ago` })),
+  { value: 10, label: '10 min ago' },
   { value: 'typed', label: 'At a time' },
 ];
 
@@ -68,7 +68,8 @@ export function WhenField({
       />
       {typed && (
         <TextField
-          label={`${label}: time`}
+          label="Time"
+          aria-label={`${label}: time`}
           placeholder="Like 0630 or 18:45"
           inputMode="decimal"
           value={typed.time}

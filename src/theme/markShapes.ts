@@ -4,15 +4,11 @@ const { ink, lamp } = PALETTES.light.band.color;
 
 export const MARK_VIEW_BOX = '0 0 100 100';
 
-/** A helmet seen from the side, its cap lamp and the beam. The app and its icons are drawn from the same paths. */
+/** A helmet, its cap lamp and the beam. The app and its icons are drawn from these paths. */
 export const MARK_SHAPES = [
-  { d: 'M66 42 98 22V72L66 52Z', fill: lamp, opacity: 0.35 },
-  { d: 'M66 44.5 98 36V58L66 49.5Z', fill: lamp, opacity: 0.9 },
-  { d: 'M7 61C7 43 17 31 32 31c7 0 13 2.500 17 7V56h7.500l.5 5Z', fill: ink, opacity: 1 },
-  { d: 'M5 64H62a3.500 3.500 0 0 1 0 7H5a3.500 3.500 0 0 1 0-7Z', fill: ink, opacity: 1 },
-  {
-    d: 'M54 41l7-2a2 2 0 0 1 2.500 2V53a2 2 0 0 1-2.500 2l-7-2a3 3 0 0 1-2-3V44a3 3 0 0 1 2-3Z',
-    fill: lamp,
-    opacity: 1,
-  },
+  { d: 'M14 76C14 58 23 44 37 38.5A19 19 0 1 0 63 38.5C77 44 86 58 86 76Z', fill: ink },
+  { d: 'M9 80H91a5 5 0 0 1 0 10H9a5 5 0 0 1 0-10Z', fill: ink },
+  { d: 'M50 38a14.5 14.5 0 1 0 0 29a14.5 14.5 0 0 0 0-29Z', fill: lamp },
+  { d: 'M50 46.5a6 6 0 1 0 0 12a6 6 0 0 0 0-12Z', fill: ink },
+  { d: 'M47 31 44 8H56L53 31ZM34 35 19 20 29 12.5 39.5 31.5ZM66 35 81 20 71 12.5 60.5 31.5Z', fill: lamp },
 ];

@@ -67,7 +67,7 @@ const dark: Theme = {
     outline: '#7d766c',
     ink: '#f5f2ed',
     inkSoft: '#b0a99f',
-    band: '#000000',
+    band: '#1f160c',
     lamp: LAMP,
     scrim: 'rgba(0, 0, 0, 0.72)',
   },
@@ -102,7 +102,10 @@ const lightBand: Theme = {
   },
 };
 
-const darkBand: Theme = { ...dark, color: { ...dark.color, page: dark.color.band } };
+const darkBand: Theme = {
+  ...dark,
+  color: { ...dark.color, page: dark.color.band, surface: '#2b2115', well: '#2b2115', rule: '#403323' },
+};
 
 /** Each scheme has a theme for the page and one for whatever sits on the dark band. */
 export const PALETTES = {
@@ -110,5 +113,5 @@ export const PALETTES = {
   dark: { page: dark, band: darkBand },
 };
 
-/** Behind the sign-in form and the app icon: lamplight fading down a drive. */
+/** Behind the sign-in form: lamplight fading down a drive. */
 export const DRIVE_GRADIENT = ['#4a2f19', '#24170d', '#0e0905'] as const;

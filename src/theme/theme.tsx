@@ -1,5 +1,6 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { applyToPlatform } from './applyToPlatform';
 import { PALETTES, type Theme } from './palettes';
 
 export { DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
@@ -20,6 +21,7 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => applyToPlatform(choice === 'system' ? null : choice), [choice]);
   return <SchemeContext value={choice === 'system' ? system : choice}>{children}</SchemeContext>;
 }
 

@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { useLoaded } from '../hooks/useLoaded';
+import { useSession } from '../hooks/useSession';
+import { useUser } from '../hooks/useUser';
+import { FirstLoadScreen } from '../screens/shared/FirstLoadScreen';
+import { SignInScreen } from '../screens/shared/SignInScreen';
+import { LinkedContainer } from './LinkedContainer';
+import { SIGNED_OUT_LINKS } from './links';
+import { RoleStack } from './RoleStack';
+
+const SignedOut = createNativeStackNavigator<{ SignIn: undefined }>();
+
+export function RootNavigation({ signInExtras }: { signInExtras: ReactNode }): ReactElement {
+  const session = useSession();
+  if (session.state === 'signedIn') return <SignedIn />;
+
+  // Sign-in has an address of its own, so the next person starts at their home, not where the last one left off.
+  return (
+    <LinkedContainer links={SIGNED_OUT_LINKS}>
+      <SignedOut.Navigator>
+        <SignedOut.Screen name="SignIn" options={{ title: 'Sign in', headerShown: false }}>
+          {() => <SignInScreen>{signInExtras}</SignInScreen>}
+        </SignedOut.Screen>
+      </SignedOut.Navigator>
+    </LinkedContainer>
+  );
+}
+
+function SignedIn(): ReactElement {
+  const { role } = useUser();
+  return useLoaded() ? <RoleStack key={role} role={role} /> : <FirstLoadScreen />;
+}

@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { CrashGuard } from '../screens/shared/CrashGuard';
+
+/** Around each screen, so that one that crashes leaves the header and tabs working. */
+export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  return (
+    <View style={[styles.frame, !focused && styles.behind]}>
+      <CrashGuard>{children}</CrashGuard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // A browser's Tab key would otherwise walk through the screens behind this one.
+  behind: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
+});

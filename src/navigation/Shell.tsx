@@ -1,0 +1,73 @@
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type NavigationAction,
+  type Route,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Role } from '../../domain/vocabulary';
+import { useNotificationTap } from '../hooks/useNotificationTap';
+import { NotificationBanner } from '../screens/shared/NotificationBanner';
+import { OnBand, themedStyles, useWide } from '../theme/theme';
+import { homeOf, openTo, TABS, type TabName } from './destinations';
+import { TabBar } from './TabBar';
+import { TopBar } from './TopBar';
+
+interface ShellProps {
+  role: Role;
+  /** The root stack, bottom first. */
+  routes: readonly Route<string>[];
+  titleOf: (route: Route<string>) => string | undefined;
+  dispatch: (action: NavigationAction) => void;
+  children: ReactNode;
+}
+
+/** What stays around every screen: the header with the unsynced strip, and the tabs. */
+export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const tabs = openTo(role, TABS);
+  const tabsRoute = routes.find((route) => route.name === 'Tabs');
+  const currentTab = tabsRoute && (getFocusedRouteNameFromRoute(tabsRoute) ?? homeOf(role));
+  const top = routes.at(-1);
+
+  function openTab(screen: TabName, params?: object): void {
+    dispatch(StackActions.popTo('Tabs', { screen, params, merge: true }));
+  }
+
+  useNotificationTap(({ taskId }) => {
+    if (tabs.includes('MyTasks')) openTab('MyTasks', { taskId: taskId ?? undefined });
+  });
+
+  const tabBar = <TabBar tabs={tabs} current={currentTab} rail={wide} onOpen={openTab} />;
+  return (
+    <View
+      style={[styles.shell, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {wide && <OnBand>{tabBar}</OnBand>}
+      <View style={[styles.column, wide && { paddingBottom: insets.bottom }]}>
+        <OnBand>
+          <TopBar
+            title={top && top !== tabsRoute ? titleOf(top) : undefined}
+            onBack={() => (routes.length > 1 ? dispatch(StackActions.pop()) : openTab(homeOf(role)))}
+            onOpen={(page) => dispatch(CommonActions.navigate(page))}
+          />
+        </OnBand>
+        <View role="main" style={styles.column}>
+          {children}
+          <NotificationBanner />
+        </View>
+        {!wide && tabBar}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  shell: { flex: 1, flexDirection: 'row', backgroundColor: color.band },
+  column: { flex: 1, backgroundColor: color.page },
+}));

@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { useNotifications } from '../../hooks/useNotifications';
+import { usePreference } from '../../hooks/usePreference';
+
+/** Says why before the system asks for permission, and says once what a refusal means. */
+export function NotificationBanner(): ReactElement | null {
+  const { permission, request } = useNotifications();
+  const [asked, setAsked] = usePreference('notificationsAsked');
+
+  function allow(): Promise<void> {
+    setAsked(true);
+    return request();
+  }
+
+  if (permission === 'denied') return <DeniedBanner />;
+  if (permission !== 'undetermined' || asked) return null;
+  return (
+    <Callout
+      flush
+      tone="brand"
+      icon="notifications"
+      message="Allow notifications, so that no new or changed task is missed."
+      action={{ label: 'Allow', onPress: allow }}
+      onDismiss={() => setAsked(true)}
+    />
+  );
+}
+
+function DeniedBanner(): ReactElement | null {
+  const [seen, setSeen] = usePreference('deniedBannerSeen');
+  const [showing, setShowing] = useState(!seen);
+
+  useEffect(() => {
+    if (!seen) setSeen(true);
+  }, [seen, setSeen]);
+
+  if (!showing) return null;
+  return (
+    <Callout
+      flush
+      tone="ochre"
+      icon="notifications-off"
+      title="Notifications are off"
+      message="Everything still updates while the app is open. You can turn them on in More."
+      onDismiss={() => setShowing(false)}
+    />
+  );
+}

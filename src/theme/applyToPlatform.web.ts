@@ -1,0 +1,3 @@
+export function applyToPlatform(scheme: 'light' | 'dark' | null): void {
+  document.documentElement.style.colorScheme = scheme ?? 'light dark';
+}
