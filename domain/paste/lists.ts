@@ -1,11 +1,13 @@
 import * as v from 'valibot';
+import { describePlace, describeUnit, dotted } from '../descriptions';
 import { capacityField, nameField } from '../fields';
 import { LIMITS } from '../limits';
+import { nameFromEmail } from '../nameFromEmail';
 import { equipmentFields, placeFields, userFields, type ChangeRequest } from '../payloads';
 import type { Records } from '../RecordStore';
 import { asTyped, readingsOf, typedNumber } from '../typedNumber';
 import { EQUIPMENT_KINDS, PLACE_TYPES, ROLES } from '../vocabulary';
-import { formatQuantity, label } from '../words';
+import { label } from '../words';
 import type { Layout } from './columns';
 import { kindNamed, placeTypeNamed, roleNamed } from './everydayNames';
 
@@ -29,7 +31,6 @@ export interface List<Field extends string> extends Layout<Field> {
 }
 
 const words = (list: string): string[] => list.split(', ');
-const detailOf = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 const standing = (setAside: string | false): string => `Already there${setAside ? `, ${setAside}` : ''}`;
 
 function notOneOf(what: string, cell: string, terms: readonly Parameters<typeof label>[0][]): string {
@@ -73,7 +74,7 @@ const places: List<'name' | 'level' | 'type'> = {
     const payload = parsed.output;
     return {
       key: payload.name,
-      detail: detailOf(payload.level.replace(/^(?=-?\d+$)/, 'Level '), label(payload.type)),
+      detail: describePlace(payload),
       request: { entity: 'place', op: 'create', payload },
     };
   },
@@ -128,7 +129,7 @@ const units: List<'code' | 'kind' | 'capacity'> = {
     if (!parsed.success) return parsed.issues[0].message;
     return {
       key: parsed.output.code,
-      detail: detailOf(label(kind), capacityT ? formatQuantity(capacityT, 't') : undefined),
+      detail: describeUnit({ kind, capacityT }),
       request: { entity: 'equipment', op: 'create', payload: parsed.output },
     };
   },
@@ -174,7 +175,7 @@ const people: List<'name' | 'email' | 'role' | 'crew' | 'firstName' | 'lastName'
     const role = cell('role') ? roleNamed(cell('role')) : 'operator';
     const parsed = v.safeParse(personFields, {
       email,
-      displayName: name || shownName || email.split('@')[0],
+      displayName: name || shownName || nameFromEmail(email),
       role: role ?? 'operator',
       crewName: cell('crew') || undefined,
     });
@@ -183,7 +184,7 @@ const people: List<'name' | 'email' | 'role' | 'crew' | 'firstName' | 'lastName'
     const { crewName, ...payload } = parsed.output;
     return {
       key: payload.email,
-      detail: detailOf(payload.displayName, label(role), crewName),
+      detail: dotted(payload.displayName, label(role), crewName),
       request: { entity: 'user', op: 'create', payload },
       crewName,
     };
