@@ -1,4 +1,4 @@
-import type { Assignment, Shift } from '../records';
+import type { Assignment, Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { isOutOfService } from '../vocabulary';
 import { existing, refuse, type Tap } from './tap';
@@ -8,6 +8,11 @@ export function outageOf(records: Records, unitId: string | null | undefined): s
   const unit = records.get('equipment', unitId);
   if (!unit || !isOutOfService(unit.status)) return null;
   return `${unit.code} is ${unit.status === 'down' ? 'down' : 'in maintenance'}`;
+}
+
+/** Whether it is too late to change a task's place, activity or unit of measure. */
+export function isWorkFixed(shift: Shift, task: Task): boolean {
+  return Boolean(shift.publishedAt || task.credits.length > 0 || task.correctedAt);
 }
 
 /** Checks what a task is being given. Returns whether that took the planner's confirmation. */

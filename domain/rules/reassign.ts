@@ -3,7 +3,7 @@ import type { Assignment, AssignmentChanges, Shift, Task } from '../records';
 import { editsOf } from '../taskLog';
 import { describeChanges, personName, taskTitle } from '../taskWords';
 import type { Verdict } from '../wire';
-import { checkAssignment } from './assignment';
+import { checkAssignment, isWorkFixed } from './assignment';
 import { appendEntry } from './entries';
 import { notify } from './notices';
 import { orderTime, tooLate } from './orders';
@@ -61,8 +61,7 @@ export function reassign(tap: Tap, shift: Shift, task: Task, order: TaskOrder<'a
   const verdict = lost.length > 0 ? conflict('assignment_changed', lost.join('; ')) : APPLIED;
   if (Object.keys(changes).length === 0) return verdict;
 
-  const fixed = shift.publishedAt || task.credits.length > 0 || task.correctedAt;
-  if (fixed && (changes.placeId || changes.activity || changes.unit)) {
+  if (isWorkFixed(shift, task) && (changes.placeId || changes.activity || changes.unit)) {
     refuse(
       'invalid',
       'Place, activity and unit of measure are fixed once a shift is published or work is reported',
