@@ -1,0 +1,152 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { KeptVerdict } from '../../domain/authority/receivePushes';
+import type { News } from '../../domain/outgoing';
+import { ENTITIES, type Entity, type Span, type Task, type User } from '../../domain/records';
+import { earliest, later, type Instant } from '../../domain/time';
+import type { CommitId, Head } from './commits';
+import type { Db } from './database';
+import { CHANNEL, type Signal } from './listener';
+import { idsOf } from './records';
+import { columnsOf, tableOf, type Column } from './tables';
+
+/** What a commit sets off besides its records. It is stored with them, so none of it is lost in a crash. */
+export interface Consequences {
+  dueAt: Instant;
+  invited: User[];
+  signedOutIds: string[];
+  noticeIds: string[];
+  staleFigures: Span[];
+}
+
+interface CommitDraft extends Consequences {
+  orgId: string;
+  parent: CommitId;
+  now: Instant;
+  news: News;
+  verdicts: ReadonlyMap<string, KeptVerdict>;
+  /** Items that were taken to be new without looking. */
+  presumedNew: string[];
+}
+
+/** A statement of one value that does nothing unless the head moved, and the rows for it. */
+type Part = [statement: (value: string) => string, rows: readonly unknown[]];
+
+const MOVE_HEAD = `
+  head AS (
+    UPDATE sync_heads SET seq = seq + 1, mark = $4, due_at = $5
+    WHERE org_id = $1 AND seq = $2 AND mark = $3 AND NOT EXISTS (
+      SELECT FROM unnest($6::uuid[]) item,
+        LATERAL (SELECT FROM verdicts WHERE item_id = item AND org_id = $1 LIMIT 1) answered)
+    RETURNING org_id, seq, mark, $7::timestamptz AS now),
+  journal AS (
+    INSERT INTO commits (org_id, seq, mark, at, changed, removed, moves)
+    SELECT org_id, seq, mark, now, $8, $9, $10 FROM head)`;
+
+const HELD: Column[] = [
+  { field: 'heldFrom', name: 'held_from', type: 'timestamptz' },
+  { field: 'heldUntil', name: 'held_until', type: 'timestamptz' },
+];
+
+function withHeldBounds(task: Task): object {
+  const heldFrom = earliest(task.holds.map(({ from }) => from));
+  const heldUntil = heldFrom && task.holds.reduce((at, { to }) => later(at, to ?? 'infinity'), heldFrom);
+  return { ...task, heldFrom, heldUntil };
+}
+
+function upsertOf(entity: Entity): Part[0] {
+  const columns = columnsOf(entity)
+    .filter(({ name }) => name !== 'org_id')
+    .concat(entity === 'task' ? HELD : []);
+  const names = columns.map(({ name }) => name).join();
+  const shape = columns.map(({ field, type }) => `"${field}" ${type}`).join();
+  const updates = columns.flatMap(({ name }) => (name === 'id' ? [] : `${name} = excluded.${name}`)).join();
+  return (rows) => `
+    INSERT INTO ${tableOf(entity)} (org_id, seq, ${names})
+    SELECT head.org_id, head.seq, record.* FROM head, json_to_recordset(${rows}) record (${shape})
+    ON CONFLICT (org_id, id) DO UPDATE SET seq = excluded.seq, ${updates}`;
+}
+
+const UPSERTS = ENTITIES.map((entity) => [entity, upsertOf(entity)] as const);
+
+const anyOf = (ids: string): string => `ANY(ARRAY(SELECT json_array_elements_text(${ids})::uuid))`;
+
+const deleteFrom = (table: string, column: string) => (ids: string) => `
+  DELETE FROM ${table} gone USING head WHERE gone.org_id = $1 AND gone.${column} = ${anyOf(ids)}`;
+
+const keepVerdicts = (rows: string): string => `
+  INSERT INTO verdicts (org_id, item_id, author_id, status, code, reason)
+  SELECT org_id, verdict.* FROM head,
+    json_to_recordset(${rows}) verdict (id uuid, "authorId" uuid, status text, code text, reason text)`;
+
+const queueInvitations = (rows: string): string => `
+  INSERT INTO invitations (org_id, user_id, email, due_at)
+  SELECT org_id, id, email, now FROM head, json_to_recordset(${rows}) invited (id uuid, email text)
+  ON CONFLICT DO NOTHING`;
+
+const queueNotices = (ids: string): string => `
+  INSERT INTO notice_pushes (org_id, notice_id, due_at)
+  SELECT org_id, id::uuid, now FROM head, json_array_elements_text(${ids}) id`;
+
+const voidFigures = (spans: string): string => `
+  INSERT INTO shift_figures (org_id, shift_id, seq)
+  SELECT DISTINCT head.org_id, shift.id, head.seq
+  FROM head, shifts shift, json_to_recordset(${spans}) span ("from" timestamptz, "to" timestamptz)
+  WHERE shift.org_id = $1 AND end_at > "from" AND start_at < coalesce("to", 'infinity')
+    AND (state = 'closed' OR start_at <= now)
+  ON CONFLICT (org_id, shift_id) DO UPDATE SET seq = excluded.seq, figures = NULL`;
+
+function partsOf({ news: { changes, removed }, ...draft }: CommitDraft): Part[] {
+  const rows = { ...changes, task: changes.task?.map(withHeldBounds) };
+  const parts: Part[] = [
+    ...UPSERTS.map(([entity, upsert]): Part => [upsert, rows[entity] ?? []]),
+    ...ENTITIES.map((entity): Part => [deleteFrom(tableOf(entity), 'id'), removed[entity] ?? []]),
+    [
+      keepVerdicts,
+      Array.from(draft.verdicts, ([id, { authorId, verdict }]) => ({ ...verdict, id, authorId })),
+    ],
+    [queueInvitations, draft.invited],
+    [deleteFrom('sessions', 'user_id'), draft.signedOutIds],
+    [queueNotices, draft.noticeIds],
+    [voidFigures, draft.staleFigures],
+  ];
+  return parts.filter(([, partRows]) => partRows.length > 0);
+}
+
+function jsonUnlessEmpty(value: object): string | null {
+  return Object.keys(value).length > 0 ? JSON.stringify(value) : null;
+}
+
+/**
+ * Writes a commit in one statement, which needs no transaction around it. Returns null, having written
+ * nothing, if `parent` is no longer the latest commit or one of `presumedNew` already has a verdict.
+ */
+export async function writeCommit(db: Db, draft: CommitDraft): Promise<Head | null> {
+  const { orgId, parent, news, dueAt } = draft;
+  const head = { seq: parent.seq + 1, mark: randomBytes(8).toString('hex'), dueAt };
+  const signal: Signal = { orgId, seq: head.seq, mark: head.mark };
+  const changed = Object.entries(news.changes).map(([entity, records]) => [entity, idsOf(records)]);
+  const journal = [
+    JSON.stringify(Object.fromEntries(changed)),
+    ...[news.removed, news.moves].map(jsonUnlessEmpty),
+  ];
+  const values = [orgId, parent.seq, parent.mark, head.mark, dueAt, draft.presumedNew, draft.now, ...journal];
+  const parameter = (value: unknown): string => `$${values.push(JSON.stringify(value))}`;
+
+  const parts = partsOf(draft).map(([statement, rows], i) => `part${i} AS (${statement(parameter(rows))})`);
+  const sql = `WITH ${[MOVE_HEAD, ...parts].join()} SELECT pg_notify('${CHANNEL}', ${parameter(signal)}) FROM head`;
+  // Planning costs more than writing a tap. Wide commits come in too many shapes to keep a plan for each.
+  const name = parts.length <= 6 ? createHash('sha1').update(sql).digest('hex') : undefined;
+  return (await db.query(sql, values, name)).length > 0 ? head : null;
+}
+
+/** Call with the head locked. */
+export async function deleteOrganization(db: Db, orgId: string, parent: CommitId): Promise<void> {
+  const signal: Signal = { orgId, seq: parent.seq + 1, mark: '' };
+  const deletes = [...ENTITIES.map(tableOf), 'commits', 'verdicts'].map(
+    (table) => `no_${table} AS (DELETE FROM ${table} WHERE org_id = $1)`,
+  );
+  await db.query(`WITH ${deletes.join()} SELECT pg_notify('${CHANNEL}', $2)`, [
+    orgId,
+    JSON.stringify(signal),
+  ]);
+}

@@ -1,0 +1,101 @@
+import type { PushResult } from '../../domain/wire';
+import type { CommitId } from '../db/commits';
+import type { Context } from '../services';
+import { Ledger, type Decide, type LedgerWatcher } from './Ledger';
+import { passTime, receive, type Push } from './pushes';
+import type { Replica } from './Replica';
+
+/** A commit that was the latest at some moment after `askedAt`, by `performance.now()`. */
+export interface SeenHead extends CommitId {
+  askedAt: number;
+}
+
+interface WaitingPush extends Push {
+  answer(results: PushResult[]): void;
+  fail(error: unknown): void;
+}
+
+/** Large enough to spread a commit's cost, small enough that a live tap does not wait long behind one. */
+const SHARED_ITEMS = 400;
+
+/** One organization's work in this process, one piece at a time, so it holds one connection at most. */
+export class Lane {
+  private readonly ledger: Ledger;
+  private last: Promise<unknown> = Promise.resolve();
+  private readonly waiting = new Set<WaitingPush>();
+  private draining = false;
+
+  constructor(
+    private readonly context: Context,
+    orgId: string,
+    watcher: LedgerWatcher,
+  ) {
+    this.ledger = new Ledger(context, orgId, watcher);
+  }
+
+  /** The records as of that head or later, with whatever the shift clock had due. */
+  async read(seen?: SeenHead): Promise<Replica> {
+    const isOnTime = (replica: Replica): boolean => replica.head.dueAt > this.context.now();
+    const held = this.covering(seen);
+    if (held && isOnTime(held)) return held;
+    return this.inTurn(async () => {
+      const replica = this.covering(seen) ?? (await this.ledger.refresh());
+      return isOnTime(replica) ? replica : this.ledger.commit(passTime);
+    });
+  }
+
+  commit<Outcome>(decide: Decide<Outcome>): Promise<Outcome> {
+    return this.inTurn(() => this.ledger.commit(decide));
+  }
+
+  /** Resolves once the push is committed. */
+  push(push: Push): Promise<PushResult[]> {
+    return new Promise((answer, fail) => {
+      this.waiting.add({ ...push, answer, fail });
+      if (!this.draining) void this.drain();
+    });
+  }
+
+  private covering(seen: SeenHead | undefined): Replica | undefined {
+    const { replica } = this.ledger;
+    if (!replica || !seen) return undefined;
+    // Being ahead is innocent only if it came about after the head was asked for. Otherwise it is a restore.
+    const overtook = replica.head.seq > seen.seq && replica.confirmedAt >= seen.askedAt;
+    return replica.head.mark === seen.mark || overtook ? replica : undefined;
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.last.then(work);
+    this.last = Promise.allSettled([result]);
+    return result;
+  }
+
+  private async drain(): Promise<void> {
+    this.draining = true;
+    while (this.waiting.size > 0) await this.inTurn(() => this.serve(this.takeBatch()));
+    this.draining = false;
+  }
+
+  /** The longest waiting, so that none starves, and then the smallest. They keep their order of arrival. */
+  private takeBatch(): WaitingPush[] {
+    const queue = Array.from(this.waiting);
+    const chosen = new Set(queue.slice(0, 1));
+    let room = SHARED_ITEMS;
+    for (const push of queue.slice(1).sort((a, b) => a.items.length - b.items.length)) {
+      room -= push.items.length;
+      if (room < 0) break;
+      chosen.add(push);
+    }
+    chosen.forEach((push) => this.waiting.delete(push));
+    return queue.filter((push) => chosen.has(push));
+  }
+
+  private async serve(batch: WaitingPush[]): Promise<void> {
+    try {
+      const results = await receive(this.ledger, batch, this.context.log);
+      results.forEach((own, i) => batch[i]?.answer(own));
+    } catch (error) {
+      for (const push of batch) push.fail(error);
+    }
+  }
+}

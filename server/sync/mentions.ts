@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import { boundTapTimes } from '../../domain/authority/tapTimes';
+import { idField, instantField } from '../../domain/fields';
+import { LIMITS } from '../../domain/limits';
+import { isEntity, type Entity, type IdSet } from '../../domain/records';
+import type { Records } from '../../domain/RecordStore';
+import { DAY, instant, later, plus, type Instant } from '../../domain/time';
+import type { PushItem } from '../../domain/wire';
+
+/** What an item can name that leaves the replica in time. The set-up is always there whole. */
+export const AGEING: readonly Entity[] = ['equipmentEvent', 'shift', 'task', 'delay', 'attendance', 'notice'];
+
+export interface SoundPush {
+  authorId: string;
+  items: PushItem[];
+}
+
+interface Mentions {
+  /** Ids that are not held, and that may be those of older records. */
+  missing: IdSet;
+  deleted: IdSet;
+  moments: Instant[];
+  /** Reports that set a unit down, naming either it or the task that had it. */
+  faults: { recordId: string; equipmentId: string | null }[];
+}
+
+const reference = v.fallback(v.nullish(idField, null), null);
+const pointers = v.object({
+  shiftId: reference,
+  carriedFromId: reference,
+  equipmentId: reference,
+  unitDown: v.optional(v.unknown()),
+  at: v.fallback(v.nullish(instantField), null),
+});
+
+/** The records and times that items refer to, read before the rules have judged them. */
+export function mentionsOf(pushes: SoundPush[], held: Records, now: Instant): Mentions {
+  const { missing, deleted, moments, faults }: Mentions = {
+    missing: {},
+    deleted: {},
+    moments: [],
+    faults: [],
+  };
+  const mention = (entity: Entity, id: string | null): void => {
+    if (id && !held.get(entity, id)) (missing[entity] ??= []).push(id);
+  };
+  // Far enough back for the rules to find a shift that is past taking late changes.
+  const tooLate = plus(now, -(LIMITS.lateDays + 2) * DAY);
+
+  for (const { authorId, items } of pushes) {
+    const floor = held.get('user', authorId)?.role === 'manager' ? instant(0) : tooLate;
+    for (const { item, movedBy } of boundTapTimes(items, now)) {
+      const { entity, recordId } = item;
+      if (!isEntity(entity)) continue;
+      if (item.op === 'delete' && held.get(entity, recordId)) (deleted[entity] ??= []).push(recordId);
+      if (!AGEING.includes(entity)) continue;
+
+      mention(entity, recordId);
+      const shift = entity === 'task' ? held.get('shift', held.get('task', recordId)?.shiftId) : undefined;
+      moments.push(later(item.createdAt, floor), shift?.startAt ?? now);
+
+      const payload = v.safeParse(pointers, item.payload);
+      if (!payload.success) continue;
+
+      const { shiftId, carriedFromId, equipmentId, unitDown, at } = payload.output;
+      mention('shift', shiftId);
+      mention('task', carriedFromId);
+      if (at) moments.push(later(at > now ? plus(at, Math.min(0, movedBy)) : at, floor));
+      if (unitDown) faults.push({ recordId, equipmentId });
+    }
+  }
+  return { missing, deleted, moments, faults };
+}

@@ -1,0 +1,120 @@
+import type { Logger } from 'pino';
+import * as v from 'valibot';
+import { receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
+
+import { isEntity } from '../../domain/records';
+import { RecordStore, type Records } from '../../domain/RecordStore';
+import { visibleTo } from '../../domain/visibility';
+import { pushItemSchema, type PushItem, type PushResult, type Verdict } from '../../domain/wire';
+import { readVerdicts } from '../db/commits';
+import { DatabaseUnavailable } from '../db/database';
+import { idsOf } from '../db/records';
+import { Problem } from '../problems';
+import type { Attempt, Decide, Decision, Ledger } from './Ledger';
+import { withinReach } from './reach';
+import type { Replica } from './Replica';
+
+export interface Push {
+  authorId: string;
+  items: unknown[];
+  verdictsOnly: boolean;
+}
+
+function wellFormed(item: unknown): PushItem | undefined {
+  const { success, output } = v.safeParse(pushItemSchema, item);
+  return success ? output : undefined;
+}
+
+function withRecord(
+  result: PushResult,
+  item: PushItem | undefined,
+  authorId: string,
+  records: Records,
+): PushResult {
+  if (result.status === 'rejected') return result;
+  const author = records.get('user', authorId);
+  if (!author?.active || !item || !isEntity(item.entity)) return { ...result, record: null };
+  const record =
+    records.get(item.entity, item.recordId) ??
+    (item.entity === 'attendance' ? records.where('attendance', 'clockInId', item.recordId)[0] : undefined);
+  return { ...result, record: record ? visibleTo(author, item.entity, record, records) : null };
+}
+
+function decideOn(pushes: Push[]): Decide<PushResult[][]> {
+  const parsed = pushes.map((push) => ({ ...push, items: push.items.map(wellFormed) }));
+  const sound = parsed.map(({ authorId, items }) => ({ authorId, items: items.filter((item) => !!item) }));
+  const itemIds = sound.flatMap(({ items }) => idsOf(items));
+  return async (attempt) => {
+    const { db, orgId, now, locked } = attempt;
+    const known = locked ? await readVerdicts(db, orgId, itemIds) : new Map<string, KeptVerdict>();
+    const before = await withinReach(attempt, sound);
+    const { results, verdicts, writes } = receivePushes(before, pushes, known, now);
+    const after = new RecordStore(before).absorb(writes);
+    const outcome = parsed.map(({ authorId, items, verdictsOnly }, i) =>
+      (results[i] ?? []).map((result, j) =>
+        verdictsOnly ? result : withRecord(result, items[j], authorId, after),
+      ),
+    );
+    return { before, writes, verdicts, presumedNew: locked ? [] : itemIds, outcome };
+  };
+}
+
+/** The shift clock's tick: lays out, activates and closes shifts. */
+export function passTime({ replica, now }: Attempt): Decision<Replica> {
+  const { writes } = receivePushes(replica.records, [], new Map(), now);
+  return { before: replica.records, writes, outcome: replica };
+}
+
+const UNSTORABLE: Verdict = {
+  status: 'rejected',
+  code: 'invalid',
+  reason: 'The server could not store this change',
+};
+
+function refuse({ id }: PushItem, authorId: string): Decide<PushResult[]> {
+  return async ({ db, orgId, replica }) => {
+    const kept = (await readVerdicts(db, orgId, [id])).get(id);
+    return {
+      before: replica.records,
+      writes: { changes: {}, removed: {} },
+      verdicts: new Map(kept ? [] : [[id, { authorId, verdict: UNSTORABLE }]]),
+      outcome: [{ id, ...(kept?.authorId === authorId ? kept.verdict : UNSTORABLE) }],
+    };
+  };
+}
+
+function mayBeAnItemsFault(error: unknown): boolean {
+  return !(error instanceof DatabaseUnavailable || error instanceof Problem);
+}
+
+/** Halves a push until the item that cannot be committed stands alone, and rejects that one. */
+async function receiveAlone(ledger: Ledger, push: Push, log: Logger): Promise<PushResult[]> {
+  try {
+    return (await ledger.commit(decideOn([push]))).flat();
+  } catch (err) {
+    const [suspect] = push.items.flatMap((item) => wellFormed(item) ?? []);
+    if (!mayBeAnItemsFault(err) || !suspect) throw err;
+    if (push.items.length === 1) {
+      log.error({ err, itemId: suspect.id }, 'Rejected a change that could not be stored');
+      return ledger.commit(refuse(suspect, push.authorId));
+    }
+    const half = push.items.length >> 1;
+    const first = await receiveAlone(ledger, { ...push, items: push.items.slice(0, half) }, log);
+    return first.concat(await receiveAlone(ledger, { ...push, items: push.items.slice(half) }, log));
+  }
+}
+
+/** Commits pushes together or, if that fails, apart: one item never fails another or blocks its Outbox. */
+export async function receive(ledger: Ledger, pushes: Push[], log: Logger): Promise<PushResult[][]> {
+  try {
+    return await ledger.commitQuickly(decideOn(pushes));
+  } catch (err) {
+    if (!mayBeAnItemsFault(err)) throw err;
+    log.warn({ err }, 'Pushes could not be committed together');
+  }
+  // If a commit fails even with no items, none is to blame, and they all stay in their Outboxes.
+  await ledger.commit(passTime);
+  const results: PushResult[][] = [];
+  for (const push of pushes) results.push(await receiveAlone(ledger, push, log));
+  return results;
+}
