@@ -13,6 +13,7 @@ interface PickerFieldProps<Value> extends FieldFrame {
   onChange: (value: Value | null) => void;
   /** Names a first choice that stands for none. */
   placeholder?: string;
+  hideLabel?: boolean;
   disabled?: boolean;
 }
 

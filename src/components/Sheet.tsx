@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space, useWide } from '../theme/theme';
 import { AppText } from './AppText';
@@ -18,11 +18,21 @@ interface SheetProps {
   /** Stays in view under the content, above the keyboard. */
   footer?: ReactNode;
   wide?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** Open while mounted. A sheet or dialog opened from it belongs among its children, which is how iOS stacks them. */
-export function Sheet({ title, subtitle, onClose, dirty, footer, wide, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  dirty,
+  footer,
+  wide,
+  scrollRef,
+  children,
+}: SheetProps): ReactElement {
   const placement = useWide() ? 'center' : 'bottom';
   const [asking, setAsking] = useState(false);
   const close = (): void => (dirty ? setAsking(true) : onClose());
@@ -37,7 +47,7 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, wide, children 
         </Stack>
         <IconButton icon="close" label="Close" onPress={close} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
       {!!footer && (

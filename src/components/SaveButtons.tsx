@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Callout } from './Callout';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+interface SaveButtonsProps {
+  /** Also offers to save and go on to another. */
+  adding?: boolean;
+  /** Says what the last "Save and add another" saved. */
+  saved?: string;
+  refusal?: string;
+  onSave: (next: { another: boolean }) => unknown;
+}
+
+/** The footer of a form in a sheet. */
+export function SaveButtons({ adding, saved, refusal, onSave }: SaveButtonsProps): ReactElement {
+  return (
+    <>
+      {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+      {!!saved && (
+        <Row role="status" aria-live="polite" gap={4}>
+          <Icon name="checkmark-circle" tone="moss" />
+          <AppText variant="smallStrong" tone="moss" numberOfLines={1}>
+            {saved}
+          </AppText>
+        </Row>
+      )}
+      <Row wrap>
+        {adding && (
+          <Button
+            grow
+            kind="outline"
+            label="Save and add another"
+            onPress={() => onSave({ another: true })}
+          />
+        )}
+        <Button grow label="Save" onPress={() => onSave({ another: false })} />
+      </Row>
+    </>
+  );
+}

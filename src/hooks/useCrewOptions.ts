@@ -1,0 +1,17 @@
+import { compareNames } from '../../domain/board/names';
+import type { Records } from '../../domain/RecordStore';
+import { useRecords } from './useRecords';
+
+type CrewOption = { value: string; label: string };
+
+function crewOptions(records: Records): CrewOption[] {
+  return records
+    .all('crew')
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => compareNames(a.label, b.label));
+}
+
+/** The crews by name, for a picker. */
+export function useCrewOptions(): CrewOption[] {
+  return useRecords(crewOptions);
+}

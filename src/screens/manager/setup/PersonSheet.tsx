@@ -1,0 +1,103 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import * as v from 'valibot';
+import { idField } from '../../../../domain/fields';
+import { userFields } from '../../../../domain/payloads';
+import type { Role } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { SaveButtons } from '../../../components/SaveButtons';
+import { useAppForm } from '../../../components/useAppForm';
+import { useCrewOptions } from '../../../hooks/useCrewOptions';
+import { useUser } from '../../../hooks/useUser';
+import { RemoveButtons } from './RemoveButtons';
+import { useSaving, type RecordFormProps } from './useSaving';
+
+const schema = v.object({
+  ...v.pick(userFields, ['displayName', 'email', 'role']).entries,
+  crewId: v.nullable(idField),
+});
+
+const DUTIES: Record<Role, string> = {
+  operator: 'Works their own tasks and reports delays',
+  supervisor: 'Plans shifts, reassigns work and sees the figures',
+  manager: 'Does all that a supervisor does, and sets up the mine',
+};
+const ROLES = (['operator', 'supervisor', 'manager'] as const).map((value) => ({
+  value,
+  label: label(value),
+}));
+
+export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): ReactElement {
+  const saving = useSaving({ record, onClose });
+  const isMe = useUser().id === record?.id;
+  const crews = useCrewOptions();
+  const firstField = useRef<TextInput>(null);
+  const [defaultValues, setDefaults] = useState({
+    displayName: record?.displayName ?? '',
+    email: record?.email ?? '',
+    role: record?.role ?? 'operator',
+    crewId: record?.crewId ?? null,
+  });
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    listeners: { onChange: saving.clearRefusal },
+    onSubmitMeta: { another: false },
+    async onSubmit({ value, meta, formApi }) {
+      const payload = v.parse(schema, value);
+      if (!(await saving.save({ entity: 'user', op: 'create', payload }, payload.displayName, meta.another)))
+        return;
+      const next = { ...value, displayName: '', email: '' };
+      setDefaults(next);
+      formApi.reset(next);
+      firstField.current?.focus();
+    },
+  });
+
+  return (
+    <form.AppForm>
+      <form.Sheet
+        title={record ? 'Edit person' : 'Invite person'}
+        onClose={onClose}
+        footer={<SaveButtons {...saving.footer} onSave={(next) => form.handleSubmit(next)} />}
+      >
+        <form.AppField name="displayName">
+          {(field) => (
+            <field.Text
+              ref={firstField}
+              label="Name"
+              autoFocus={!record}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="email">
+          {(field) => (
+            <field.Text
+              label="Email"
+              hint="Their invitation and sign-in codes go here"
+              error={saving.duplicate}
+              inputMode="email"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              onSubmitEditing={() => void form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="role">
+          {(field) => <field.Chips label="Role" options={ROLES} hint={DUTIES[field.state.value]} />}
+        </form.AppField>
+        {crews.length > 0 && (
+          <form.AppField name="crewId">
+            {(field) => <field.Picker label="Crew" options={crews} placeholder="No crew" />}
+          </form.AppField>
+        )}
+        {record && !isMe && <RemoveButtons record={record} name={record.displayName} onDone={onClose} />}
+      </form.Sheet>
+    </form.AppForm>
+  );
+}

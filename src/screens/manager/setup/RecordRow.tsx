@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Badge } from '../../../components/Badge';
+import { Initials } from '../../../components/Initials';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { useWaitingFor } from '../../../hooks/useWaiting';
+import type { Listed } from './listings';
+
+interface RecordRowProps {
+  item: Listed;
+  onOpen: (item: Listed) => void;
+}
+
+const BADGES = {
+  Queued: { tone: 'ochre', icon: 'cloud-upload' },
+  Invited: { tone: 'teal', icon: 'mail' },
+  Archived: { icon: 'archive' },
+  Deactivated: { icon: 'ban' },
+} satisfies Record<string, Partial<ComponentProps<typeof Badge>>>;
+
+export function RecordRow({ item, onOpen }: RecordRowProps): ReactElement {
+  const standing = useWaitingFor(item.id).length > 0 ? 'Queued' : item.standing;
+  return (
+    <RowGroup>
+      <ListRow
+        title={item.title}
+        description={item.description}
+        icon={item.icon}
+        tone={item.standing === 'Archived' ? 'neutral' : 'brand'}
+        leading={<Initials name={item.title} size={44} />}
+        trailing={standing && <Badge label={standing} {...BADGES[standing]} />}
+        onPress={() => onOpen(item)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import type { RecordTypes } from '../../../../domain/records';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Divider } from '../../../components/Divider';
+import { Row } from '../../../components/Row';
+import { useToast } from '../../../components/Toast';
+import { useSend } from '../../../hooks/useSend';
+import { removalsOf, type Removal } from './removals';
+import type { ListedEntity } from './steps';
+
+interface RemoveButtonsProps {
+  record: RecordTypes[ListedEntity];
+  name: string;
+  onDone: () => void;
+}
+
+export function RemoveButtons({ record, name, onDone }: RemoveButtonsProps): ReactElement {
+  const { send, check } = useSend();
+  const toast = useToast();
+  const [asked, setAsked] = useState<Removal & { title: string; refusal?: string }>();
+  const { deletion, setAside } = removalsOf(record);
+
+  function ask(removal: Removal): void {
+    const [verdict] = check([removal.change]);
+    if (setAside && verdict?.status === 'rejected' && verdict.code === 'has_tasks' && !setAside.undoes) {
+      setAsked({
+        ...setAside,
+        title: `${name} cannot be deleted`,
+        effect: `${verdict.reason}. ${setAside.effect}`,
+      });
+    } else {
+      setAsked({ ...removal, title: `${removal.verb} ${name}?` });
+    }
+  }
+
+  async function carryOut(removal: NonNullable<typeof asked>): Promise<void> {
+    const result = await send(removal.change);
+    if (!result.ok) return setAsked({ ...removal, refusal: result.reason });
+    toast(`${name} ${removal.verb.toLowerCase()}d`);
+    onDone();
+  }
+
+  return (
+    <>
+      <Divider />
+      <Row wrap>
+        {[setAside, deletion].map(
+          (removal) =>
+            removal && (
+              <Button
+                key={removal.verb}
+                grow
+                kind="outline"
+                tone={removal.tone}
+                icon={removal.icon}
+                label={removal.verb}
+                onPress={() => ask(removal)}
+              />
+            ),
+        )}
+      </Row>
+      {asked && (
+        <ConfirmDialog
+          title={asked.title}
+          message={asked.effect}
+          tone={asked.tone}
+          confirmLabel={asked.verb}
+          onConfirm={() => carryOut(asked)}
+          onCancel={() => setAsked(undefined)}
+        >
+          {!!asked.refusal && <Callout tone="brick" message={asked.refusal} />}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

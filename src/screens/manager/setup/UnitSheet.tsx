@@ -1,0 +1,87 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import * as v from 'valibot';
+import { capacityField } from '../../../../domain/fields';
+import { equipmentFields } from '../../../../domain/payloads';
+import { asTyped, typedNumber } from '../../../../domain/typedNumber';
+import { EQUIPMENT_KINDS } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { SaveButtons } from '../../../components/SaveButtons';
+import { useAppForm } from '../../../components/useAppForm';
+import { RemoveButtons } from './RemoveButtons';
+import { useSaving, type RecordFormProps } from './useSaving';
+
+const noCapacity = v.pipe(
+  v.string(),
+  v.transform(() => null),
+);
+const schema = v.object({
+  ...v.pick(equipmentFields, ['code', 'kind']).entries,
+  capacityT: v.lazy((typed) => (String(typed).trim() ? typedNumber('Capacity', capacityField) : noCapacity)),
+});
+const KINDS = EQUIPMENT_KINDS.map((value) => ({ value, label: label(value) }));
+
+export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): ReactElement {
+  const saving = useSaving({ record, onClose });
+  const firstField = useRef<TextInput>(null);
+  const [defaultValues, setDefaults] = useState({
+    code: record?.code ?? '',
+    kind: record?.kind ?? 'loader',
+    capacityT: record?.capacityT ? asTyped(record.capacityT) : '',
+  });
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    listeners: { onChange: saving.clearRefusal },
+    onSubmitMeta: { another: false },
+    async onSubmit({ value, meta, formApi }) {
+      const payload = v.parse(schema, value);
+      if (!(await saving.save({ entity: 'equipment', op: 'create', payload }, payload.code, meta.another)))
+        return;
+      const next = { ...value, code: '' };
+      setDefaults(next);
+      formApi.reset(next);
+      firstField.current?.focus();
+    },
+  });
+  const submit = (): void => void form.handleSubmit();
+
+  return (
+    <form.AppForm>
+      <form.Sheet
+        title={record ? 'Edit unit' : 'Add unit'}
+        onClose={onClose}
+        footer={<SaveButtons {...saving.footer} onSave={(next) => form.handleSubmit(next)} />}
+      >
+        <form.AppField name="code">
+          {(field) => (
+            <field.Text
+              ref={firstField}
+              label="Code"
+              hint="As it is painted on the unit, like LH-07"
+              error={saving.duplicate}
+              autoFocus={!record}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              onSubmitEditing={submit}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="kind">{(field) => <field.Chips label="Kind" options={KINDS} />}</form.AppField>
+        <form.AppField name="capacityT">
+          {(field) => (
+            <field.Number
+              label="Capacity"
+              suffix="t"
+              hint="Tonnes in one load. Leave it empty for a unit that carries no rock"
+              onSubmitEditing={submit}
+            />
+          )}
+        </form.AppField>
+        {record && <RemoveButtons record={record} name={record.code} onDone={onClose} />}
+      </form.Sheet>
+    </form.AppForm>
+  );
+}

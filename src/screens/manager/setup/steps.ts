@@ -1,0 +1,13 @@
+import type { IconName } from '../../../components/Icon';
+
+export type ListedEntity = 'place' | 'equipment' | 'crew' | 'user';
+export type StepId = ListedEntity | 'mine';
+
+/** In the order in which a new Manager is led through them. */
+export const STEPS: readonly { id: StepId; title: string; icon: IconName }[] = [
+  { id: 'place', title: 'Places', icon: 'location' },
+  { id: 'equipment', title: 'Units', icon: 'bus' },
+  { id: 'crew', title: 'Crews', icon: 'people' },
+  { id: 'user', title: 'People', icon: 'person' },
+  { id: 'mine', title: 'Mine', icon: 'time' },
+];
