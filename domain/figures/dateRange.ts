@@ -25,8 +25,18 @@ function withinLimit({ from, to }: DateRange): boolean {
 
 export const dateRangeSchema = v.pipe(
   v.object({ from: dateField('first'), to: dateField('last') }, 'Give both dates, from and to'),
-  v.check(({ from, to }) => from <= to, 'The first date must not be after the last'),
-  v.check(withinLimit, `A range can be at most ${LIMITS.dashboardYears} years`),
+  v.forward(
+    v.partialCheck(
+      [['from'], ['to']],
+      ({ from, to }) => from <= to,
+      'The last date must not be before the first',
+    ),
+    ['to'],
+  ),
+  v.forward(
+    v.partialCheck([['from'], ['to']], withinLimit, `A range can be at most ${LIMITS.dashboardYears} years`),
+    ['to'],
+  ),
 );
 
 export function daysThrough(to: string, days: number): DateRange {

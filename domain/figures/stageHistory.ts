@@ -20,8 +20,9 @@ type StartedTask = Task & { startedAt: Instant };
 
 function endOfWork(task: StartedTask): Instant | null {
   if (task.status === 'done') return later(task.startedAt, task.finishedAt);
-  const abandoned = task.status === 'cancelled' || task.pausedBy === 'shift_end';
-  return abandoned ? later(task.startedAt, task.stoppedAt) : null;
+  const underWay =
+    task.status === 'in_progress' || (task.status === 'paused' && task.pausedBy !== 'shift_end');
+  return underWay ? null : later(task.startedAt, task.stoppedAt);
 }
 
 /** The stages that these tasks of one place took it through, oldest first. */

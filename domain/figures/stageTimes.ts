@@ -1,6 +1,6 @@
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
-import { DAY, plus, type Instant } from '../time';
+import { DAY, earlier, minutesBetween, plus, type Instant } from '../time';
 import { isFinished, type Activity } from '../vocabulary';
 import { stageHistory, type StageSpell } from './stageHistory';
 import { sumOf } from './sums';
@@ -32,7 +32,7 @@ function isCompleted({ tasks }: StageSpell): boolean {
   return tasks.every((task) => isFinished(task.status)) && tasks.some((task) => task.status === 'done');
 }
 
-function timesAtPlace(history: StageSpell[], shiftId: string): StageTime[] {
+function timesAtPlace(history: StageSpell[], shiftId: string, before: Shift | undefined): StageTime[] {
   const leftUnfinished = new Map<string | null, StageSpell>();
   for (const spell of history) {
     for (const task of spell.tasks) if (!isFinished(task.status)) leftUnfinished.set(task.id, spell);
@@ -44,9 +44,11 @@ function timesAtPlace(history: StageSpell[], shiftId: string): StageTime[] {
     .filter((spell) => spell.shiftId === shiftId)
     .map((spell) => {
       const carriedOn = new Set(spell.tasks.flatMap((task) => leftUnfinished.get(task.carriedFromId) ?? []));
-      const parts = [...carriedOn, spell];
-      const whole = !parts.some((part) => part.tasks.some(beganOutOfSight));
-      const minutes = sumOf(parts, (part) => part.minutes);
+      const whole = ![...carriedOn, spell].some((part) => part.tasks.some(beganOutOfSight));
+      // Unfinished work stays open until its shift closes, two hours after it ends.
+      const leftAt = (part: StageSpell): Instant => earlier(spell.from, part.to ?? before?.endAt);
+      const minutes =
+        spell.minutes + sumOf([...carriedOn], (part) => minutesBetween(part.from, leftAt(part)));
       // A Complete with no Start before it says nothing of how long the stage took.
       const timed = whole && minutes > 0 && isCompleted(spell);
       const wait = whole && carriedOn.size === 0 ? spell.waitMinutes : null;
@@ -67,5 +69,7 @@ export function stageTimes(records: Records, shift: Shift, tasks: Task[], now: I
   for (const task of tasks.concat(before ? records.where('task', 'shiftId', before.id) : [])) {
     byPlace.get(task.placeId)?.push(task);
   }
-  return Array.from(byPlace.values()).flatMap((here) => timesAtPlace(stageHistory(here, now), shift.id));
+  return Array.from(byPlace.values()).flatMap((here) =>
+    timesAtPlace(stageHistory(here, now), shift.id, before),
+  );
 }
