@@ -10,7 +10,7 @@ import { openShiftAt, requireRecent, tappedAfterClose } from './tapTime';
 
 const noFields = v.object({});
 
-function realClockOut(attendance: Attendance): Instant | null {
+export function realClockOut(attendance: Attendance): Instant | null {
   return attendance.autoClosed ? null : attendance.clockOut;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { space, themedStyles, useTheme } from '../theme/theme';
 import { Gutter, PageWidthContext, type PageWidth } from './Gutter';
@@ -13,6 +13,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn it off for a list that scrolls itself; the children then fill the screen, unpadded. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function Screen({
   onRefresh,
   footer,
   scroll = true,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export function Screen({
       <KeyboardSafe>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...pull} tintColor={spinner} colors={[spinner]} />}
             style={styles.page}
