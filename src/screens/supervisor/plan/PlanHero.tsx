@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ShiftState } from '../../../../domain/vocabulary';
+import { formatNumber } from '../../../../domain/words';
+import { Badge } from '../../../components/Badge';
+import { Hero } from '../../../components/Hero';
+import { Row } from '../../../components/Row';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { usePublishQueued } from './usePublishQueued';
+
+interface PlanHeroProps {
+  shiftId: string;
+  state: ShiftState;
+  totals: { tasks: number; tonnes: number; metres: number; warnings: number };
+  children: ReactNode;
+}
+
+export function PlanHero({ shiftId, state, totals, children }: PlanHeroProps): ReactElement {
+  const queued = usePublishQueued(shiftId);
+  return (
+    <Hero
+      title="Plan"
+      action={
+        <Row role="status" aria-live="polite">
+          {queued ? (
+            <Badge label="Publish queued" tone="ochre" icon="cloud-upload" />
+          ) : (
+            <StatusBadge status={state} />
+          )}
+        </Row>
+      }
+      stats={[
+        { label: 'Tasks', value: formatNumber(totals.tasks) },
+        { label: 'Tonnes', value: formatNumber(totals.tonnes, 0) },
+        { label: 'Metres', value: formatNumber(totals.metres, 1) },
+        {
+          label: 'Warnings',
+          value: formatNumber(totals.warnings),
+          tone: totals.warnings > 0 ? 'ochre' : undefined,
+        },
+      ]}
+    >
+      <Row wrap>{children}</Row>
+    </Hero>
+  );
+}

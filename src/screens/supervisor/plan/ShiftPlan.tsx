@@ -1,0 +1,124 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { targetProduction } from '../../../../domain/figures/production';
+import { planRows } from '../../../../domain/plan/rows';
+import { planWarnings } from '../../../../domain/plan/warnings';
+import type { Shift, Task } from '../../../../domain/records';
+import type { Records } from '../../../../domain/RecordStore';
+import { shiftStateAt } from '../../../../domain/shifts';
+import { counted } from '../../../../domain/words';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { useToast } from '../../../components/Toast';
+import { useNow } from '../../../hooks/useNow';
+import { useRecords } from '../../../hooks/useRecords';
+import { useSend } from '../../../hooks/useSend';
+import { useUser } from '../../../hooks/useUser';
+import { CarryOverSheet } from './CarryOverSheet';
+import { NoTasks } from './NoTasks';
+import { PlanHero } from './PlanHero';
+import { PlanNotes } from './PlanNotes';
+import { PublishSheet } from './PublishSheet';
+import { ShiftCrew } from './ShiftCrew';
+import { TaskList } from './TaskList';
+import { TaskSheet } from './TaskSheet';
+import { useUnfinishedWork } from './useUnfinishedWork';
+
+export type PlanSheet = { name: 'task'; task?: Task } | { name: 'publish' } | { name: 'carryOver' };
+
+interface ShiftPlanProps {
+  shift: Shift;
+  from: Records | undefined;
+  chooser: ReactNode;
+  sheet: PlanSheet | undefined;
+  onSheet: (sheet: PlanSheet | undefined) => void;
+}
+
+export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanProps): ReactElement {
+  const { send } = useSend();
+  const toast = useToast();
+  const state = shiftStateAt(shift, useNow());
+  const closed = state === 'closed';
+  const editable = useUser().role === 'manager' || !closed;
+  const hasPlace = useRecords((records) => records.all('place').some((place) => !place.archived));
+  const unfinished = useUnfinishedWork(closed ? null : shift);
+  const { rows, warnings, target } = useRecords(
+    useCallback(
+      (records: Records) => {
+        // Today's breakdowns and rosters say nothing about a shift that is over.
+        const found = closed ? [] : planWarnings(records, shift);
+        const tasks = records.where('task', 'shiftId', shift.id);
+        return {
+          rows: planRows(records, shift, found),
+          warnings: found,
+          target: targetProduction(records, tasks),
+        };
+      },
+      [shift, closed],
+    ),
+    from,
+  );
+  const taskCount = rows.filter(({ task }) => task.status !== 'cancelled').length;
+  const close = (): void => onSheet(undefined);
+
+  async function publish(confirmed: boolean): Promise<void> {
+    const payload = { action: 'publish', confirmed } as const;
+    const result = await send({ entity: 'shift', op: 'update', recordId: shift.id, payload });
+    close();
+    if (!result.ok) toast(`Not published: ${result.reason}`, 'brick');
+  }
+
+  const publishable = state === 'draft' && taskCount > 0;
+  const footer = editable && hasPlace && (
+    <Row wrap>
+      <Button
+        grow
+        kind={publishable ? 'outline' : 'solid'}
+        icon="add"
+        label="Add task"
+        onPress={() => onSheet({ name: 'task' })}
+      />
+      {publishable && (
+        <Button
+          grow
+          icon="paper-plane"
+          label="Publish"
+          onPress={() => (warnings.length > 0 ? onSheet({ name: 'publish' }) : publish(false))}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen scroll={false} width="wide" footer={footer}>
+      <TaskList
+        rows={rows}
+        onEdit={editable ? (task) => onSheet({ name: 'task', task }) : undefined}
+        hero={
+          <PlanHero
+            shiftId={shift.id}
+            state={state}
+            totals={{ ...target, tasks: taskCount, warnings: warnings.length }}
+          >
+            {chooser}
+            <ShiftCrew shift={shift} editable={editable} />
+          </PlanHero>
+        }
+      >
+        <PlanNotes shiftId={shift.id} closed={closed} editable={editable} />
+        {unfinished && (
+          <Callout
+            icon="return-down-forward"
+            title={`${counted(unfinished.tasks.length, 'unfinished task')} from the last shift`}
+            action={{ label: 'Carry over', onPress: () => onSheet({ name: 'carryOver' }) }}
+          />
+        )}
+        {rows.length === 0 && <NoTasks closed={closed} hasPlace={hasPlace} />}
+      </TaskList>
+      {sheet?.name === 'task' && <TaskSheet shiftId={shift.id} task={sheet.task} onClose={close} />}
+      {sheet?.name === 'publish' && <PublishSheet warnings={warnings} onPublish={publish} onClose={close} />}
+      {sheet?.name === 'carryOver' && <CarryOverSheet work={unfinished} into={shift} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { useStore } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usualUnitId } from '../../../../domain/plan/suggestions';
+import type { Shift, Task } from '../../../../domain/records';
+import { isWorkFixed, outageOf } from '../../../../domain/rules/assignment';
+import { ACTIVITIES, MEASURES } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { Callout } from '../../../components/Callout';
+import { Row } from '../../../components/Row';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { withForm } from '../../../components/useAppForm';
+import { useNow } from '../../../hooks/useNow';
+import { useRecords } from '../../../hooks/useRecords';
+import { BLANK_TASK, suggestionFor } from './taskValues';
+import { useTaskChoices } from './useTaskChoices';
+
+const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({ value, label: label(value) }));
+const MEASURE_OPTIONS = MEASURES.map((value) => ({ value, label: label(value) }));
+const PRIORITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
+
+export const TaskFields = withForm({
+  defaultValues: BLANK_TASK,
+  onSubmitMeta: { another: false },
+  props: {} as { shift: Shift; task: Task | undefined },
+  render: function TaskFields({ form, shift, task }): ReactElement {
+    const records = useRecords((all) => all);
+    const now = useNow();
+    const { activity, unit, equipmentId } = useStore(form.store, (state) => state.values);
+    const { places, operators, units } = useTaskChoices(shift, activity, task);
+    const fixed = task && isWorkFixed(shift, task);
+    const outage = outageOf(records, equipmentId);
+
+    /** Fills in what follows from a new task's place and activity, but never over the planner's own entry. */
+    function suggest(): void {
+      if (task) return;
+      const { values } = form.state;
+      const chosen = form.getFieldMeta('activity')?.isDirty ? values.activity : undefined;
+      const suggestion = suggestionFor(records, { shift, now, placeId: values.placeId, chosen });
+      // 250 is no suggestion once tonnes have become loads.
+      if (form.getFieldMeta('unit')?.isDirty && values.unit !== suggestion.unit) suggestion.targetQty = '';
+      for (const name of ['activity', 'unit', 'targetQty', 'countsAsAdvance'] as const) {
+        if (form.getFieldMeta(name)?.isDirty) continue;
+        form.setFieldValue(name, suggestion[name], { dontUpdateMeta: true, dontRunListeners: true });
+      }
+    }
+
+    function suggestUnit({ value: operatorId }: { value?: string | null }): void {
+      if (task || !operatorId || form.getFieldMeta('equipmentId')?.isDirty) return;
+      form.setFieldValue('equipmentId', usualUnitId(records, operatorId, activity), { dontUpdateMeta: true });
+    }
+
+    return (
+      <>
+        <form.AppField name="placeId" listeners={{ onChange: suggest }}>
+          {(field) => <field.Chooser label="Place" choices={places} disabled={fixed} />}
+        </form.AppField>
+        <form.AppField name="activity" listeners={{ onChange: suggest }}>
+          {(field) => (
+            <field.Picker
+              label="Activity"
+              hint={fixed ? 'For other work or another place, cancel this task and add a new one' : undefined}
+              options={ACTIVITY_OPTIONS}
+              disabled={fixed}
+            />
+          )}
+        </form.AppField>
+        <Row wrap gap={12} align="flex-start">
+          <View style={styles.half}>
+            <form.AppField name="targetQty">{(field) => <field.Number label="Target" />}</form.AppField>
+          </View>
+          <View style={styles.half}>
+            <form.AppField name="unit" listeners={{ onChange: suggest }}>
+              {(field) => <field.Picker label="Measured in" options={MEASURE_OPTIONS} disabled={fixed} />}
+            </form.AppField>
+          </View>
+        </Row>
+        <form.AppField name="countsAsAdvance">
+          {(field) =>
+            unit === 'm' && (
+              <SwitchRow
+                label="Counts as advance"
+                description="Count a round’s metres once: on its drill or on its blast"
+                value={field.state.value ?? false}
+                onChange={field.handleChange}
+              />
+            )
+          }
+        </form.AppField>
+        <form.AppField name="operatorId" listeners={{ onChange: suggestUnit }}>
+          {(field) => (
+            <field.Chooser
+              label="Operator"
+              hint={operators.length === 0 ? 'A Manager invites operators in Mine Setup' : undefined}
+              choices={operators}
+              noneLabel="No operator yet"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="equipmentId">
+          {(field) => <field.Chooser label="Unit" choices={units} noneLabel="No unit" />}
+        </form.AppField>
+        {!!outage && (
+          <Callout tone="ochre" title={outage} message="Choose another, or confirm this one when asked." />
+        )}
+        <form.AppField name="priority">
+          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITIES} />}
+        </form.AppField>
+      </>
+    );
+  },
+});
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { matchesSearch } from '../../../../domain/matchesSearch';
+import { inPlanOrder, type PlanRow } from '../../../../domain/plan/rows';
+import type { Task } from '../../../../domain/records';
+import { isFinished } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { Gutter } from '../../../components/Gutter';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import type { Navigation } from '../../../navigation/routes';
+import { space } from '../../../theme/theme';
+import { TaskRow } from './TaskRow';
+
+interface TaskListProps {
+  rows: readonly PlanRow[];
+  /** Left out, the plan is read-only. */
+  onEdit?: (task: Task) => void;
+  hero: ReactNode;
+  /** Goes between the hero and the tasks. */
+  children: ReactNode;
+}
+
+const SEARCH_ABOVE = 8;
+
+export function TaskList({ rows, onEdit, hero, children }: TaskListProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const [typed, setTyped] = useState('');
+  const [warnedOnly, setWarnedOnly] = useState(false);
+  const query = useDeferredValue(typed);
+
+  const ordered = useMemo(() => inPlanOrder(rows), [rows]);
+  const found = useMemo(
+    () =>
+      ordered.filter(
+        ({ task, place, operator, unitCode, warnings }) =>
+          (!warnedOnly || warnings.length > 0) &&
+          matchesSearch(query, place, label(task.activity), operator, unitCode),
+      ),
+    [ordered, query, warnedOnly],
+  );
+
+  // A task that cannot be edited opens its place, which has its reports and corrections.
+  function open(task: Task): void {
+    if (onEdit && !isFinished(task.status)) onEdit(task);
+    else navigation.navigate('PlaceDetail', { placeId: task.placeId, shiftId: task.shiftId });
+  }
+
+  const header = (
+    <>
+      {hero}
+      <Gutter style={styles.header}>
+        {children}
+        {(rows.length > SEARCH_ABOVE || typed !== '' || warnedOnly) && (
+          <Row wrap>
+            <View style={styles.search}>
+              <SearchField label="Search tasks" value={typed} onChangeText={setTyped} />
+            </View>
+            <Chip
+              label="Warnings"
+              icon="warning"
+              tone="ochre"
+              selected={warnedOnly}
+              onPress={() => setWarnedOnly(!warnedOnly)}
+            />
+          </Row>
+        )}
+        {found.length === 0 && rows.length > 0 && (
+          <AppText soft>
+            {query.trim()
+              ? `Nothing matches “${query.trim()}”. Try fewer letters.`
+              : 'No task has a warning.'}
+          </AppText>
+        )}
+      </Gutter>
+    </>
+  );
+
+  return (
+    <FlashList
+      {...pull}
+      data={found}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Gutter style={styles.row}>
+          <TaskRow row={item} onPress={() => open(item.task)} />
+        </Gutter>
+      )}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space[12], paddingTop: space[12], paddingBottom: space[8] },
+  search: { flexGrow: 1, flexBasis: 140 },
+  row: { paddingVertical: space[4] },
+  list: { paddingBottom: space[24] },
+});
