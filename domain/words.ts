@@ -62,3 +62,8 @@ export function formatDuration(minutes: number): string {
   if (hours < 48) return whole % 60 ? `${hours} h ${whole % 60} min` : `${hours} h`;
   return hours % 24 ? `${Math.floor(hours / 24)} d ${hours % 24} h` : `${hours / 24} d`;
 }
+
+/** "87.5%", or a dash for a figure with nothing to divide by. */
+export function formatPercent(percent: number | null): string {
+  return percent === null ? '–' : `${formatNumber(percent, 1)}%`;
+}
