@@ -1,6 +1,7 @@
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { shiftStateAt } from '../shifts';
+import { minutesWorked } from '../taskLog';
 import { compareInstants, type Instant } from '../time';
 import { isFinished } from '../vocabulary';
 
@@ -17,6 +18,8 @@ export interface Agenda {
   toDo: ShiftTasks[];
   /** Done and cancelled tasks, latest first. */
   finished: Task[];
+  /** How the foremost shift is going: tasks left and done, and the minutes worked on them. */
+  score: { left: number; done: number; minutes: number };
 }
 
 const WHEN_ORDER = { running: 0, ended: 1, next: 2 };
@@ -53,6 +56,14 @@ function taskInHand(tasks: readonly Task[]): Task | undefined {
   return running ?? (last?.pausedBy === 'delay' ? last : undefined);
 }
 
+function scoreOf(tasks: readonly Task[], now: Instant): Agenda['score'] {
+  return {
+    left: tasks.filter(({ status }) => !isFinished(status)).length,
+    done: tasks.filter(({ status }) => status === 'done').length,
+    minutes: tasks.reduce((sum, task) => sum + minutesWorked(task, now), 0),
+  };
+}
+
 /** What My Tasks lists. It follows shifts, so a night's work does not vanish at midnight. */
 export function agendaOf(records: Records, operatorId: string, now: Instant): Agenda {
   const groups = shiftsInView(records, operatorId, now);
@@ -67,11 +78,6 @@ export function agendaOf(records: Records, operatorId: string, now: Instant): Ag
     finished: tasks
       .filter((task) => isFinished(task.status))
       .sort((a, b) => compareInstants(b.finishedAt ?? b.updatedAt, a.finishedAt ?? a.updatedAt)),
+    score: scoreOf(groups[0]?.tasks ?? [], now),
   };
-}
-
-/** A task left running in a shift that has since closed is not running, even before the server says so. */
-export function runningTask(records: Records, operatorId: string, now: Instant): Task | undefined {
-  const { inHand } = agendaOf(records, operatorId, now);
-  return inHand?.status === 'in_progress' ? inHand : undefined;
 }

@@ -1,21 +1,11 @@
 import type { DelayEvent } from '../records';
 import type { Records } from '../RecordStore';
-import { shiftStateAt } from '../shifts';
-import { compareInstants, type Instant } from '../time';
+import { compareInstants } from '../time';
 
-/**
- * A person's delay and fault reports in shifts that have not closed: open ones first, then the latest.
- * One left open ends with its shift, whether or not the device has heard so.
- */
-export function ownReports(records: Records, userId: string, now: Instant): DelayEvent[] {
+/** A person's delay and fault reports in shifts that have not closed, latest first. Pauses are not among them. */
+export function ownReports(records: Records, userId: string): DelayEvent[] {
   return records
     .where('delay', 'reportedBy', userId)
-    .flatMap((delay) => {
-      const shift = records.get('shift', delay.shiftId);
-      if (delay.taskId || !shift || shiftStateAt(shift, now) === 'closed') return [];
-      return delay.endAt || now < shift.endAt ? delay : { ...delay, endAt: shift.endAt };
-    })
-    .sort(
-      (a, b) => Number(a.endAt !== null) - Number(b.endAt !== null) || compareInstants(b.startAt, a.startAt),
-    );
+    .filter((delay) => !delay.taskId && records.get('shift', delay.shiftId)?.state !== 'closed')
+    .sort((a, b) => compareInstants(b.startAt, a.startAt));
 }

@@ -1,3 +1,4 @@
+import { tidy } from '../quantity';
 import type { Equipment, Task, TaskEntry } from '../records';
 import { isRadio } from '../taskLog';
 import { formatQuantity } from '../words';
@@ -20,11 +21,6 @@ export function tallyStep(
   return unit === 't' || unit === 'm' ? null : { qty: 1, words: `+ ${formatQuantity(1, unit)}` };
 }
 
-/** Rounded at each step, or three loads of 10.2 t would come to 30.599999999999998. */
-export function addQuantities(a: number, b: number): number {
-  return Math.round((a + b) * 1e6) / 1e6;
-}
-
 export function ownTotal(task: Pick<Task, 'credits'>, operatorId: string): number {
   return task.credits.find((credit) => credit.operatorId === operatorId)?.qty ?? 0;
 }
@@ -32,7 +28,7 @@ export function ownTotal(task: Pick<Task, 'credits'>, operatorId: string): numbe
 /** What other operators did on the task, before or after a handover. */
 export function othersTotal(task: Pick<Task, 'credits'>, operatorId: string): number {
   return task.credits.reduce(
-    (sum, credit) => (credit.operatorId === operatorId ? sum : addQuantities(sum, credit.qty)),
+    (sum, credit) => (credit.operatorId === operatorId ? sum : tidy(sum + credit.qty)),
     0,
   );
 }
@@ -53,7 +49,7 @@ export function undoTotal(
     latest[isRadio(entry) ? 'radio' : 'own'] = entry.qty;
     const total = Math.max(latest.own, latest.radio);
     const before = trail[trail.length - 1] ?? 0;
-    const tapped = step !== null && total === addQuantities(before, step.qty);
+    const tapped = step !== null && total === tidy(before + step.qty);
     if (total === trail[trail.length - 2] && !tapped) trail.pop();
     else if (total !== before) trail.push(total);
   }

@@ -1,16 +1,12 @@
-import type { Attendance, Shift } from '../records';
+import type { Shift } from '../records';
 import type { Records } from '../RecordStore';
+import { realClockOut } from '../rules/attendance';
 import { clockInShift, shiftStateAt } from '../shifts';
 import { compareInstants, minutesBetween, type Instant } from '../time';
 
 export type TimeClock =
   | { state: 'not_in'; shift: Shift | undefined }
   | { state: 'in' | 'out'; shift: Shift; attendanceId: string; since: Instant; minutes: number };
-
-/** The automatic clock-out at a shift's end only stands in for a real one, which can still be made. */
-function realClockOut({ clockOut, autoClosed }: Attendance): Instant | null {
-  return autoClosed ? null : clockOut;
-}
 
 /** Whether a person is clocked in, since when, and their hours in that shift so far. */
 export function timeClockOf(records: Records, userId: string, now: Instant): TimeClock {

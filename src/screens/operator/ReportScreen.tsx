@@ -1,0 +1,145 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import * as v from 'valibot';
+import { agendaOf } from '../../../domain/operator/agenda';
+import { ownReports } from '../../../domain/operator/ownReports';
+import { delayCreate } from '../../../domain/payloads';
+import type { DelayEvent } from '../../../domain/records';
+import type { DelayCategory } from '../../../domain/vocabulary';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { CanItRun } from '../../components/CanItRun';
+import { Field } from '../../components/Field';
+import { Hero } from '../../components/Hero';
+import { ReasonTiles } from '../../components/ReasonTiles';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../components/Toast';
+import { useAppForm } from '../../components/useAppForm';
+import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
+import { useUser } from '../../hooks/useUser';
+import { ReportCard } from './report/ReportCard';
+import { useReportOptions } from './report/useReportOptions';
+import { useSave } from './useSave';
+import { idField, noteField } from '../../../domain/fields';
+
+const schema = v.object({
+  category: v.pipe(v.nullable(v.string()), delayCreate.entries.category),
+  equipmentId: v.nullable(idField),
+  placeId: v.nullable(idField),
+  note: noteField,
+});
+
+type Report = v.InferOutput<typeof delayCreate>;
+
+export function ReportScreen(): ReactElement {
+  const { id } = useUser();
+  const now = useNow();
+  const save = useSave();
+  const toast = useToast();
+  const scroller = useRef<ScrollView>(null);
+  const reports = useRecords((records) => ownReports(records, id));
+  const working = useRecords((records) => {
+    const { inHand } = agendaOf(records, id, now);
+    return { equipmentId: inHand?.equipmentId ?? null, placeId: inHand?.placeId ?? null };
+  });
+  const units = useReportOptions('equipment', working.equipmentId);
+  const places = useReportOptions('place', working.placeId);
+  const [breakdown, setBreakdown] = useState<{ report: Report; unitCode: string }>();
+  const [refusal, setRefusal] = useState<string>();
+
+  const form = useAppForm({
+    // The form follows the task in hand until it is touched, and from then on keeps what it holds.
+    defaultValues: { category: null as string | null, ...working, note: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    listeners: { onChange: () => setRefusal(undefined) },
+    // The field at fault may be out of view.
+    onSubmitInvalid: ({ value }) => toast(v.safeParse(schema, value).issues?.[0].message ?? '', 'ochre'),
+    async onSubmit({ value }) {
+      const report = v.parse(schema, value);
+      const unitCode = units.find((unit) => unit.value === report.equipmentId)?.label;
+      Keyboard.dismiss();
+      if (report.category === 'breakdown' && unitCode) setBreakdown({ report, unitCode });
+      else await send(report);
+    },
+  });
+
+  async function send(payload: Report): Promise<void> {
+    setBreakdown(undefined);
+    const failure = await save([{ entity: 'delay', op: 'create', payload }]);
+    setRefusal(failure);
+    if (failure) return;
+    form.reset();
+    toast('Report saved');
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
+  const listed = (title: string, some: DelayEvent[]): ReactElement | false =>
+    some.length > 0 && (
+      <>
+        <SectionHeading title={title} count={some.length} />
+        {some.map((report) => (
+          <ReportCard key={report.id} report={report} now={now} />
+        ))}
+      </>
+    );
+  const open = reports.filter(({ endAt }) => !endAt);
+  const ended = reports.filter(({ endAt }) => endAt);
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      hero={<Hero title="Report" subtitle="A delay or a fault" />}
+      footer={
+        <>
+          {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+          <Button size="glove" icon="paper-plane" label="Send report" onPress={() => form.handleSubmit()} />
+        </>
+      }
+    >
+      {listed('Still open', open)}
+      {open.length > 0 && <SectionHeading title="New report" />}
+      <Row wrap align="flex-start">
+        <View style={styles.unit}>
+          <form.AppField name="equipmentId">
+            {(field) => <field.Picker label="Unit" placeholder="No unit" options={units} />}
+          </form.AppField>
+        </View>
+        <View style={styles.place}>
+          <form.AppField name="placeId">
+            {(field) => <field.Picker label="Place" placeholder="No place" options={places} />}
+          </form.AppField>
+        </View>
+      </Row>
+      <form.AppField name="category">
+        {({ state, handleChange }) => (
+          <Field label="Category" error={state.meta.errors[0]?.message}>
+            <ReasonTiles value={state.value as DelayCategory | null} onChoose={handleChange} />
+          </Field>
+        )}
+      </form.AppField>
+      <form.AppField name="note">
+        {(field) => <field.Text multiline label="What happened (optional)" />}
+      </form.AppField>
+      {listed('Earlier this shift', ended)}
+      {breakdown && (
+        <Sheet title="Breakdown" onClose={() => setBreakdown(undefined)}>
+          <CanItRun
+            unitCode={breakdown.unitCode}
+            onAnswer={(answer) => send({ ...breakdown.report, ...answer })}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { flexGrow: 2, flexBasis: 110 },
+  place: { flexGrow: 3, flexBasis: 170 },
+});

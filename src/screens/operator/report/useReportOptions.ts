@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { compareNames } from '../../../../domain/board/names';
+import { useRecords } from '../../../hooks/useRecords';
+
+interface Option {
+  value: string;
+  label: string;
+}
+
+/** The units or places that a report can name. An archived one is offered only while a task is still on it. */
+export function useReportOptions(entity: 'equipment' | 'place', inUseId: string | null): Option[] {
+  const all = useRecords((records) => records.all(entity));
+  return useMemo(
+    () =>
+      all
+        .filter(({ id, archived }) => !archived || id === inUseId)
+        .map((record) => ({ value: record.id, label: 'code' in record ? record.code : record.name }))
+        .sort((a, b) => compareNames(a.label, b.label)),
+    [all, inUseId],
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Briefing } from '../../../../domain/operator/briefing';
+import { formatNumber, formatQuantity } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { touch } from '../../../theme/theme';
+
+interface TaskProgressProps {
+  briefing: Briefing;
+  large: boolean;
+  onType: (() => void) | undefined;
+}
+
+export function TaskProgress({ briefing: { task }, large, onType }: TaskProgressProps): ReactElement {
+  const done = task.actualQty ?? 0;
+  const reached = done > 0 && done >= task.targetQty;
+  return (
+    <Row gap={12} style={large && styles.large}>
+      <Stack gap={4} grow>
+        <AppText variant={large ? 'display' : 'heading'}>
+          {formatNumber(done)}
+          <AppText variant={large ? 'heading' : 'body'} soft>
+            {` of ${formatQuantity(task.targetQty, task.unit)}`}
+          </AppText>
+        </AppText>
+        <ProgressBar
+          label="Progress"
+          value={done}
+          max={task.targetQty}
+          thick={large}
+          tone={reached ? 'moss' : 'brand'}
+        />
+      </Stack>
+      {onType && <IconButton kind="outline" icon="keypad" label="Type my total" onPress={onType} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ large: { minHeight: touch.normal } });

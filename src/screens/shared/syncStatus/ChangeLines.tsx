@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Instant } from '../../../../domain/time';
+import { AppText } from '../../../components/AppText';
+import { Stack } from '../../../components/Stack';
+import { useClock } from '../../../hooks/useClock';
+import { useMine } from '../../../hooks/useMine';
+import { moment } from './moment';
+
+interface ChangeLinesProps {
+  change: { summary: string; createdAt: Instant };
+}
+
+/** What a change did, when it was tapped, and what was typed into it. */
+export function ChangeLines({ change }: ChangeLinesProps): ReactElement {
+  const mine = useMine();
+  const now = useClock();
+  const [heading, ...typed] = change.summary.split('\n');
+  return (
+    <Stack gap={4}>
+      <AppText variant="strong">{heading}</AppText>
+      <AppText>{[moment(mine, change.createdAt, now()), ...typed].join(' · ')}</AppText>
+    </Stack>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { minutesBetween, type Instant } from '../../../../domain/time';
+import { formatDuration } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { useMine } from '../../../hooks/useMine';
+import { useNow } from '../../../hooks/useNow';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { moment } from './moment';
+import { syncHeadline } from './syncHeadline';
+
+function countdown(to: Instant, now: Instant): string {
+  const minutes = minutesBetween(now, to);
+  if (minutes === 0) return 'Now';
+  return `In ${minutes < 1 ? `${Math.ceil(minutes * 60)} s` : formatDuration(Math.round(minutes))}`;
+}
+
+function Fact({ name, value }: { name: string; value: string }): ReactElement {
+  return (
+    <Row accessible wrap spread>
+      <AppText soft>{name}</AppText>
+      <AppText variant="strong">{value}</AppText>
+    </Row>
+  );
+}
+
+export function SyncSummary(): ReactElement {
+  const mine = useMine();
+  const now = useNow(1000);
+  const status = useSyncStatus();
+  const { lastSyncAt, nextTryAt, lastError, signInBy } = status;
+  const { title, advice, tone, icon } = syncHeadline(status);
+  return (
+    <Card label="Sync">
+      <Row gap={12}>
+        <IconTile icon={icon} tone={tone} />
+        <AppText role="heading" aria-level={2} variant="title">
+          {title}
+        </AppText>
+      </Row>
+      <AppText>{advice}</AppText>
+      {!!signInBy && (
+        <Callout
+          tone="ochre"
+          title={`Find signal by ${moment(mine, signInBy, now)}`}
+          message="After that you must sign in again to go on. Your changes are kept either way."
+        />
+      )}
+      <Divider />
+      <Fact name="Last good sync" value={lastSyncAt ? moment(mine, lastSyncAt, now) : 'Not yet'} />
+      {!!nextTryAt && <Fact name="Next try" value={countdown(nextTryAt, now)} />}
+      {!!lastError && <Fact name="Last error" value={lastError} />}
+      <Button size="glove" icon="sync" label="Sync now" busy={status.busy} onPress={status.syncNow} />
+    </Card>
+  );
+}
