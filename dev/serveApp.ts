@@ -1,12 +1,11 @@
 import { once } from 'node:events';
-import path from 'node:path';
 import { startTool } from './tools';
 
 /** Serves the app from an entry point's own Expo project, until Expo is stopped. */
 export async function serveApp(projectRoot: string, lan: boolean): Promise<void> {
   // Port 0 takes 8081, or the next free one, without asking.
   const expo = startTool('expo', ['start', projectRoot, '--port', '0', lan ? '--lan' : '--localhost'], {
-    env: { EXPO_NO_TYPESCRIPT_SETUP: '1', EXPO_PUBLIC_FOLDER: path.relative(projectRoot, 'public') },
+    env: { EXPO_NO_TYPESCRIPT_SETUP: '1' },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   const [code] = await once(expo, 'exit');

@@ -33,6 +33,7 @@ export async function playDemo(
   const signIn = (person: number): Promise<User> =>
     site.signIn(demoPerson(options, person).email, options.timeZone);
   const manager = await signIn(0);
+  await site.passTime(manager);
   let records = await site.read(manager);
 
   async function playShift(shift: Shift): Promise<void> {

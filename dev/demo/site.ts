@@ -8,6 +8,8 @@ import type { PushItem, Verdict } from '../../domain/wire';
 export interface DemoSite {
   setTime(at: Instant): void;
   signIn(email: string, timeZone: string): Promise<User>;
+  /** Does what fell due while the server was off. */
+  passTime(member: User): Promise<void>;
   push(author: User, items: PushItem[]): Promise<Verdict[]>;
   /** What that person's device would hold now. */
   read(viewer: User): Promise<Records>;

@@ -1,3 +1,4 @@
+import type { User } from '../../domain/records';
 import { instant, type Instant } from '../../domain/time';
 import type { Transport } from '../../src/services/Services';
 import { cutOffBy } from '../app/noSignal';
@@ -5,6 +6,7 @@ import { Toggle } from '../app/Toggle';
 import type { DemoOptions } from '../demo/options';
 import { playDemo, type Demo } from '../demo/playDemo';
 import type { DemoSite } from '../demo/site';
+import type { FakeOrganization } from './FakeOrganization';
 import { FakeSignIn, type Member } from './FakeSignIn';
 import { openLive } from './live';
 import { answer } from './routes';
@@ -49,15 +51,17 @@ export class FakeServer {
   /** Enters a demo mine, with a user for each role. */
   seed(options?: Partial<DemoOptions>, playedUntil?: Instant): Promise<Demo> {
     let time = this.now();
+    const organizationOf = ({ email }: User): FakeOrganization => this.member(email ?? '').organization;
     const site: DemoSite = {
       setTime: (at) => (time = at),
       signIn: async (email, timeZone) => this.signIn.admit(email, timeZone, time).user,
-      read: async ({ email }) => this.member(email ?? '').organization.records,
-      push: async ({ id, email }, items) => {
-        const { organization } = this.member(email ?? '');
+      read: async (viewer) => organizationOf(viewer).records,
+      passTime: async (member) => organizationOf(member).passTime(time),
+      push: async (author, items) => {
+        const organization = organizationOf(author);
         organization.passTime(time);
-        organization.lastHeard[id] = time;
-        return organization.receive([{ authorId: id, items }], time);
+        organization.lastHeard[author.id] = time;
+        return organization.receive([{ authorId: author.id, items }], time);
       },
     };
     return playDemo(site, time, options, playedUntil);

@@ -42,6 +42,7 @@ export async function seedDatabase(
   const site: DemoSite = {
     setTime: (at) => (time = at),
     signIn: async (email, timeZone) => (await signIn(email, timeZone)).user,
+    passTime: server.catchUp,
     push: server.push,
     read,
   };

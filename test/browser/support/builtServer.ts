@@ -4,19 +4,28 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
+import type { DemoOptions } from '../../../dev/demo/options';
 import { ROOT } from '../../../dev/environment';
+import { seedDatabase } from '../../../dev/server/seedDatabase';
 import { createTestDatabase } from '../../support/database';
 import { startTestSmtp } from '../../support/smtp';
 
 const SERVER = path.join(ROOT, 'dist/server.mjs');
 const PRELOAD = pathToFileURL(path.join(__dirname, 'shiftedDate.mjs')).href;
 
+interface Options {
+  startAt: string;
+  demo: Partial<DemoOptions> | null;
+  env: Record<string, string>;
+}
+
 export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
 
-/** The production build as a child process, on an empty database and a mail server of its own. */
-export async function startBuiltServer(startAt: string, env: Record<string, string> = {}) {
+/** The production build as a child process, on a database and a mail server of its own. */
+export async function startBuiltServer({ startAt, demo, env }: Options) {
   if (!existsSync(SERVER)) throw new Error('There is no build to test. Run `npm run build` first.');
   const [database, smtp] = await Promise.all([createTestDatabase(), startTestSmtp()]);
+  const logins = demo ? (await seedDatabase(database.url, startAt, { timeZone: 'UTC', ...demo })).logins : [];
   let offset = Date.parse(startAt) - Date.now();
 
   const child = fork(SERVER, {
@@ -65,7 +74,9 @@ export async function startBuiltServer(startAt: string, env: Record<string, stri
     smtp,
     logs,
     stop,
-    codeFor: smtp.waitForCode,
+    logins,
+    codeFor: (email: string) =>
+      smtp.inbox.flatMap(({ to, subject }) => (to.includes(email) && /\d{8}/.exec(subject)) || []).at(-1)!,
     clock: {
       now,
       iso: () => new Date(now()).toISOString(),
