@@ -6,8 +6,13 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Mines write a level as "4", "L4" or "Upper decline"; a bare number needs its word. */
+export function levelName(level: string): string {
+  return level.replace(/^(?=-?\d+$)/, 'Level ');
+}
+
 export function describePlace({ level, type }: Pick<WorkingPlace, 'level' | 'type'>): string {
-  return dotted(level.replace(/^(?=-?\d+$)/, 'Level '), label(type));
+  return dotted(levelName(level), label(type));
 }
 
 export function describeUnit({ kind, capacityT }: Pick<Equipment, 'kind' | 'capacityT'>): string {

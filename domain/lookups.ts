@@ -42,6 +42,7 @@ export const LOOKUPS = {
     editedTaskId: (entry) => (entry.action === 'assign' ? entry.taskId : null),
     equipmentId: (entry) => entry.equipmentId,
     startedBy: (entry) => (entry.action === 'start' || entry.action === 'resume' ? entry.operatorId : null),
+    keptAs: (entry) => (entry.keptAsNote ? 'note' : null),
   },
   delay: {
     shiftId: (delay) => delay.shiftId,

@@ -89,6 +89,7 @@ export const taskCreate = v.object({
 
 const step = { operatorId: reference, equipmentId: reference, at };
 export const totalFields = v.object({ qty: quantityField('Quantity'), note });
+export const correctionReason = v.pipe(noteField, v.nonEmpty('Give the reason for the correction'));
 
 export const taskUpdate = v.variant(
   'action',
@@ -102,7 +103,7 @@ export const taskUpdate = v.variant(
     v.object({
       action: v.literal('correct'),
       qty: quantityField('Quantity'),
-      note: v.pipe(noteField, v.nonEmpty('Give the reason for the correction')),
+      note: correctionReason,
     }),
   ],
   'That is not something a task can do',

@@ -6,7 +6,7 @@ export function personName(records: Records, userId: string | null): string {
   return records.get('user', userId)?.displayName ?? (userId ? 'someone who has left' : 'nobody');
 }
 
-function placeName(records: Records, placeId: string): string {
+export function placeName(records: Records, placeId: string): string {
   return records.get('place', placeId)?.name ?? 'a deleted place';
 }
 

@@ -64,12 +64,12 @@ describe('ranking units', () => {
 
     const work = { shiftId: mine.shift.id, activity: 'muck' as const, taskIds: [stranded] };
     expect(lines(rankUnits(mine.records, work, mine.at('08:25')))).toEqual([
-      'LH-9: Loader, 14 t · Available',
-      'LH-10: Loader, 14 t · Available',
-      'LH-02: Loader, 14 t · With Ama at Heading 2',
-      'TR-01: Truck, 40 t · Available',
+      'LH-9: Loader · 14 t · Available',
+      'LH-10: Loader · 14 t · Available',
+      'LH-02: Loader · 14 t · With Ama at Heading 2',
+      'TR-01: Truck · 40 t · Available',
       'DJ-01: Drill jumbo · Available',
-      'LH-01: Loader, 14 t · Down for 25 min: Hose',
+      'LH-01: Loader · 14 t · Down for 25 min: Hose',
     ]);
   });
 });

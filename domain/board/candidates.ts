@@ -1,10 +1,11 @@
+import { describeUnit, dotted } from '../descriptions';
 import { mineTime } from '../mineTime';
 import type { Equipment, Task, User } from '../records';
 import type { Records } from '../RecordStore';
 import { personName, placeName, taskTitle } from '../taskWords';
 import { minutesBetween, type Instant } from '../time';
 import { isFinished, isOutOfService, type Activity, type EquipmentKind } from '../vocabulary';
-import { counted, formatDuration, formatQuantity, label } from '../words';
+import { counted, formatDuration, label } from '../words';
 import { compareNames } from './names';
 
 /** The work that needs a person or a unit. */
@@ -24,8 +25,6 @@ export interface Candidate {
   /** A person's name or a unit's code. */
   name: string;
   standing: Standing;
-  /** The standing in a word or two, for a badge. */
-  badge: string;
   reason: string;
 }
 
@@ -48,10 +47,6 @@ function bestFirst(ranked: Ranked[]): Candidate[] {
   return ranked
     .sort((a, b) => byRank(a, b) || compareNames(a.candidate.name, b.candidate.name))
     .map(({ candidate }) => candidate);
-}
-
-function joined(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** What else a person or unit has to do. Work under way matters only to a shift that has begun. */
@@ -87,14 +82,13 @@ function rankOperator(records: Records, person: User, work: Work, now: Instant):
 
   const away = begun && !clockedIn;
   const standing = running ? 'busy' : away ? 'away' : waiting.length > 0 ? 'booked' : 'free';
-  const badge = { busy: 'Busy', away: 'Not here', booked: counted(waiting.length, 'task'), free: 'Free' };
   const absence = left && mine ? `Clocked out at ${mineTime(mine, left)}` : 'Not clocked in';
   const reason = running
-    ? joined(
+    ? dotted(
         `Working: ${taskTitle(records, running)}`,
         waiting.length > 0 && `${waiting.length} more waiting`,
       )
-    : joined(
+    : dotted(
         clockedIn ? 'Clocked in' : away && absence,
         !clockedIn && crew && (rostered ? `${crew}, rostered` : crew),
         waiting.length > 0 ? waitingWords(records, waiting) : !away && 'No other tasks',
@@ -103,7 +97,7 @@ function rankOperator(records: Records, person: User, work: Work, now: Instant):
   // Before a shift begins nobody has clocked in, so the roster is the best guide to who will be there.
   const unexpected = Number(!clockedIn && !running && !rostered);
   return {
-    candidate: { id: person.id, name: person.displayName, standing, badge: badge[standing], reason },
+    candidate: { id: person.id, name: person.displayName, standing, reason },
     rank: [unexpected, STANDINGS.indexOf(standing), waiting.length],
   };
 }
@@ -119,7 +113,7 @@ function unitStanding(
   unit: Equipment,
   work: Work,
   now: Instant,
-): { standing: Standing; badge: string; holder: string | null; load: number } {
+): { standing: Standing; holder: string | null; load: number } {
   const shift = records.get('shift', work.shiftId);
   const begun = shift !== undefined && shift.startAt <= now;
   const { running, waiting } = otherWork(records.where('task', 'equipmentId', unit.id), work, begun);
@@ -130,20 +124,20 @@ function unitStanding(
   ].join(': ');
 
   if (isOutOfService(unit.status)) {
-    return { standing: 'out_of_service', badge: label(unit.status), holder: said, load };
+    return { standing: 'out_of_service', holder: said, load };
   }
   const started = running ?? waiting.find((task) => task.status === 'paused');
   if (started) {
     const who = started.operatorId ? `With ${personName(records, started.operatorId)}` : 'Held';
     const holder = `${who} at ${placeName(records, started.placeId)}${running ? '' : ', paused'}`;
-    return { standing: 'busy', badge: label('in_use'), holder, load };
+    return { standing: 'busy', holder, load };
   }
   if (begun && unit.status === 'in_use' && unit.statusEventId) {
-    return { standing: 'busy', badge: label('in_use'), holder: said, load };
+    return { standing: 'busy', holder: said, load };
   }
   return load > 0
-    ? { standing: 'booked', badge: counted(load, 'task'), holder: waitingWords(records, waiting), load }
-    : { standing: 'free', badge: label('available'), holder: label('available'), load };
+    ? { standing: 'booked', holder: waitingWords(records, waiting), load }
+    : { standing: 'free', holder: label('available'), load };
 }
 
 /**
@@ -158,13 +152,10 @@ export function rankUnits(records: Records, work: Work, now: Instant): Candidate
   const units = records.all('equipment').filter((unit) => !unit.archived);
   return bestFirst(
     units.map((unit) => {
-      const { standing, badge, holder, load } = unitStanding(records, unit, work, now);
-      const kind = unit.capacityT
-        ? `${label(unit.kind)}, ${formatQuantity(unit.capacityT, 't')}`
-        : label(unit.kind);
+      const { standing, holder, load } = unitStanding(records, unit, work, now);
       const misfit = kindsInUse.has(unit.kind) ? 0 : (suitable?.includes(unit.kind) ?? true) ? 1 : 2;
       return {
-        candidate: { id: unit.id, name: unit.code, standing, badge, reason: joined(kind, holder) },
+        candidate: { id: unit.id, name: unit.code, standing, reason: dotted(describeUnit(unit), holder) },
         rank: [Number(standing === 'out_of_service'), misfit, STANDINGS.indexOf(standing), load],
       };
     }),

@@ -92,9 +92,3 @@ export function sieve(
     return kept.length > 0 || standsAlone ? kept : null;
   };
 }
-
-/** Mines write a level as "4", "L4" or "Upper decline"; a bare number needs its word. */
-export function levelName(level: string): string {
-  if (!level) return 'No level';
-  return /^-?[\d.,]+$/.test(level) ? `Level ${level}` : level;
-}

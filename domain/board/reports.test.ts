@@ -18,7 +18,12 @@ it('tells what happened at a place in plain words, newest first', () => {
   const cancel = mine.act(mine.supervisor, task, '09:00', 'cancel');
   mine.act(ben, task, '09:10', 'complete', { qty: 9 });
 
-  const reports = placeReports(mine.records, placeId, () => true, new Set([cancel.id]));
+  const reports = placeReports(
+    mine.records,
+    { shiftId: mine.shift.id, when: 'current' },
+    placeId,
+    new Set([cancel.id]),
+  );
   expect(
     reports.map(({ text, note, remarks }) => [text, note, ...remarks].filter(Boolean).join(' | ')),
   ).toEqual([

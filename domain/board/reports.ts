@@ -7,6 +7,7 @@ import type { TaskAction } from '../vocabulary';
 import { formatDuration, formatQuantity, label } from '../words';
 import { unitCode } from './names';
 import type { Queued } from './orders';
+import { isInHistory, type BoardScope } from './scope';
 
 /** One thing that happened at a place, in plain words. */
 export interface PlaceReport {
@@ -122,14 +123,16 @@ function freeReport(records: Records, delay: DelayEvent): PlaceReport {
 /** Everything reported or changed at a place in some shifts, newest first. */
 export function placeReports(
   records: Records,
+  scope: BoardScope,
   placeId: string,
-  inShift: (shiftId: string) => boolean,
   queued: Queued,
 ): PlaceReport[] {
-  const tasks = records.where('task', 'placeId', placeId).filter(({ shiftId }) => inShift(shiftId));
+  const tasks = records
+    .where('task', 'placeId', placeId)
+    .filter(({ shiftId }) => isInHistory(scope, shiftId));
   const delays = records
     .where('delay', 'placeId', placeId)
-    .filter(({ shiftId, taskId }) => !taskId && inShift(shiftId));
+    .filter(({ shiftId, taskId }) => !taskId && isInHistory(scope, shiftId));
   return tasks
     .flatMap((task) => taskReports(records, task, queued))
     .concat(delays.map((delay) => freeReport(records, delay)))

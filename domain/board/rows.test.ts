@@ -73,11 +73,10 @@ describe('the board’s rows', () => {
 
   it('follow the shift change, keeping work that is under way until its shift closes', () => {
     const { mine, heading, view } = smallMine();
-    const day = mine.shift.id;
     mine.clock('18:05');
     expect(view().scope).toEqual({ shiftId: mine.shift.id, when: 'current' });
     expect(placeRow(mine.records, heading, view())?.tasks).toMatchObject([
-      { shiftId: day, status: 'in_progress' },
+      { otherShift: 'Day shift', status: 'in_progress' },
     ]);
     mine.clock('20:00');
     expect(placeRow(mine.records, heading, view())?.tasks).toEqual([]);

@@ -77,7 +77,9 @@ export function placeRow(
   return {
     name: place.name,
     ...stage,
-    tasks: (sieve(records, scope, filter)(place, tasks) ?? []).map((task) => taskLine(records, task, queued)),
+    tasks: (sieve(records, scope, filter)(place, tasks) ?? []).map((task) =>
+      taskLine(records, scope, task, queued),
+    ),
     updatedAt: tasks.reduce((at, task) => later(task.updatedAt, at), stage.since),
   };
 }

@@ -43,6 +43,11 @@ export function isOnBoard(records: Records, scope: BoardScope, task: Task): bool
   return scope.when === 'current' && started && records.get('shift', task.shiftId)?.state !== 'closed';
 }
 
+/** The current board tells a place's story as far back as the device holds it; any other, that shift's part. */
+export function isInHistory(scope: BoardScope, shiftId: string): boolean {
+  return scope.when === 'current' || shiftId === scope.shiftId;
+}
+
 export function boardTasks(records: Records, scope: BoardScope): Task[] {
   const others = scope.when === 'current' ? unclosedShifts(records).map(({ id }) => id) : [];
   return Array.from(new Set([scope.shiftId, ...others]))

@@ -1,3 +1,4 @@
+import { shiftName } from '../mineTime';
 import type { DelayEvent, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { personName } from '../taskWords';
@@ -6,8 +7,9 @@ import { isFinished, isOutOfService, type EquipmentStatus } from '../vocabulary'
 import { label } from '../words';
 import { unitCode } from './names';
 import { ordersOn, type Order, type Queued } from './orders';
+import type { BoardScope } from './scope';
 
-type Shown = 'id' | 'shiftId' | 'activity' | 'status' | 'priority' | 'targetQty' | 'unit' | 'operatorId';
+type Shown = 'id' | 'activity' | 'status' | 'targetQty' | 'unit' | 'operatorId';
 
 /** A task as the board shows it, in plain values, so that a row can tell whether anything changed. */
 export interface TaskLine extends Pick<Task, Shown> {
@@ -19,7 +21,9 @@ export interface TaskLine extends Pick<Task, Shown> {
   /** Why a paused task is paused, and since when. */
   pause: { reason: string; since: Instant | null } | null;
   orders: Order[];
-  updatedAt: Instant;
+  closed: boolean;
+  /** The name of its shift, when that is not the one on screen. */
+  otherShift: string | null;
 }
 
 const PAUSE_REASONS: Record<NonNullable<Task['pausedBy']>, string> = {
@@ -42,24 +46,25 @@ function pauseOf(records: Records, task: Task): TaskLine['pause'] {
   return { reason: PAUSE_REASONS[task.pausedBy ?? 'delay'], since };
 }
 
-export function taskLine(records: Records, task: Task, queued: Queued): TaskLine {
-  const { id, shiftId, activity, status, priority, targetQty, unit, operatorId, equipmentId, updatedAt } =
-    task;
-  const unitStatus = records.get('equipment', equipmentId)?.status;
+export function taskLine(records: Records, scope: BoardScope, task: Task, queued: Queued): TaskLine {
+  const { id, activity, status, targetQty, unit, operatorId, equipmentId } = task;
+  const [mine] = records.all('mine');
+  const shift = records.get('shift', task.shiftId);
+  const closed = !shift || shift.state === 'closed';
+  const unitStatus = closed || isFinished(status) ? undefined : records.get('equipment', equipmentId)?.status;
   return {
     id,
-    shiftId,
     activity,
     status,
-    priority,
     targetQty,
     unit,
     operatorId,
-    updatedAt,
+    closed,
+    otherShift: mine && shift && shift.id !== scope.shiftId ? shiftName(mine, shift) : null,
     actualQty: task.actualQty ?? 0,
     operator: operatorId && personName(records, operatorId),
     unitCode: equipmentId && unitCode(records, equipmentId),
-    unitTrouble: unitStatus && isOutOfService(unitStatus) && !isFinished(status) ? unitStatus : null,
+    unitTrouble: unitStatus && isOutOfService(unitStatus) ? unitStatus : null,
     pause: pauseOf(records, task),
     orders: ordersOn(records, task, queued),
   };

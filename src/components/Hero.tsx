@@ -9,6 +9,8 @@ import { StatStrip, type Stat } from './StatStrip';
 interface HeroProps {
   title: string;
   subtitle?: string;
+  /** Sits beside the title. */
+  badge?: ReactNode;
   action?: ReactNode;
   stats?: readonly Stat[];
   children?: ReactNode;
@@ -17,7 +19,7 @@ interface HeroProps {
 const OVERLAP = space[32];
 
 /** Continues the dark header into a home screen. */
-export function Hero({ title, subtitle, action, stats, children }: HeroProps): ReactElement {
+export function Hero({ title, subtitle, badge, action, stats, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   return (
@@ -27,9 +29,12 @@ export function Hero({ title, subtitle, action, stats, children }: HeroProps): R
           <Gutter style={styles.content}>
             <Row wrap gap={12}>
               <View style={styles.titles}>
-                <AppText role="heading" aria-level={1} variant={wide ? 'display' : 'title'}>
-                  {title}
-                </AppText>
+                <Row wrap>
+                  <AppText role="heading" aria-level={1} variant={wide ? 'display' : 'title'}>
+                    {title}
+                  </AppText>
+                  {badge}
+                </Row>
                 {!!subtitle && <AppText soft>{subtitle}</AppText>}
               </View>
               {action}

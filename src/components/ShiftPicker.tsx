@@ -33,7 +33,7 @@ function timesOf(mine: Mine, shift: Shift, now: Instant): string {
   return `${shiftTimes(mine, shift)}${shift.startAt <= now && now < shift.endAt ? ' · now' : ''}`;
 }
 
-function choiceOf(mine: Mine, shift: Shift, now: Instant): Choice {
+export function shiftChoice(mine: Mine, shift: Shift, now: Instant): Choice {
   const state = shiftStateAt(shift, now);
   return {
     id: shift.id,
@@ -86,7 +86,7 @@ export function ShiftPicker({
         <Sheet title="Choose a shift" footer={listFooter} onClose={() => setOpen(false)}>
           <Chooser
             label="Shifts"
-            choices={inOrder.map((each) => choiceOf(mine, each, now))}
+            choices={inOrder.map((each) => shiftChoice(mine, each, now))}
             value={value ?? null}
             emptyText="There are no shifts yet."
             onChoose={choose}

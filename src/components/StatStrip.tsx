@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { space, themedStyles, useWide, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
 
 export interface Stat {
   label: string;
@@ -10,6 +11,7 @@ export interface Stat {
   /** Follows the value in small type: "/ 3,100 t". */
   detail?: string;
   tone?: Tone;
+  progress?: Omit<ComponentProps<typeof ProgressBar>, 'label'>;
 }
 
 const ROOMY_FROM = 360;
@@ -21,7 +23,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.cells}>
-        {stats.map(({ label, value, detail, tone }) => (
+        {stats.map(({ label, value, detail, tone, progress }) => (
           <View key={label} accessible style={styles.cell}>
             <AppText variant={size} tone={tone} center>
               {value}
@@ -30,6 +32,11 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
             <AppText variant="caps" soft center>
               {label}
             </AppText>
+            {progress && (
+              <View style={styles.bar}>
+                <ProgressBar {...progress} label={`${label} against plan`} />
+              </View>
+            )}
           </View>
         ))}
       </View>
@@ -55,4 +62,5 @@ const useStyles = themedStyles(({ color }) => ({
     borderColor: color.rule,
   },
   detail: { letterSpacing: 0 },
+  bar: { paddingHorizontal: space[8], paddingTop: space[8] },
 }));

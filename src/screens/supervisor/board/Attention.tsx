@@ -1,0 +1,88 @@
+import { memo, use, useCallback, useState, type ReactElement } from 'react';
+import { needsAttention } from '../../../../domain/board/attention';
+import type { Records } from '../../../../domain/RecordStore';
+import { formatNumber } from '../../../../domain/words';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Stack } from '../../../components/Stack';
+import { useOverview } from '../../../hooks/useOverview';
+import { useRememberedIds } from '../../../hooks/useRememberedIds';
+import { useUser } from '../../../hooks/useUser';
+import { NowContext, useBoard } from './BoardContext';
+import { FlagRow } from './FlagRow';
+import { LostChanges } from './LostChanges';
+
+interface AttentionProps {
+  /** How many lines show before "Show more". */
+  atFirst: number;
+  onOpenPlace: (placeId: string) => void;
+}
+
+const PAGE = 20;
+const MOST_REMEMBERED = 500;
+
+export const Attention = memo(function Attention({ atFirst, onOpenPlace }: AttentionProps): ReactElement {
+  const { scope, from, queued } = useBoard();
+  const { role } = useUser();
+  const now = use(NowContext);
+  const [wavedOff, setWavedOff] = useRememberedIds('wavedOffFlags');
+  const [more, setMore] = useState(0);
+  const flags = useOverview(
+    useCallback(
+      (records: Records) => {
+        const hidden = new Set(wavedOff);
+        return needsAttention({ records, scope, role, queued, now }).filter(({ key }) => !hidden.has(key));
+      },
+      [scope, role, queued, now, wavedOff],
+    ),
+    from,
+  );
+  const waveOff = useCallback(
+    (key: string) => setWavedOff([...wavedOff, key].slice(-MOST_REMEMBERED)),
+    [wavedOff, setWavedOff],
+  );
+  const unseen = flags.length - atFirst - more;
+
+  return (
+    <Stack role="region" aria-label="Needs attention" gap={8}>
+      <SectionHeading
+        title="Needs attention"
+        count={flags.length || undefined}
+        tone={flags.length > 0 ? 'brick' : 'moss'}
+      />
+      <LostChanges />
+      <RowGroup>
+        {flags.length === 0 && (
+          <ListRow
+            icon="checkmark-circle"
+            tone="moss"
+            title="Nothing needs you"
+            description="Breakdowns, long pauses and lost orders show here."
+          />
+        )}
+        {flags.slice(0, atFirst + more).map((flag) => (
+          <FlagRow key={flag.key} flag={flag} onOpenPlace={onOpenPlace} onWaveOff={waveOff} />
+        ))}
+        {(unseen > 0 || (more > 0 && flags.length > atFirst)) && (
+          <Row>
+            {unseen > 0 && (
+              <Button
+                grow
+                kind="plain"
+                icon="chevron-down"
+                label={`${formatNumber(unseen)} more`}
+                onPress={() => setMore(more + PAGE)}
+              />
+            )}
+            {more > 0 && (
+              <Button grow kind="plain" icon="chevron-up" label="Fewer" onPress={() => setMore(0)} />
+            )}
+          </Row>
+        )}
+      </RowGroup>
+    </Stack>
+  );
+});

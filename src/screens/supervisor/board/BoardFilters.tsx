@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BoardFilter } from '../../../../domain/board/filter';
+import { levelsOf } from '../../../../domain/board/rows';
+import { levelName } from '../../../../domain/descriptions';
+import type { Records } from '../../../../domain/RecordStore';
+import { ACTIVITIES, TASK_STATUSES } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { Chip } from '../../../components/Chip';
+import { PickerField } from '../../../components/PickerField';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { useOverview } from '../../../hooks/useOverview';
+
+export type Narrowing = Pick<BoardFilter, 'search' | 'status' | 'activity' | 'level'>;
+
+interface BoardFiltersProps {
+  value: Narrowing;
+  /** There is room for the pickers beside the search. */
+  inline: boolean;
+  onChange: (value: Narrowing) => void;
+}
+
+const STATUS_OPTIONS = TASK_STATUSES.map((value) => ({ value, label: label(value) }));
+const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({ value, label: label(value) }));
+// A picker takes the empty text for "none", and no level's name can be a space.
+const NO_LEVEL = ' ';
+
+const levelOptions = (records: Records): { value: string; label: string }[] =>
+  levelsOf(records.all('place')).map((level) => ({
+    value: level || NO_LEVEL,
+    label: levelName(level) || 'No level',
+  }));
+
+export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): ReactElement {
+  const levels = useOverview(levelOptions);
+  const [unfolded, setUnfolded] = useState(false);
+  const { search, status, activity, level } = value;
+  const chosen = [status, activity, level].filter((each) => each !== null).length;
+  const change = (part: Partial<Narrowing>): void => onChange({ ...value, ...part });
+
+  return (
+    <Row wrap>
+      <View style={styles.search}>
+        <SearchField
+          label={inline ? 'Search places, people, units' : 'Search the board'}
+          value={search}
+          onChangeText={(search) => change({ search })}
+        />
+      </View>
+      {!inline && (
+        <Chip
+          icon="options"
+          label={chosen > 0 ? `Filters (${chosen})` : 'Filters'}
+          selected={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+      {(inline || unfolded) && (
+        <Row wrap align="flex-start" style={inline ? styles.beside : styles.below}>
+          <View style={styles.picker}>
+            <PickerField
+              hideLabel
+              label="Status"
+              placeholder="Any status"
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={(status) => change({ status })}
+            />
+          </View>
+          <View style={styles.picker}>
+            <PickerField
+              hideLabel
+              label="Activity"
+              placeholder="Any activity"
+              options={ACTIVITY_OPTIONS}
+              value={activity}
+              onChange={(activity) => change({ activity })}
+            />
+          </View>
+          <View style={styles.picker}>
+            <PickerField
+              hideLabel
+              label="Level"
+              placeholder="Any level"
+              options={levels}
+              value={level === '' ? NO_LEVEL : level}
+              onChange={(picked) => change({ level: picked && picked.trim() })}
+            />
+          </View>
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 150 },
+  beside: { flexBasis: 520 },
+  below: { width: '100%' },
+  picker: { flexGrow: 1, flexBasis: 140 },
+});

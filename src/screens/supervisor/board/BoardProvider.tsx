@@ -1,0 +1,97 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { scopeOf } from '../../../../domain/board/scope';
+import type { Records } from '../../../../domain/RecordStore';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { LoadingState } from '../../../components/LoadingState';
+import { Screen } from '../../../components/Screen';
+import { useOlderShift, type Read } from '../../../hooks/useHistory';
+import { useNow } from '../../../hooks/useNow';
+import { usePresence } from '../../../hooks/usePresence';
+import { useRecords } from '../../../hooks/useRecords';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useWaitingIds } from '../../../hooks/useWaiting';
+import { CommandSheet } from '../place/CommandSheet';
+import { BoardContext, NowContext, PresenceContext, type Command } from './BoardContext';
+
+interface BoardProviderProps {
+  /** Left out, the board follows the running shift. */
+  shiftId: string | undefined;
+  onLeaveShift: () => void;
+  children: ReactNode;
+}
+
+const TICK_MS = 10_000;
+
+/** Finds the shift for the board or a place. Sheets open here, above anything that a change could unmount. */
+export function BoardProvider({ shiftId, onLeaveShift, children }: BoardProviderProps): ReactElement {
+  const now = useNow(TICK_MS);
+  const presence = usePresence();
+  const queued = useWaitingIds();
+  const scope = useRecords((records) => scopeOf(records, shiftId, now));
+  const held = useRecords((records) => records.get('shift', scope?.shiftId));
+  const older = useOlderShift(held ? null : (shiftId ?? null));
+  const { data: from, unitTimes: olderUnitTimes } = older;
+  const shift = held ?? from?.get('shift', shiftId);
+  const [sheet, setSheet] = useState<{ command: Command; shiftId: string }>();
+
+  const board = useMemo(() => {
+    if (!scope || !shift) return null;
+    const open = (command: Command): void => setSheet({ command, shiftId: shift.id });
+    return { scope, shift, from, olderUnitTimes, queued, open };
+  }, [scope, shift, from, olderUnitTimes, queued]);
+
+  return (
+    <NowContext value={now}>
+      <PresenceContext value={presence}>
+        {board ? (
+          <BoardContext value={board}>{children}</BoardContext>
+        ) : (
+          <NoShift read={older} onLeave={shiftId ? onLeaveShift : undefined} />
+        )}
+        {sheet && (
+          <CommandSheet
+            {...sheet}
+            from={from}
+            onSwitch={(command) => setSheet({ ...sheet, command })}
+            onClose={() => setSheet(undefined)}
+          />
+        )}
+      </PresenceContext>
+    </NowContext>
+  );
+}
+
+function NoShift({ read, onLeave }: { read: Read<Records>; onLeave?: () => void }): ReactElement {
+  const { syncNow } = useSyncStatus();
+  if (!onLeave) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="calendar"
+          title="No shifts on this device"
+          message="They arrive with the next sync."
+          action={{ label: 'Sync now', onPress: syncNow }}
+        />
+      </Screen>
+    );
+  }
+  const failure = read.noSignal
+    ? 'Older shifts are kept on the server. Try again where there is signal.'
+    : read.error;
+  return (
+    <Screen>
+      {read.loading ? (
+        <LoadingState label="Loading the shift…" />
+      ) : (
+        <ErrorState
+          title="This shift could not be loaded"
+          message={failure ?? 'The mine has no such shift.'}
+          onRetry={read.refetch}
+        />
+      )}
+      <Button kind="outline" label="Back to the running shift" onPress={onLeave} />
+    </Screen>
+  );
+}

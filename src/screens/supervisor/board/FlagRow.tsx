@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Flag, FlagKind } from '../../../../domain/board/flag';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
+import type { Navigation } from '../../../navigation/routes';
+import { space, useTheme, type Tone } from '../../../theme/theme';
+import { useBoard } from './BoardContext';
+import { Elapsed } from './timeWords';
+
+interface FlagRowProps {
+  flag: Flag;
+  onOpenPlace: (placeId: string) => void;
+  onWaveOff: (key: string) => void;
+}
+
+const LOOKS: Record<FlagKind, { icon: IconName; tone: Tone }> = {
+  unit_down: { icon: 'build', tone: 'brick' },
+  undelivered: { icon: 'cloud-offline', tone: 'brick' },
+  unpublished: { icon: 'eye-off', tone: 'ochre' },
+  unit_restarted: { icon: 'warning', tone: 'brick' },
+  two_people: { icon: 'people', tone: 'ochre' },
+  long_pause: { icon: 'pause', tone: 'ochre' },
+  no_operator: { icon: 'person-add', tone: 'ochre' },
+  absent_operator: { icon: 'person-remove', tone: 'ochre' },
+  carried_done: { icon: 'copy', tone: 'ochre' },
+  uncounted_note: { icon: 'document-text', tone: 'ochre' },
+  open_report: { icon: 'megaphone', tone: 'ochre' },
+  idle_operator: { icon: 'person', tone: 'teal' },
+};
+
+export const FlagRow = memo(function FlagRow({ flag, onOpenPlace, onWaveOff }: FlagRowProps): ReactElement {
+  const { open } = useBoard();
+  const navigation = useNavigation<Navigation>();
+  const { key, text, detail, since, placeId, remedy, waveOff } = flag;
+  const { icon, tone } = LOOKS[flag.kind];
+  const urgent = tone === 'brick';
+  const { tint } = useTheme().tone[tone];
+
+  const words = (
+    <Row align="flex-start" gap={12}>
+      <Icon name={icon} size={22} tone={tone} />
+      <Stack gap={0} grow>
+        <AppText variant="strong">{text}</AppText>
+        {!!(since ?? detail) && (
+          <AppText variant="small" soft numberOfLines={3}>
+            {!!since && (
+              <AppText variant="smallStrong" tone={tone}>
+                <Elapsed since={since} />
+              </AppText>
+            )}
+            {since && detail ? ` · ${detail}` : detail}
+          </AppText>
+        )}
+      </Stack>
+    </Row>
+  );
+
+  return (
+    <Row role="group" aria-label={text} wrap style={[styles.row, urgent && { backgroundColor: tint }]}>
+      {placeId ? (
+        <Tappable onPress={() => onOpenPlace(placeId)} style={styles.words}>
+          {words}
+        </Tappable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      <Row wrap gap={4}>
+        {!!waveOff && (
+          <Button
+            kind={remedy ? 'plain' : 'outline'}
+            tone={remedy ? 'neutral' : tone}
+            label={waveOff}
+            onPress={() => onWaveOff(key)}
+          />
+        )}
+        {remedy && (
+          <Button
+            kind={urgent ? 'solid' : 'outline'}
+            tone={urgent ? tone : 'brand'}
+            label={remedy.label}
+            onPress={() =>
+              remedy.action === 'plan'
+                ? navigation.navigate('Plan', { shiftId: remedy.shiftId })
+                : open(remedy)
+            }
+          />
+        )}
+      </Row>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', paddingHorizontal: space[12], paddingVertical: space[8] },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, justifyContent: 'center' },
+});

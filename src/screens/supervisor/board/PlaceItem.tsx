@@ -1,0 +1,152 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BoardFilter } from '../../../../domain/board/filter';
+import { placeRow, type PlaceRow, type PlaceStage } from '../../../../domain/board/rows';
+import { counted, label } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
+import { stageIcon } from '../../../components/icons';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { statusLook } from '../../../components/statusLooks';
+import { Tappable } from '../../../components/Tappable';
+import { useRecords } from '../../../hooks/useRecords';
+import { space, themedStyles, useTheme, type Tone } from '../../../theme/theme';
+import { useBoard } from './BoardContext';
+import { columns } from './columns';
+import { TaskBlock, TaskCells } from './TaskCells';
+import { Ago, Elapsed } from './timeWords';
+
+interface PlaceItemProps {
+  placeId: string;
+  grid: boolean;
+  selected: boolean;
+  onOpen: (placeId: string) => void;
+}
+
+/** A place can have hundreds of tasks; Place Detail lists the rest. */
+const MOST_TASKS = 8;
+
+/** Watches its own place, so that a change anywhere else does not redraw it. */
+export const PlaceItem = memo(function PlaceItem({
+  filter,
+  ...item
+}: PlaceItemProps & { filter: BoardFilter }): ReactElement | null {
+  const { scope, from, queued } = useBoard();
+  const row = useRecords((records) => placeRow(records, item.placeId, { scope, filter, queued }), from);
+  return row && <PlaceView {...item} row={row} />;
+});
+
+function edgeOf({ tasks }: PlaceRow): Tone | undefined {
+  if (tasks.some(({ unitTrouble }) => unitTrouble)) return 'brick';
+  const [first] = tasks;
+  return first && first.status !== 'cancelled' ? statusLook(first.status).tone : undefined;
+}
+
+function Stage({ stage, since, lastDone }: PlaceStage): ReactElement {
+  return (
+    <Row gap={4} style={styles.shrinks}>
+      <Icon name={stageIcon(stage)} size={16} soft tone={stage === 'idle' ? undefined : 'brand'} />
+      <AppText variant="small" soft>
+        <AppText variant="smallStrong" soft={stage === 'idle'}>
+          {label(stage)}
+        </AppText>{' '}
+        {!!since && <Elapsed since={since} />}
+        {!!lastDone && `, after ${label(lastDone).toLowerCase()}`}
+      </AppText>
+    </Row>
+  );
+}
+
+const PlaceView = memo(function PlaceView({
+  placeId,
+  row,
+  grid,
+  selected,
+  onOpen,
+}: PlaceItemProps & { row: PlaceRow }): ReactElement {
+  const theme = useTheme();
+  const themed = useStyles();
+  const edge = edgeOf(row);
+  const lines = row.tasks.slice(0, MOST_TASKS);
+  const rest = row.tasks.length > MOST_TASKS && (
+    <AppText variant="small" soft>
+      and {counted(row.tasks.length - MOST_TASKS, 'more task')}
+    </AppText>
+  );
+
+  // Lines are keyed by position, so that the list can reuse a row's views for another place.
+  if (!grid) {
+    return (
+      <Card
+        edge={edge}
+        title={row.name}
+        badge={<Stage {...row} />}
+        selected={selected}
+        onPress={() => onOpen(placeId)}
+        style={styles.card}
+      >
+        {lines.map((line, i) => (
+          <Fragment key={i}>
+            {i > 0 && <Divider />}
+            <TaskBlock line={line} />
+          </Fragment>
+        ))}
+        {rest}
+        {lines.length > 0 && !!row.updatedAt && (
+          <AppText variant="small" soft>
+            Updated <Ago at={row.updatedAt} />
+          </AppText>
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Tappable
+      onPress={() => onOpen(placeId)}
+      style={[themed.row, edge === 'brick' && themed.stopped, selected && themed.selected]}
+    >
+      {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
+      <Row wrap style={[columns.place, styles.place]}>
+        <AppText variant="heading">{row.name}</AppText>
+        <Stage {...row} />
+      </Row>
+      <Stack gap={0} grow>
+        {lines.map((line, i) => (
+          <TaskCells key={i} line={line} />
+        ))}
+        {lines.length === 0 && <AppText soft>No tasks</AppText>}
+        {rest}
+      </Stack>
+      <AppText variant="small" soft style={columns.updated}>
+        {!!row.updatedAt && <Ago at={row.updatedAt} />}
+      </AppText>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space[8], marginBottom: space[8], paddingVertical: space[12] },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space[8] },
+  place: { rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+});
+
+const useStyles = themedStyles(({ color, tone }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[12],
+    paddingLeft: space[20],
+    paddingRight: space[12],
+    paddingVertical: space[4],
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.surface,
+    outlineOffset: -3,
+  },
+  stopped: { backgroundColor: tone.brick.tint },
+  selected: { boxShadow: `inset 0 0 0 2px ${tone.brand.solid}` },
+}));

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { NO_FILTER, type Focus } from '../../../../domain/board/filter';
+import type { DateRange } from '../../../../domain/figures/dateRange';
+import { EmptyState } from '../../../components/EmptyState';
+import { Gutter } from '../../../components/Gutter';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useRecords } from '../../../hooks/useRecords';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useUser } from '../../../hooks/useUser';
+import type { Navigation } from '../../../navigation/routes';
+import { space } from '../../../theme/theme';
+import { BoardFilters, type Narrowing } from './BoardFilters';
+import { FocusNote } from './FocusNote';
+import { LevelHeading } from './LevelHeading';
+import { PlaceItem } from './PlaceItem';
+import { useBoardItems, type BoardItem } from './useBoardItems';
+
+interface PlaceListProps {
+  /** Scrolls away above the filters. */
+  header: ReactNode;
+  grid: boolean;
+  focus: Focus | null;
+  range: DateRange | undefined;
+  selectedId: string | undefined;
+  onOpen: (placeId: string) => void;
+  onClearFocus: () => void;
+}
+
+const keyOf = ({ key }: BoardItem): string => key;
+const typeOf = (item: BoardItem): string => ('level' in item ? 'level' : 'place');
+// Rows arrive above the first while a search is cleared, and must not push the search out of view.
+const FREE_SCROLL = { disabled: true };
+
+export function PlaceList({
+  header,
+  grid,
+  focus,
+  range,
+  selectedId,
+  onOpen,
+  onClearFocus,
+}: PlaceListProps): ReactElement {
+  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const [typed, setTyped] = useState<Narrowing>(NO_FILTER);
+  const { items, filter, units } = useBoardItems(useDeferredValue(typed), focus);
+
+  const renderItem = useCallback(
+    ({ item }: { item: BoardItem }) => (
+      <Gutter>
+        {'level' in item ? (
+          <LevelHeading level={item.level} count={item.count} grid={grid} />
+        ) : (
+          <PlaceItem
+            placeId={item.placeId}
+            filter={filter}
+            grid={grid}
+            selected={item.placeId === selectedId}
+            onOpen={onOpen}
+          />
+        )}
+      </Gutter>
+    ),
+    [filter, grid, selectedId, onOpen],
+  );
+
+  function clear(): void {
+    setTyped(NO_FILTER);
+    if (focus) onClearFocus();
+  }
+
+  return (
+    <FlashList
+      {...pull}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <>
+          {header}
+          <Gutter style={styles.filters}>
+            {focus && <FocusNote focus={focus} range={range} units={units} onClear={onClearFocus} />}
+            <BoardFilters value={typed} inline={grid} onChange={setTyped} />
+            {items.length === 0 && <NoPlaces onClear={clear} />}
+          </Gutter>
+        </>
+      }
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FREE_SCROLL}
+    />
+  );
+}
+
+function NoPlaces({ onClear }: { onClear: () => void }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const isManager = useUser().role === 'manager';
+  const hasPlaces = useRecords((records) => records.all('place').some(({ archived }) => !archived));
+  if (hasPlaces) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No places match"
+        message="Try another shift, or fewer filters."
+        action={{ label: 'Show every place', onPress: onClear }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="location"
+      title="No working places yet"
+      message={
+        isManager
+          ? 'Each one that you add shows here, with its stage and its tasks.'
+          : 'A Manager adds them in Mine Setup.'
+      }
+      action={
+        isManager ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') } : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: space[12], paddingTop: space[16], paddingBottom: space[4] },
+  list: { paddingBottom: space[24] },
+});

@@ -1,0 +1,77 @@
+import { use, useState, type ReactElement } from 'react';
+import { laterShifts } from '../../../../domain/board/moves';
+import { carryOverRequest, remainingQty } from '../../../../domain/carryOver';
+import { outageOf } from '../../../../domain/rules/assignment';
+import { isFinished } from '../../../../domain/vocabulary';
+import { formatQuantity } from '../../../../domain/words';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Chooser } from '../../../components/Chooser';
+import { Sheet } from '../../../components/Sheet';
+import { shiftChoice } from '../../../components/ShiftPicker';
+import { useMine } from '../../../hooks/useMine';
+import { useRecords } from '../../../hooks/useRecords';
+import { NowContext } from '../board/BoardContext';
+import type { OrderSheetProps } from './OrderSheetProps';
+import { Overtaken } from './Overtaken';
+import { useOrder } from './useOrder';
+
+const SHIFTS_OFFERED = 6;
+
+export function CarrySheet({ task, title, from, onClose }: OrderSheetProps): ReactElement {
+  const mine = useMine();
+  const now = use(NowContext);
+  const { give, refusal } = useOrder(onClose);
+  const [chosenId, setChosenId] = useState<string>();
+  const { shifts, into, request, outage } = useRecords((records) => {
+    const shifts = laterShifts(records, task, now).slice(0, SHIFTS_OFFERED);
+    const into = shifts.find(({ id }) => id === chosenId) ?? shifts[0];
+    const request = into && carryOverRequest(records, task, into);
+    return { shifts, into, request, outage: outageOf(records, request?.payload.equipmentId) };
+  }, from);
+  const left = formatQuantity(remainingQty(task), task.unit);
+
+  function carryOver(): unknown {
+    return (
+      request &&
+      give(
+        [{ ...request, payload: { ...request.payload, confirmed: outage !== null } }],
+        `${left} carried over`,
+      )
+    );
+  }
+
+  return (
+    <Sheet
+      title="Carry over"
+      subtitle={`${title} · ${left} left`}
+      onClose={onClose}
+      footer={
+        <>
+          {refusal}
+          <Overtaken task={task} />
+          {!!outage && (
+            <Callout
+              tone="ochre"
+              title={outage}
+              message="It stays on the task, which you can reassign in the new shift."
+            />
+          )}
+          <Button
+            label={`Carry over ${left}`}
+            disabled={!request || isFinished(task.status)}
+            onPress={carryOver}
+          />
+        </>
+      }
+    >
+      <Chooser
+        label="Shift"
+        choices={shifts.map((shift) => shiftChoice(mine, shift, now))}
+        value={into?.id ?? null}
+        onChoose={setChosenId}
+        emptyText="This device has no later shift yet. It gets them with the next sync."
+      />
+    </Sheet>
+  );
+}

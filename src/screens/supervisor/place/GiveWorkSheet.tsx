@@ -1,0 +1,86 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { workToGive } from '../../../../domain/board/moves';
+import { dotted } from '../../../../domain/descriptions';
+import type { Task } from '../../../../domain/records';
+import type { Records } from '../../../../domain/RecordStore';
+import { outageOf } from '../../../../domain/rules/assignment';
+import { personName, taskTitle } from '../../../../domain/taskWords';
+import { Button } from '../../../components/Button';
+import { Chooser, type Choice } from '../../../components/Chooser';
+import { stageIcon } from '../../../components/icons';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { useOverview } from '../../../hooks/useOverview';
+import { useRecords } from '../../../hooks/useRecords';
+import { onTask, useOrder } from './useOrder';
+import { useSteadyOrder } from './useSteadyOrder';
+
+interface GiveWorkSheetProps {
+  shiftId: string;
+  operatorId: string;
+  onAddTask: () => void;
+  onClose: () => void;
+}
+
+function taskChoice(records: Records, task: Task): Choice {
+  const outage = outageOf(records, task.equipmentId);
+  const holder = task.operatorId
+    ? `${task.status === 'paused' ? 'Paused with' : 'Waiting for'} ${personName(records, task.operatorId)}`
+    : 'No operator';
+  return {
+    id: task.id,
+    title: taskTitle(records, task),
+    reason: dotted(holder, `Priority ${task.priority}`, outage),
+    icon: stageIcon(task.activity),
+    tone: outage ? 'brick' : task.operatorId ? undefined : 'moss',
+  };
+}
+
+export function GiveWorkSheet({ shiftId, operatorId, onAddTask, onClose }: GiveWorkSheetProps): ReactElement {
+  const { give, refusal } = useOrder(onClose);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const name = useRecords((records) => personName(records, operatorId));
+  const choices = useSteadyOrder(
+    useOverview(
+      useCallback(
+        (records: Records) => workToGive(records, shiftId).map((task) => taskChoice(records, task)),
+        [shiftId],
+      ),
+    ),
+  );
+  const chosen = choices.find(({ id }) => id === chosenId);
+
+  return (
+    <Sheet
+      title="Give work"
+      subtitle={name}
+      onClose={onClose}
+      footer={
+        <>
+          {refusal}
+          <Row wrap>
+            <Button grow kind="outline" icon="add" label="Add a task" onPress={onAddTask} />
+            <Button
+              grow
+              icon="checkmark"
+              label="Confirm"
+              disabled={!chosen}
+              onPress={() =>
+                chosen &&
+                give([onTask(chosen, { action: 'assign', operatorId })], `${chosen.title} moved to ${name}`)
+              }
+            />
+          </Row>
+        </>
+      }
+    >
+      <Chooser
+        label="Task"
+        choices={choices}
+        value={chosenId}
+        onChoose={setChosenId}
+        emptyText="No task is waiting in this shift. Add one."
+      />
+    </Sheet>
+  );
+}

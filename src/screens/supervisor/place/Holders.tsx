@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Holder } from '../../../../domain/board/flag';
+import type { TaskLine } from '../../../../domain/board/taskLine';
+import { describeUnit, dotted } from '../../../../domain/descriptions';
+import type { Task } from '../../../../domain/records';
+import { isFinished } from '../../../../domain/vocabulary';
+import { label } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { equipmentIcon } from '../../../components/icons';
+import { IconTile } from '../../../components/IconTile';
+import { Initials } from '../../../components/Initials';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { statusLook } from '../../../components/statusLooks';
+import { UnitCode } from '../../../components/UnitCode';
+import { useRecords } from '../../../hooks/useRecords';
+import { useBoard } from '../board/BoardContext';
+import { LastHeard } from '../board/timeWords';
+
+/** A task's operator and unit, each with its own Reassign, so that no tap goes on saying which. */
+export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactElement {
+  const { open } = useBoard();
+  const unit = useRecords((records) => records.get('equipment', task.equipmentId));
+
+  if (line.closed || isFinished(task.status)) {
+    return (
+      <Row wrap>
+        <AppText>{line.operator ?? 'No operator'}</AppText>
+        {!!line.unitCode && <UnitCode code={line.unitCode} />}
+      </Row>
+    );
+  }
+
+  function reassign(holder: Holder, what: string): ReactElement {
+    const verb = task[holder] ? 'Reassign' : 'Assign';
+    const needed = holder === 'operatorId' ? !line.operator : line.unitTrouble;
+    return (
+      <Button
+        kind={needed ? 'solid' : 'outline'}
+        label={verb}
+        name={`${verb} ${what}`}
+        onPress={() => open({ action: 'reassign', holder, taskIds: [task.id] })}
+      />
+    );
+  }
+
+  const trouble = line.unitTrouble ? statusLook(line.unitTrouble).tone : undefined;
+  return (
+    <Stack gap={8}>
+      <Row wrap>
+        {line.operator ? (
+          <Initials name={line.operator} />
+        ) : (
+          <IconTile icon="person-add" tone="ochre" size={40} />
+        )}
+        <View style={styles.words}>
+          <AppText variant="strong">{line.operator ?? 'No operator'}</AppText>
+          {!!task.operatorId && <LastHeard userId={task.operatorId} />}
+        </View>
+        {reassign('operatorId', 'operator')}
+      </Row>
+      <Row wrap>
+        <IconTile icon={unit ? equipmentIcon(unit.kind) : 'remove'} tone={trouble ?? 'neutral'} size={40} />
+        <View style={styles.words}>
+          {unit ? <UnitCode code={unit.code} tone={trouble} /> : <AppText variant="strong">No unit</AppText>}
+          {unit && (
+            <AppText variant="small" soft tone={trouble} numberOfLines={3}>
+              {trouble ? dotted(label(unit.status), unit.statusReason) : describeUnit(unit)}
+            </AppText>
+          )}
+        </View>
+        {reassign('equipmentId', 'unit')}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 } });

@@ -1,0 +1,155 @@
+import { use, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { leftOver } from '../../../../domain/board/moves';
+import { placeStage } from '../../../../domain/board/rows';
+import { tasksAt } from '../../../../domain/board/scope';
+import { describePlace, dotted } from '../../../../domain/descriptions';
+import { formatDate, shiftName } from '../../../../domain/mineTime';
+import { shiftStateAt } from '../../../../domain/shifts';
+import { label } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { CycleTrack } from '../../../components/CycleTrack';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { useMine } from '../../../hooks/useMine';
+import { useRecords } from '../../../hooks/useRecords';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useUser } from '../../../hooks/useUser';
+import { NowContext, useBoard } from '../board/BoardContext';
+import { Freshness } from '../board/Freshness';
+import { Elapsed } from '../board/timeWords';
+import { Reports } from './Reports';
+import { StageHistory } from './StageHistory';
+import { TaskCard } from './TaskCard';
+
+interface PlaceDetailProps {
+  placeId: string;
+  /** Given when it is beside the board, which already says how fresh it is. */
+  onClose?: () => void;
+}
+
+const PAGE = 12;
+
+export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElement {
+  const { scope, shift, from, open } = useBoard();
+  const mine = useMine();
+  const now = use(NowContext);
+  const { role } = useUser();
+  const { syncNow } = useSyncStatus();
+  const [shown, setShown] = useState(PAGE);
+  const found = useRecords((records) => {
+    const place = records.get('place', placeId);
+    const tasks = tasksAt(records, scope, placeId);
+    return (
+      place && {
+        place,
+        tasks,
+        left: leftOver(records, scope, placeId, now),
+        ...placeStage(scope, place, tasks),
+      }
+    );
+  }, from);
+
+  if (!found) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="location"
+          title="This place is not in the mine"
+          message="It may have been deleted. Choose another on the Shift Board."
+          action={onClose && { label: 'Close', onPress: onClose }}
+        />
+      </Screen>
+    );
+  }
+
+  const { place, tasks, left, stage, since, lastDone } = found;
+  const closed = shiftStateAt(shift, now) === 'closed';
+  return (
+    <Screen onRefresh={syncNow}>
+      <Row align="flex-start">
+        <Row grow wrap spread>
+          <View style={styles.titles}>
+            <AppText role="heading" aria-level={2} variant="title">
+              {place.name}
+            </AppText>
+            <AppText variant="small" soft>
+              {dotted(
+                describePlace(place),
+                place.archived && 'Archived',
+                shiftName(mine, shift),
+                formatDate(shift.date),
+              )}
+            </AppText>
+          </View>
+          {!onClose && !closed && <Freshness />}
+        </Row>
+        {onClose && <IconButton icon="close" label="Close place" onPress={onClose} />}
+      </Row>
+
+      <Card style={styles.cycle}>
+        <CycleTrack stage={stage} />
+        {!!since && (
+          <AppText variant="small" soft>
+            For <Elapsed since={since} />
+            {!!lastDone && `, after ${label(lastDone).toLowerCase()}`}
+          </AppText>
+        )}
+      </Card>
+
+      {closed && (
+        <Callout
+          tone="neutral"
+          icon="lock-closed"
+          title="This shift is closed"
+          message={
+            role === 'manager' ? 'You can still correct its quantities.' : 'Only a Manager can correct it.'
+          }
+        />
+      )}
+
+      <SectionHeading
+        title="Tasks"
+        count={tasks.length}
+        action={
+          !closed &&
+          !place.archived && (
+            <Button
+              kind="plain"
+              icon="add"
+              label="Add a task"
+              onPress={() => open({ action: 'addTask', placeId })}
+            />
+          )
+        }
+      />
+      {tasks.length === 0 && (
+        <AppText soft>Nothing {closed ? 'was' : 'is'} planned here in this shift.</AppText>
+      )}
+      {tasks.slice(0, shown).map((task) => (
+        <TaskCard key={task.id} task={task} />
+      ))}
+      {left.length > 0 && <SectionHeading title="Left by earlier shifts" count={left.length} tone="ochre" />}
+      {left.slice(0, shown).map((task) => (
+        <TaskCard key={task.id} task={task} />
+      ))}
+      {Math.max(tasks.length, left.length) > shown && (
+        <Button kind="outline" label="Show more tasks" onPress={() => setShown(shown + PAGE)} />
+      )}
+
+      <StageHistory placeId={placeId} />
+      <Reports placeId={placeId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  cycle: { gap: 0 },
+});
