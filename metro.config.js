@@ -12,4 +12,7 @@ config.cacheVersion = createHash('sha256')
   .update(readFileSync(require.resolve('./app.config.ts')))
   .digest('hex');
 
+// Paper is given Ionicons, but would still bundle its own 1.3 MB icon font if it could find it.
+config.resolver.blockList = [config.resolver.blockList, /[/\\]MaterialCommunityIcons\.js$/].flat();
+
 module.exports = config;

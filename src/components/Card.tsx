@@ -13,6 +13,8 @@ interface CardProps {
   onPress?: () => unknown;
   label?: string;
   selected?: boolean;
+  /** Fills its cell of a `Grid`, so that the cards of a row are equally tall. */
+  grow?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;
@@ -25,13 +27,14 @@ export function Card({
   onPress,
   label,
   selected,
+  grow,
   style,
   testID,
   children,
 }: CardProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  const frame = [styles.card, edge && styles.edged, selected && styles.selected, style];
+  const frame = [styles.card, edge && styles.edged, selected && styles.selected, grow && styles.grow, style];
   const content = (
     <>
       {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
@@ -70,6 +73,7 @@ const useStyles = themedStyles(({ color, tone, shadow }) => ({
     backgroundColor: color.surface,
     boxShadow: shadow,
   },
+  grow: { flexGrow: 1 },
   edged: { paddingLeft: space[20] },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   selected: { borderColor: tone.brand.solid, boxShadow: `0 0 0 1px ${tone.brand.solid}` },

@@ -6,7 +6,17 @@ import { useToast } from '../../../components/Toast';
 import { useCrewOptions } from '../../../hooks/useCrewOptions';
 import { useSend } from '../../../hooks/useSend';
 
-export function ShiftCrew({ shift, editable }: { shift: Shift; editable: boolean }): ReactElement | null {
+interface ShiftCrewProps {
+  shift: Shift;
+  editable: boolean;
+  label?: string;
+}
+
+export function ShiftCrew({
+  shift,
+  editable,
+  label = 'Crew on this shift',
+}: ShiftCrewProps): ReactElement | null {
   const crews = useCrewOptions();
   const { send } = useSend();
   const toast = useToast();
@@ -20,7 +30,7 @@ export function ShiftCrew({ shift, editable }: { shift: Shift; editable: boolean
   return (
     <View style={styles.field}>
       <PickerField
-        label="Crew on this shift"
+        label={label}
         hideLabel
         placeholder="No crew on this shift"
         options={crews}

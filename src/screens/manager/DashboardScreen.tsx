@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { dotted } from '../../../domain/descriptions';
+import { counted } from '../../../domain/words';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Hero } from '../../components/Hero';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useDashboard } from '../../hooks/useHistory';
+import { useMine } from '../../hooks/useMine';
+import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
+import type { BoardFocus, ScreenProps } from '../../navigation/routes';
+import { ExportSheet } from './dashboard/ExportSheet';
+import { Figures } from './dashboard/Figures';
+import { RangeChips } from './dashboard/RangeChips';
+import { formatRange, rangeOf, workingDate, type RangeChoice } from './dashboard/ranges';
+import { StaleNotice } from './dashboard/StaleNotice';
+
+export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
+  const mine = useMine();
+  const now = useNow();
+  const today = useRecords((records) => workingDate(records, mine, now));
+  const [choice, setChoice] = useState<RangeChoice>('week');
+  const [exporting, setExporting] = useState(false);
+  const asked = rangeOf(choice, today);
+  const read = useDashboard(asked, useIsFocused());
+  const { data, error, noSignal, refetch } = read;
+  const range = data ? { from: data.from, to: data.to } : asked;
+
+  function openBoard(focus: BoardFocus): void {
+    navigation.navigate('ShiftBoard', { ...range, shiftId: data?.shifts.at(-1)?.shiftId, focus });
+  }
+
+  const hero = (
+    <Hero
+      title="Dashboard"
+      subtitle={dotted(
+        range ? formatRange(range) : 'The last 7 days',
+        data && counted(data.shifts.length, 'shift'),
+      )}
+      action={
+        <Button
+          kind="outline"
+          icon="download-outline"
+          label="Export"
+          disabled={!range}
+          onPress={() => setExporting(true)}
+        />
+      }
+    >
+      <RangeChips choice={choice} shown={range ?? { from: today, to: today }} onChoose={setChoice} />
+    </Hero>
+  );
+
+  return (
+    <Screen width="full" hero={hero} onRefresh={refetch}>
+      {!data && !error && <LoadingState label="Adding up the shifts" />}
+      {!data && !!error && (
+        <ErrorState
+          title={noSignal ? 'No signal' : 'The figures could not be loaded'}
+          message={
+            noSignal
+              ? 'These dates have not been opened on this device. They load when signal returns.'
+              : error
+          }
+          onRetry={refetch}
+        />
+      )}
+      <StaleNotice read={read} now={now} />
+      {data?.shifts.length === 0 && (
+        <EmptyState
+          icon="stats-chart"
+          title="No completed shifts yet"
+          message="A shift shows here once it is published and has begun, or something is recorded in it. Plan one, or choose other dates."
+          action={{ label: 'Plan a shift', onPress: () => navigation.navigate('Plan') }}
+        />
+      )}
+      {data && data.shifts.length > 0 && <Figures reply={data} onOpenBoard={openBoard} />}
+      {exporting && range && <ExportSheet range={range} onClose={() => setExporting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, useState, type ReactElement } from 'react';
+import { dotted } from '../../../../domain/descriptions';
+import type { ShiftKpis } from '../../../../domain/figures/dashboard';
+import { shiftName } from '../../../../domain/mineTime';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Grid } from '../../../components/Grid';
+import { Row } from '../../../components/Row';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Stack } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { useMine } from '../../../hooks/useMine';
+import { KPIS } from './kpis';
+import { LineChart } from './LineChart';
+import { shortDate, spansYears } from './ranges';
+
+/** A chart for each figure. They all spell out the same shift: the latest, until another is pointed at. */
+export const ShiftCharts = memo(function ShiftCharts({
+  shifts,
+}: {
+  shifts: ShiftKpis[];
+}): ReactElement | null {
+  const mine = useMine();
+  const [chosenId, setChosenId] = useState<string>();
+  const [first, last] = [shifts[0], shifts.at(-1)];
+  if (!first || !last) return null;
+
+  const marked = shifts.find(({ shiftId }) => shiftId === chosenId) ?? last;
+  const index = shifts.indexOf(marked);
+  const withYear = spansYears({ from: first.date, to: last.date });
+  const name = dotted(shiftName(mine, marked), shortDate(marked.date, withYear));
+  const mark = (shiftId: string | undefined): void =>
+    setChosenId(shiftId === last.shiftId ? undefined : shiftId);
+
+  const stepper = (
+    <Stepper
+      noun="shift"
+      previous={shifts[index - 1]?.shiftId}
+      next={shifts[index + 1]?.shiftId}
+      onChange={mark}
+    >
+      <AppText variant="strong" center aria-live="polite">
+        {name}
+      </AppText>
+    </Stepper>
+  );
+  return (
+    <>
+      <SectionHeading title="By shift" action={shifts.length > 1 && stepper} />
+      <Grid narrowest={300}>
+        {KPIS.map((kpi) => (
+          <Card key={kpi.focus} grow label={`${kpi.title} by shift`}>
+            <Row wrap spread align="flex-start">
+              <Stack gap={0}>
+                <AppText variant="strong">{kpi.title}</AppText>
+                <AppText variant="small" soft>
+                  {name}
+                </AppText>
+              </Stack>
+              <AppText variant="heading" tone={kpi.tone}>
+                {kpi.format(marked)}
+              </AppText>
+            </Row>
+            <LineChart kpi={kpi} shifts={shifts} marked={index} withYear={withYear} onMark={mark} />
+          </Card>
+        ))}
+      </Grid>
+    </>
+  );
+});

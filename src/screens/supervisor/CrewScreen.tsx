@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Screen } from '../../components/Screen';
+import { AttendanceList } from './crew/AttendanceList';
+import { Roster } from './crew/Roster';
+
+const VIEWS = [
+  { value: 'attendance', label: 'On shift', icon: 'people' },
+  { value: 'roster', label: 'Roster', icon: 'calendar' },
+] as const;
+
+export function CrewScreen(): ReactElement {
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('attendance');
+  const showRoster = (): void => setView('roster');
+  const top = (
+    <>
+      <Callout
+        tone="ochre"
+        icon="warning"
+        title="This is not the mine’s tag board"
+        message="It must not be used for blast clearance. A device with no signal may not have reported yet."
+      />
+      <ChipGroup label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
+    </>
+  );
+  return (
+    <Screen scroll={false}>
+      {view === 'roster' ? <Roster top={top} /> : <AttendanceList top={top} onShowRoster={showRoster} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import type { ChosenShift } from './useChosenShift';
+
+/** Stands in for an older shift until it has come from the server. */
+export function ShiftPending({
+  chosen: { shift, error, refetch },
+}: {
+  chosen: ChosenShift;
+}): ReactElement | null {
+  if (shift) return null;
+  if (!error) return <LoadingState label="Loading the shift" />;
+  return <ErrorState title="That shift cannot be shown" message={error} onRetry={refetch} />;
+}

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { dotted } from '../../../../domain/descriptions';
+import { formatDate, shiftName, shiftTimes } from '../../../../domain/mineTime';
+import type { Shift } from '../../../../domain/records';
+import { counted } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { useMine } from '../../../hooks/useMine';
+import { useRecords } from '../../../hooks/useRecords';
+import { useWaitingFor } from '../../../hooks/useWaiting';
+import { ShiftCrew } from '../plan/ShiftCrew';
+
+interface RosterRowProps {
+  shift: Shift;
+  running: boolean;
+}
+
+export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowProps): ReactElement {
+  const mine = useMine();
+  const { crewId } = shift;
+  const unsent = useWaitingFor(shift.id).length > 0;
+  const people = useRecords((records) =>
+    crewId ? records.where('user', 'crewId', crewId).filter(({ active }) => active).length : 0,
+  );
+  const title = dotted(formatDate(shift.date), shiftName(mine, shift));
+  return (
+    <Card edge={crewId ? 'moss' : 'neutral'} label={title}>
+      <Row wrap>
+        <Stack gap={4} style={styles.words}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small" soft>
+            {dotted(shiftTimes(mine, shift), running && 'now', crewId && counted(people, 'person', 'people'))}
+          </AppText>
+          {unsent && <Badge tone="ochre" icon="cloud-upload-outline" label="Not sent yet" />}
+        </Stack>
+        {/* The list reuses rows, and an open picker must not pass to another shift. */}
+        <ShiftCrew key={shift.id} shift={shift} editable label={`Crew for ${title}`} />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 } });

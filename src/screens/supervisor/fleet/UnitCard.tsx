@@ -1,0 +1,81 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeUnit, dotted } from '../../../../domain/descriptions';
+import { availabilityPct, type UnitTime } from '../../../../domain/figures/unitTime';
+import type { Equipment } from '../../../../domain/records';
+import type { Instant } from '../../../../domain/time';
+import { formatDuration, formatPercent } from '../../../../domain/words';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { statusLook } from '../../../components/statusLooks';
+import { UnitCode } from '../../../components/UnitCode';
+import { UnitStatus } from './UnitStatus';
+
+export type OpenUnit = (unit: { equipmentId: string | undefined }) => void;
+
+interface UnitCardProps {
+  unit: Equipment;
+  time: UnitTime | undefined;
+  now: Instant;
+  unsent: boolean;
+  selected: boolean;
+  onOpen: OpenUnit;
+}
+
+const HOURS: Record<string, (time: UnitTime) => string> = {
+  'Hours in use': (time) => formatDuration(time.inUseMinutes),
+  Downtime: (time) => formatDuration(time.downMinutes),
+  Availability: (time) => formatPercent(availabilityPct(time)),
+};
+
+export const UnitCard = memo(function UnitCard({
+  unit,
+  time,
+  now,
+  unsent,
+  selected,
+  onOpen,
+}: UnitCardProps): ReactElement {
+  return (
+    <Card
+      grow
+      edge={statusLook(unit.status).tone}
+      selected={selected}
+      onPress={() => onOpen({ equipmentId: unit.id })}
+    >
+      <Stack gap={8} style={styles.grows}>
+        <Row>
+          <Row grow wrap align="baseline">
+            <UnitCode code={unit.code} variant="heading" />
+            <AppText variant="small" soft>
+              {dotted(describeUnit(unit), unit.archived && 'Archived')}
+            </AppText>
+          </Row>
+          <Icon name="chevron-forward" soft />
+        </Row>
+        <Stack gap={8} style={styles.grows}>
+          <UnitStatus unit={unit} now={now} reasonLines={2} />
+          {unsent && <Badge tone="ochre" icon="cloud-upload-outline" label="Not sent yet" />}
+        </Stack>
+        <Divider />
+        <Row wrap spread>
+          {Object.entries(HOURS).map(([name, format]) => (
+            <Stack key={name} gap={0}>
+              <AppText variant="small" soft>
+                {name}
+              </AppText>
+              <AppText variant="strong">{time && format(time)}</AppText>
+            </Stack>
+          ))}
+        </Row>
+      </Stack>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ grows: { flexGrow: 1 } });

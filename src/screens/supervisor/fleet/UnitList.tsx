@@ -1,0 +1,171 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { compareNames } from '../../../../domain/board/names';
+import { matchesSearch } from '../../../../domain/matchesSearch';
+import type { Equipment } from '../../../../domain/records';
+import type { Records } from '../../../../domain/RecordStore';
+import type { Instant } from '../../../../domain/time';
+import { EQUIPMENT_STATUSES, isOutOfService, type EquipmentStatus } from '../../../../domain/vocabulary';
+import { formatNumber, label } from '../../../../domain/words';
+import { Callout } from '../../../components/Callout';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { EmptyState } from '../../../components/EmptyState';
+import { Gutter } from '../../../components/Gutter';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useRecords } from '../../../hooks/useRecords';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useUser } from '../../../hooks/useUser';
+import type { Navigation } from '../../../navigation/routes';
+import { space } from '../../../theme/theme';
+import { Refusals } from '../Refusals';
+import { ShiftPending } from '../ShiftPending';
+import type { ChosenShift } from '../useChosenShift';
+import { FleetHero } from './FleetHero';
+import { UnitCard, type OpenUnit } from './UnitCard';
+import { useUnitTimes } from './useUnitTimes';
+import { useUnsentUnits } from './useUnsentUnits';
+
+interface UnitListProps {
+  chosen: ChosenShift;
+  now: Instant;
+  closed: boolean;
+  editable: boolean;
+  openId: string | undefined;
+  onOpen: OpenUnit;
+}
+
+const FILTER_ABOVE = 8;
+const CARD_WIDTH = 330;
+
+function everyUnit(records: Records): Equipment[] {
+  return records.all('equipment');
+}
+
+function outOfServiceFirst(a: Equipment, b: Equipment): number {
+  return Number(isOutOfService(b.status)) - Number(isOutOfService(a.status)) || compareNames(a.code, b.code);
+}
+
+function NoUnits(): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const isManager = useUser().role === 'manager';
+  return (
+    <EmptyState
+      icon="bus"
+      title="No units in this shift"
+      message={`${isManager ? 'Add' : 'A Manager adds'} the mine’s loaders, trucks and drills in Mine Setup. A unit counts from the shift in which it is added.`}
+      action={
+        isManager ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') } : undefined
+      }
+    />
+  );
+}
+
+export function UnitList({ chosen, now, closed, editable, openId, onOpen }: UnitListProps): ReactElement {
+  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState<EquipmentStatus | 'all'>('all');
+  const times = useUnitTimes(chosen.shift, now);
+  const unsent = useUnsentUnits();
+  const known = useRecords(everyUnit);
+  const units = useMemo(() => [...known].sort(outOfServiceFirst), [known]).filter(({ id }) => times?.[id]);
+
+  const having = (wanted: typeof status): Equipment[] =>
+    units.filter((unit) => wanted === 'all' || unit.status === wanted);
+  const found = having(status).filter((unit) =>
+    matchesSearch(query, unit.code, label(unit.kind), unit.statusReason),
+  );
+  const statuses = (['all', ...EQUIPMENT_STATUSES] as const).map((value) => ({
+    value,
+    label: `${value === 'all' ? 'All' : label(value)} ${formatNumber(having(value).length)}`,
+  }));
+
+  function showAll(): void {
+    setQuery('');
+    setStatus('all');
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <FleetHero chosen={chosen} units={units} times={times} />
+      <Gutter style={styles.notes}>
+        <Refusals entity="equipmentEvent" />
+        <ShiftPending chosen={chosen} />
+        {chosen.shift && closed && (
+          <Callout
+            tone="neutral"
+            icon="lock-closed"
+            title="This shift is closed"
+            message={`The hours are that shift’s; each status is as of now. ${editable ? 'A status dated in it changes its figures.' : 'Only a Manager can change it.'}`}
+          />
+        )}
+        {(units.length > FILTER_ABOVE || query !== '' || status !== 'all') && (
+          <Row wrap gap={12}>
+            <View style={styles.search}>
+              <SearchField label="Search units" value={query} onChangeText={setQuery} />
+            </View>
+            <View style={styles.statuses}>
+              <ChipGroup
+                label="Show"
+                hideLabel
+                scroll
+                options={statuses}
+                value={status}
+                onChange={setStatus}
+              />
+            </View>
+          </Row>
+        )}
+        {times && units.length === 0 && <NoUnits />}
+        {units.length > 0 && found.length === 0 && (
+          <EmptyState
+            icon="search"
+            title="No unit matches"
+            message="Try fewer letters, or another status."
+            action={{ label: 'Show all units', onPress: showAll }}
+          />
+        )}
+      </Gutter>
+    </View>
+  );
+
+  return (
+    <FlashList
+      {...pull}
+      data={found}
+      numColumns={Math.max(1, Math.floor(width / (CARD_WIDTH * window.fontScale)))}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <UnitCard
+            unit={item}
+            time={times?.[item.id]}
+            now={now}
+            unsent={unsent.includes(item.id)}
+            selected={item.id === openId}
+            onOpen={onOpen}
+          />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space[12], paddingBottom: space[24] },
+  header: { marginHorizontal: -space[12] },
+  notes: { gap: space[12], paddingTop: space[12], paddingBottom: space[8] },
+  search: { flexGrow: 1, flexBasis: 200 },
+  statuses: { maxWidth: '100%' },
+  cell: { flexGrow: 1, padding: space[4] },
+});
