@@ -60,10 +60,9 @@ export function newsOf(before: Records, { changes, removed }: Writes): News {
     .filter((shift) => shift.publishedAt !== before.get('shift', shift.id)?.publishedAt)
     .flatMap((shift) => after.where('task', 'shiftId', shift.id));
 
-  const moves = ENTITIES.filter(isPersonal).flatMap((entity) => {
-    const written = [...(changes[entity] ?? []), ...(entity === 'task' ? published : [])];
-    const ids = new Set(written.map(({ id }) => id).concat(removed[entity] ?? []));
-    return Array.from(ids).flatMap((id) => {
+  const movesOf = (entity: Entity, unwritten: AnyRecord[] = []): ViewMove[] => {
+    const ids = [...(changes[entity] ?? []), ...unwritten].map(({ id }) => id).concat(removed[entity] ?? []);
+    return Array.from(new Set(ids)).flatMap((id) => {
       if (!before.get(entity, id)) return [];
       const was = audienceOf(before, entity, id);
       const is = audienceOf(after, entity, id);
@@ -71,7 +70,11 @@ export function newsOf(before: Records, { changes, removed }: Writes): News {
         .filter((operatorId) => was.includes(operatorId) !== is.includes(operatorId))
         .map((operatorId) => ({ operatorId, entity, id }));
     });
-  });
+  };
+  const ofTasks = movesOf('task', published);
+  // A delay, unlike an entry, can be deleted before the move is sent, so it needs a move of its own.
+  const theirDelays = ofTasks.flatMap(({ id }) => after.where('delay', 'taskId', id));
+  const moves = ofTasks.concat(movesOf('delay', theirDelays), movesOf('attendance'), movesOf('notice'));
   return { changes, removed, moves };
 }
 
@@ -82,8 +85,8 @@ export function outgoingTo(viewer: Viewer, news: News, records: Records): Writes
   const movedIds = (entity: Entity): string[] =>
     moves.flatMap((move) => {
       if (move.entity === entity) return move.id;
-      const followsTask = move.entity === 'task' && (entity === 'taskEntry' || entity === 'delay');
-      return followsTask ? records.where(entity, 'taskId', move.id).map(({ id }) => id) : [];
+      const isItsLog = move.entity === 'task' && entity === 'taskEntry';
+      return isItsLog ? records.where(entity, 'taskId', move.id).map(({ id }) => id) : [];
     });
 
   const changes: Partial<Record<Entity, AnyRecord[]>> = {};

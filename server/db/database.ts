@@ -63,16 +63,21 @@ export function openDatabase(url: string, log: Logger): Database {
   async function within<T>(begin: string, work: (db: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect().catch(rethrow);
     const db = statementsOn(client.on('error', lost));
-    let committed = false;
+    let reusable = false;
     try {
       await db.query(begin);
       const result = await work(db);
       await db.query('COMMIT');
-      committed = true;
+      reusable = true;
       return result;
+    } catch (error) {
+      // A connection in doubt is dropped, which rolls back and cannot hang as ROLLBACK on a dead one would.
+      if (error instanceof DatabaseUnavailable) throw error;
+      await db.query('ROLLBACK');
+      reusable = true;
+      throw error;
     } finally {
-      // Dropping the connection rolls back, and cannot hang as ROLLBACK on a dead one would.
-      client.off('error', lost).release(!committed);
+      client.off('error', lost).release(!reusable);
     }
   }
 

@@ -35,12 +35,13 @@ export class Lane {
 
   /** The records as of that head or later, with whatever the shift clock had due. */
   async read(seen?: SeenHead): Promise<Replica> {
-    const isOnTime = (replica: Replica): boolean => replica.head.dueAt > this.context.now();
+    const now = this.context.now();
     const held = this.covering(seen);
-    if (held && isOnTime(held)) return held;
+    if (held && held.head.dueAt > now && !held.holdsAgedOut(now)) return held;
     return this.inTurn(async () => {
       const replica = this.covering(seen) ?? (await this.ledger.refresh());
-      return isOnTime(replica) ? replica : this.ledger.commit(passTime);
+      replica.dropAgedOut(now);
+      return replica.head.dueAt > now ? replica : this.ledger.commit(passTime);
     });
   }
 

@@ -70,7 +70,9 @@ export class Ledger {
    * The write itself checks both, and does nothing otherwise.
    */
   async commitQuickly<Outcome>(decide: Decide<Outcome>): Promise<Outcome> {
-    const finish = this.replica && (await this.write(this.context.db, this.replica, false, decide));
+    const { replica, context } = this;
+    const isUsable = replica && !replica.fallsShortAt(context.now());
+    const finish = isUsable && (await this.write(context.db, replica, false, decide));
     return finish ? finish() : this.commit(decide);
   }
 
@@ -121,6 +123,7 @@ export class Ledger {
   }
 
   private async follow(db: Db, head: Head | undefined): Promise<Replica> {
+    if (this.replica?.fallsShortAt(this.context.now())) this.discard();
     const { orgId, replica } = this;
     if (!head) {
       this.discard();

@@ -3,12 +3,13 @@ import { ENTITIES, type AnyRecord, type Entity, type RecordSet } from '../../dom
 import { RecordStore } from '../../domain/RecordStore';
 import { agedOut } from '../../domain/retention';
 import { heldFrom } from '../../domain/shifts';
-import type { Instant } from '../../domain/time';
+import { HOUR, later, plus, type Instant } from '../../domain/time';
 import type { Commit, CommitId, Head } from '../db/commits';
 import type { StampedSet } from '../db/records';
 import { WriteOrder } from './WriteOrder';
 
 const RECENT_COMMITS = 1000;
+const SHORTEST_SHIFT = HOUR;
 
 interface Written {
   record: AnyRecord;
@@ -71,12 +72,21 @@ export class Replica {
     );
   }
 
-  dropAgedOut(now: Instant): void {
+  /** True when the clock has been set back so far that shifts which were dropped are current again. */
+  fallsShortAt(now: Instant): boolean {
+    return heldFrom(now) <= plus(this.horizon, -SHORTEST_SHIFT);
+  }
+
+  holdsAgedOut(now: Instant): boolean {
     const horizon = heldFrom(now);
     const old = this.records.all('shift').filter(({ endAt }) => endAt <= horizon);
-    if (old.length === 0 || old.some(({ state }) => state !== 'closed')) return;
+    return old.length > 0 && old.every(({ state }) => state === 'closed');
+  }
+
+  dropAgedOut(now: Instant): void {
+    if (!this.holdsAgedOut(now)) return;
     this.remove(agedOut(this.records, now));
-    this.horizon = horizon;
+    this.horizon = later(this.horizon, heldFrom(now));
   }
 
   private absorb(head: Head, commits: Commit[], writtenOf: (entity: Entity) => Written[]): News {
