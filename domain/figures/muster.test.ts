@@ -31,9 +31,9 @@ it('lists who clocked in with their hours, and who is expected but absent', () =
     ben,
     'attendance',
     'update',
-    mine.create(ben, 'attendance', {}, '17:00'),
+    mine.create(ben, 'attendance', {}, '16:50'),
     { action: 'clockOut' },
-    '18:20',
+    '18:10',
   );
   mine.clock('23:00').person('Fay', 'operator', { crewId });
   expect(roll()).toEqual(['Ama absent 0 worked', 'Ben out 170', 'Cara out 710', 'Dov absent 0']);
