@@ -8,7 +8,7 @@ import { App } from '../App';
 import { createServices } from '../src/services/createServices';
 import { DevBar } from './app/DevBar';
 import { cutOffBy, toldBy } from './app/noSignal';
-import { TestLogins, type LoginSource } from './app/TestLogins';
+import type { LoginSource } from './app/TestLogins';
 import { Toggle } from './app/Toggle';
 
 // The server runs on the computer that served this bundle.
@@ -32,7 +32,7 @@ const logins: LoginSource = {
 registerRootComponent(() => (
   <App
     services={services}
-    signInExtras={<TestLogins source={logins} />}
-    tools={<DevBar toggles={[noSignal]} />}
+
+    tools={<DevBar logins={logins} toggles={[noSignal]} />}
   />
 ));

@@ -1,34 +1,34 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../src/components/AppText';
 import { Chip } from '../../src/components/Chip';
-import { space, themedStyles } from '../../src/theme/theme';
+import { useSession } from '../../src/hooks/useSession';
+import { themedStyles } from '../../src/theme/theme';
+import { TestLogins, type LoginSource } from './TestLogins';
 import type { Toggle } from './Toggle';
+import { ToolRow } from './ToolRow';
 
 function ToggleChip({ toggle }: { toggle: Toggle }): ReactElement {
   const on = useSyncExternalStore(toggle.subscribe, toggle.isOn);
   return <Chip label={toggle.label} tone="ochre" selected={on} onPress={() => toggle.set(!on)} />;
 }
 
-export function DevBar({ toggles }: { toggles: Toggle[] }): ReactElement {
+export function DevBar({ logins, toggles }: { logins: LoginSource; toggles: Toggle[] }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { state } = useSession();
   return (
     <View role="complementary" aria-label="Development tools" style={[styles.bar, { paddingBottom: bottom }]}>
-      <ScrollView horizontal contentContainerStyle={styles.row}>
-        <AppText variant="caps" soft>
-          Simulate
-        </AppText>
+      {state === 'signedOut' && <TestLogins source={logins} />}
+      <ToolRow title="Dev">
         {toggles.map((toggle) => (
           <ToggleChip key={toggle.label} toggle={toggle} />
         ))}
-      </ScrollView>
+      </ToolRow>
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   bar: { backgroundColor: theme.color.well, borderTopWidth: 1, borderTopColor: theme.color.rule },
-  row: { alignItems: 'center', gap: space[8], paddingHorizontal: space[16], paddingVertical: space[4] },
 }));

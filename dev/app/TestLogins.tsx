@@ -1,12 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { label } from '../../domain/words';
-import { Callout } from '../../src/components/Callout';
-import { Initials } from '../../src/components/Initials';
-import { ListRow } from '../../src/components/ListRow';
-import { RowGroup } from '../../src/components/RowGroup';
-import { Stack } from '../../src/components/Stack';
+import { AppText } from '../../src/components/AppText';
+import { Button } from '../../src/components/Button';
 import { useAuth } from '../../src/hooks/useAuth';
 import type { TestLogin } from '../demo/logins';
+import { ToolRow } from './ToolRow';
 
 export interface LoginSource {
   list(): Promise<TestLogin[]>;
@@ -29,21 +27,20 @@ export function TestLogins({ source }: { source: LoginSource }): ReactElement {
   }
 
   return (
-    <Stack>
-      {failure && <Callout tone="brick" title="Test login failed" message={failure} />}
-      {logins.length > 0 && (
-        <RowGroup title="Test logins">
-          {logins.map(({ email, displayName, role }) => (
-            <ListRow
-              key={email}
-              leading={<Initials name={displayName} />}
-              title={label(role)}
-              description={displayName}
-              onPress={() => signIn(email).catch((error: Error) => setFailure(error.message))}
-            />
-          ))}
-        </RowGroup>
+    <ToolRow title="Test logins">
+      {failure && (
+        <AppText role="alert" tone="brick">
+          {failure}
+        </AppText>
       )}
-    </Stack>
+      {logins.map(({ email, role }, i) => (
+        <Button
+          key={email}
+          kind="outline"
+          label={logins[i - 1]?.role === role ? `${label(role)} 2` : label(role)}
+          onPress={() => signIn(email).catch((error: Error) => setFailure(error.message))}
+        />
+      ))}
+    </ToolRow>
   );
 }

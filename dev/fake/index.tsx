@@ -7,7 +7,7 @@ import { App } from '../../App';
 import { createServices } from '../../src/services/createServices';
 import { DevBar } from '../app/DevBar';
 import { toldBy } from '../app/noSignal';
-import { TestLogins, type LoginSource } from '../app/TestLogins';
+import type { LoginSource } from '../app/TestLogins';
 import { FakeServer } from './FakeServer';
 import { FAKE_CODE } from './FakeSignIn';
 import { localPushChannel } from './localPushChannel';
@@ -33,8 +33,8 @@ function SeededApp(): ReactElement {
   return (
     <App
       services={services}
-      signInExtras={<TestLogins source={logins} />}
-      tools={<DevBar toggles={toggles} />}
+
+      tools={<DevBar logins={logins} toggles={toggles} />}
     />
   );
 }

@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../src/components/AppText';
+import { Row } from '../../src/components/Row';
+import { space } from '../../src/theme/theme';
+
+export function ToolRow({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Row wrap role="group" aria-label={title} style={styles.row}>
+      <AppText variant="caps" soft>
+        {title}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space[12], paddingVertical: space[4] } });
