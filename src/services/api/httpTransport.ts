@@ -2,7 +2,7 @@ import axios from 'axios';
 import type { Transport } from '../Services';
 
 /** `serverUrl` is absolute, with no slash at its end. */
-export function createHttpTransport(serverUrl: string, Socket: typeof WebSocket = WebSocket): Transport {
+export function createHttpTransport(serverUrl: string, Socket = globalThis.WebSocket): Transport {
   const http = axios.create({ baseURL: serverUrl, withCredentials: true, validateStatus: () => true });
   return {
     async request({ method, path, body, token, signal }) {

@@ -93,10 +93,16 @@ export class Exchange {
     if (objected.size === 0) return;
 
     // What was typed is stored with its verdict before the Outbox lets go of it.
-    await outcomes.keep([...objected.values()]);
     const entries = [...objected.keys()];
-    await outbox.markAnswered(entries);
-    await outbox.remove(entries.filter((entry) => objected.get(entry)?.verdict.status === 'rejected'));
+    const answers = [...objected.values()];
+    if (await outcomes.keep(answers)) {
+      await outbox.markAnswered(entries);
+      await outbox.remove(entries.filter((entry) => objected.get(entry)?.verdict.status === 'rejected'));
+    } else {
+      // The Outbox itself fills the storage, and would never drain if these items kept their room.
+      await outbox.remove(entries);
+      await outcomes.keep(answers);
+    }
     view.rebuild();
   }
 

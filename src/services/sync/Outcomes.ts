@@ -32,6 +32,7 @@ function grouped(answers: Answer[]): Outcome[] {
 /** One user's conflicts and refusals, kept with what was typed until they are dismissed. */
 export class Outcomes {
   readonly list = new Observable<Outcome[]>([], sameValue);
+  private readonly unstored = new Map<string, Answer>();
   private readonly inTurn = createQueue();
   private readonly prefix: string;
 
@@ -45,16 +46,25 @@ export class Outcomes {
   load(): Promise<void> {
     const { store } = this.context;
     return this.inTurn(async () => {
-      this.list.set(grouped(await store.readAll<Answer>(await store.keys(this.prefix))));
+      const stored = await store.readAll<Answer>(await store.keys(this.prefix));
+      for (const { item } of stored) this.unstored.delete(item.id);
+      this.list.set(grouped([...stored, ...this.unstored.values()]));
     });
   }
 
-  async keep(answers: Answer[]): Promise<void> {
-    await this.context.store.write(answers.map((answer) => [this.prefix + answer.item.id, encode(answer)]));
+  /** Returns false if storage is too full, in which case they still show until the app closes. */
+  async keep(answers: Answer[]): Promise<boolean> {
+    const { store, crashReporter } = this.context;
+    for (const answer of answers) this.unstored.set(answer.item.id, answer);
+    await store
+      .write(answers.map((answer) => [this.prefix + answer.item.id, encode(answer)]))
+      .catch((error: unknown) => crashReporter.report(error, 'Storing verdicts'));
     await this.load();
+    return !answers.some(({ item }) => this.unstored.has(item.id));
   }
 
   readonly dismiss = async ({ items }: Outcome): Promise<void> => {
+    for (const { id } of items) this.unstored.delete(id);
     await this.context.store.remove(items.map(({ id }) => this.prefix + id));
     await this.load();
   };

@@ -107,9 +107,10 @@ export class Replica {
 
   /** Marks each record's chunk, and drops a late change to a shift that has left the device. */
   private file({ changes }: Writes): void {
+    const { records } = this.pulled;
     for (const entity of ENTITIES) {
-      for (const record of changes[entity] ?? []) {
-        if (!this.touch(record)) this.pulled.records.remove(entity, record.id);
+      for (const { id } of changes[entity] ?? []) {
+        if (!this.touch(records.get(entity, id))) records.remove(entity, id);
       }
     }
   }

@@ -122,12 +122,8 @@ export class SyncLoop {
     this.pushIsDue = false;
     if (!isTry) {
       const wasCutOff = this.link.get().health === 'noSignal';
-      const pulled = await this.pull().then(
-        () => true,
-        (error: unknown) => this.show(error),
-      );
-      // The signal is back, or the server that failed has nothing more to be spared.
-      if (pulled && (wasCutOff || outbox.unanswered().length === 0)) void this.syncNow();
+      // The wait ends early when the signal is back, or when there is nothing to push.
+      if ((await this.pullOnly()) && (wasCutOff || outbox.unanswered().length === 0)) void this.syncNow();
       return;
     }
     let pushed = false;
@@ -140,7 +136,18 @@ export class SyncLoop {
     } catch (error) {
       await this.fail(error);
       // Orders must still arrive while the server is refusing pushes.
-      if (!pushed && !isNoSignal(error)) this.catchUp();
+      if (!pushed && !isNoSignal(error)) await this.pullOnly();
+    }
+  }
+
+  /** A pull between tries, whose failure does not lengthen the wait. */
+  private async pullOnly(): Promise<boolean> {
+    try {
+      await this.pull();
+      return true;
+    } catch (error) {
+      this.show(error);
+      return false;
     }
   }
 
