@@ -1,4 +1,5 @@
 import { describePlace } from '../descriptions';
+import { tidy } from '../quantity';
 import type { DelayEvent, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { outageOf } from '../rules/assignment';
@@ -30,6 +31,8 @@ export interface Briefing {
   ownQty: number;
   othersQty: number;
   step: TallyStep | null;
+  /** The operator's total after one more tap, and after an Undo. */
+  nextQty: number | null;
   undoTo: number | null;
   /** What is already counted and must not be reported again. */
   counted: string[];
@@ -68,6 +71,7 @@ export function briefingOf(records: Records, task: Task, operatorId: string): Br
   const outage = isFinished(task.status) ? null : outageOf(records, task.equipmentId);
   const log = logOf(records, task.id);
   const step = tallyStep(task, unit);
+  const ownQty = ownTotal(task, operatorId);
   const othersQty = othersTotal(task, operatorId);
   return {
     task,
@@ -83,9 +87,10 @@ export function briefingOf(records: Records, task: Task, operatorId: string): Br
         }
       : null,
     pause: records.where('delay', 'taskId', task.id).find((delay) => !delay.endAt),
-    ownQty: ownTotal(task, operatorId),
+    ownQty,
     othersQty,
     step,
+    nextQty: step && tidy(ownQty + step.qty),
     undoTo: undoTotal(log, operatorId, step),
     counted: alreadyCounted(task, othersQty),
     news: newsOf(records, task, operatorId),

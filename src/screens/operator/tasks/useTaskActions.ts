@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { briefingOf, type Briefing, type Outage } from '../../../../domain/operator/briefing';
 import { startingStep } from '../../../../domain/operator/offeredSteps';
 import type { TotalOwed } from '../../../../domain/operator/totalsOwed';
-import { tidy } from '../../../../domain/quantity';
 import type { Records } from '../../../../domain/RecordStore';
 import { useUser } from '../../../hooks/useUser';
 import { useSave, type Changes } from '../useSave';
@@ -48,10 +47,10 @@ export function useTaskActions(): {
     }
 
     // Each total is worked out in its turn, so taps that come faster than the screen redraws all count.
-    function retotal(taskId: string, totalOf: (latest: Briefing) => number | null): Promise<void> {
+    function retotal(taskId: string, total: 'nextQty' | 'undoTo'): Promise<void> {
       return tap((records) => {
         const task = records.get('task', taskId);
-        const qty = task ? totalOf(briefingOf(records, task, operatorId)) : null;
+        const qty = task ? briefingOf(records, task, operatorId)[total] : null;
         return task && qty !== null ? [stepOn(task, { action: 'progress', qty })] : [];
       });
     }
@@ -68,8 +67,8 @@ export function useTaskActions(): {
           else return [stepOn(next.task, startingStep(next.task))];
           return [];
         }),
-      addOne: (taskId) => retotal(taskId, ({ ownQty, step }) => step && tidy(ownQty + step.qty)),
-      undo: (taskId) => retotal(taskId, ({ undoTo }) => undoTo),
+      addOne: (taskId) => retotal(taskId, 'nextQty'),
+      undo: (taskId) => retotal(taskId, 'undoTo'),
       clockOut: (attendanceId) =>
         tap((records) => {
           const left = running(records);
