@@ -20,3 +20,10 @@ export function useWaitingIds(): ReadonlySet<string> {
   const ids = useSelection(useWorkspace().outbox.unsynced, (entries) => entries.map(({ item }) => item.id));
   return useMemo(() => new Set(ids), [ids]);
 }
+
+/** The ids of the records that have a waiting change of this sort. */
+export function useRecordsWaiting(matches: (item: PushItem) => boolean): string[] {
+  return useSelection(useWorkspace().outbox.unsynced, (entries) =>
+    Array.from(new Set(entries.filter(({ item }) => matches(item)).map(({ item }) => item.recordId))),
+  );
+}

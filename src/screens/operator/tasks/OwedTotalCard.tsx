@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { givesFinalTotal, type TotalOwed } from '../../../../domain/operator/totalsOwed';
+import type { TotalOwed } from '../../../../domain/operator/totalsOwed';
 import { formatQuantity } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useWaitingFor } from '../../../hooks/useWaiting';
 import type { TaskActions } from './useTaskActions';
 
 interface OwedTotalCardProps {
@@ -25,9 +24,7 @@ export const OwedTotalCard = memo(function OwedTotalCard({
   owed,
   highlighted,
   actions,
-}: OwedTotalCardProps): ReactElement | null {
-  const given = useWaitingFor(owed.taskId).some(givesFinalTotal);
-  if (given && owed.because === 'moved') return null;
+}: OwedTotalCardProps): ReactElement {
   return (
     <Card edge="ochre" title={owed.title} label={`Your total for ${owed.title}`} selected={highlighted}>
       <AppText soft>

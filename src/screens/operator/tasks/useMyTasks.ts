@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { agendaOf, type ShiftTasks } from '../../../../domain/operator/agenda';
 import { briefingOf, type Briefing } from '../../../../domain/operator/briefing';
-import { totalsOwed, type TotalOwed } from '../../../../domain/operator/totalsOwed';
+import { givesFinalTotal, totalsOwed, type TotalOwed } from '../../../../domain/operator/totalsOwed';
 import type { Task } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
@@ -9,6 +9,7 @@ import { formatDuration, formatNumber } from '../../../../domain/words';
 import type { Stat } from '../../../components/StatStrip';
 import { useRecords } from '../../../hooks/useRecords';
 import { useUser } from '../../../hooks/useUser';
+import { useRecordsWaiting } from '../../../hooks/useWaiting';
 
 interface MyTasks {
   inHand: Briefing | undefined;
@@ -20,13 +21,16 @@ interface MyTasks {
 
 export function useMyTasks(now: Instant): MyTasks {
   const { id } = useUser();
+  const totalled = useRecordsWaiting(givesFinalTotal);
   const select = useCallback(
     (records: Records): MyTasks => {
       const { inHand, toDo, finished, score } = agendaOf(records, id, now);
       const brief = (task: Task): Briefing => briefingOf(records, task, id);
       return {
         inHand: inHand && brief(inHand),
-        owed: totalsOwed(records, id, now),
+        owed: totalsOwed(records, id, now).filter(
+          ({ because, taskId }) => because !== 'moved' || !totalled.includes(taskId),
+        ),
         toDo: toDo.map((group) => ({ ...group, tasks: group.tasks.map(brief) })),
         finished: finished.map(brief),
         stats: [
@@ -36,7 +40,7 @@ export function useMyTasks(now: Instant): MyTasks {
         ],
       };
     },
-    [id, now],
+    [id, now, totalled],
   );
   return useRecords(select);
 }
