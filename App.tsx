@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { CrashBoundary } from './src/components/CrashBoundary';
 import { KitProvider } from './src/components/KitProvider';
 import { DeviceProvider } from './src/hooks/DeviceProvider';
 import { usePreference } from './src/hooks/usePreference';
@@ -11,29 +12,39 @@ import type { Services } from './src/services/Services';
 // The splash stays up while the stored session and records are read.
 void SplashScreen.preventAutoHideAsync();
 
-interface Slots {
-  /** Shown under the sign-in form. */
-  signInExtras?: ReactNode;
+interface AppProps {
+  services: Services;
   /** Shown under every screen. */
   tools?: ReactNode;
 }
 
-export function App({ services, ...slots }: Slots & { services: Services }): ReactElement {
+export function App({ services, tools }: AppProps): ReactElement {
+  function failedToStart(error: unknown): void {
+    SplashScreen.hide();
+    services.crashReporter.report(error, 'Starting the app');
+  }
+
   return (
-    <DeviceProvider services={services}>
-      <ThemedApp {...slots} />
-    </DeviceProvider>
+    <CrashBoundary
+      title="Caplamp could not start"
+      message="It could not read this device’s storage. Nothing was deleted. In a browser, allow this site to store data."
+      onCrash={failedToStart}
+    >
+      <DeviceProvider services={services}>
+        <ThemedApp tools={tools} />
+      </DeviceProvider>
+    </CrashBoundary>
   );
 }
 
-function ThemedApp({ signInExtras, tools }: Slots): ReactElement {
+function ThemedApp({ tools }: Pick<AppProps, 'tools'>): ReactElement {
   const [themeChoice] = usePreference('theme');
   useEffect(() => SplashScreen.hide(), []);
   return (
     <KitProvider themeChoice={themeChoice}>
       <StatusBar style="light" />
       <CrashGuard>
-        <RootNavigation signInExtras={signInExtras} />
+        <RootNavigation />
       </CrashGuard>
       {tools}
     </KitProvider>

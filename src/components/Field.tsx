@@ -28,7 +28,7 @@ export function Field({ label, hint, error, hideLabel, messageId, children }: Fi
       {children}
       {error ? (
         <Row id={messageId} role="alert" aria-live="assertive" gap={4} align="flex-start">
-          <Icon name="alert-circle" size={22} tone="brick" />
+          <Icon name="alert-circle" tone="brick" />
           <AppText variant="strong" tone="brick">
             {error}
           </AppText>

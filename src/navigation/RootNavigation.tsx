@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useLoaded } from '../hooks/useLoaded';
 import { useSession } from '../hooks/useSession';
 import { useUser } from '../hooks/useUser';
@@ -11,7 +11,7 @@ import { RoleStack } from './RoleStack';
 
 const SignedOut = createNativeStackNavigator<{ SignIn: undefined }>();
 
-export function RootNavigation({ signInExtras }: { signInExtras: ReactNode }): ReactElement {
+export function RootNavigation(): ReactElement {
   const session = useSession();
   if (session.state === 'signedIn') return <SignedIn />;
 
@@ -19,9 +19,11 @@ export function RootNavigation({ signInExtras }: { signInExtras: ReactNode }): R
   return (
     <LinkedContainer links={SIGNED_OUT_LINKS}>
       <SignedOut.Navigator>
-        <SignedOut.Screen name="SignIn" options={{ title: 'Sign in', headerShown: false }}>
-          {() => <SignInScreen>{signInExtras}</SignInScreen>}
-        </SignedOut.Screen>
+        <SignedOut.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ title: 'Sign in', headerShown: false }}
+        />
       </SignedOut.Navigator>
     </LinkedContainer>
   );

@@ -66,14 +66,14 @@ const useStyles = themedStyles(({ color, tone }) => ({
   mark: { height: 64, alignItems: 'center', justifyContent: 'center' },
   tab: {
     flexGrow: 1,
-    flexBasis: 0,
+    flexShrink: 1,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     outlineOffset: -3,
   },
-  pill: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
+  pill: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
   activePill: { backgroundColor: tone.brand.tint },
   title: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { label } from '../../domain/words';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
@@ -9,7 +9,7 @@ import { Tappable } from '../components/Tappable';
 import { useMine } from '../hooks/useMine';
 import { useUser } from '../hooks/useUser';
 import { SyncStrip } from '../screens/shared/SyncStatusStrip';
-import { space, themedStyles } from '../theme/theme';
+import { radius, space, themedStyles } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 
 interface TopBarProps {
@@ -19,14 +19,11 @@ interface TopBarProps {
   onOpen: (page: 'Profile' | 'SyncStatus') => void;
 }
 
-const ONE_LINE_FROM = 640;
-
 export function TopBar({ title, onBack, onOpen }: TopBarProps): ReactElement {
   const styles = useStyles();
-  const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
   return (
-    <View role="banner" style={[styles.bar, oneLine && styles.oneLine]}>
-      <Row gap={4} grow={oneLine} style={styles.lead}>
+    <View role="banner" style={styles.bar}>
+      <Row gap={4} grow>
         {title === undefined ? (
           <SignedInAs onPress={() => onOpen('Profile')} />
         ) : (
@@ -38,7 +35,7 @@ export function TopBar({ title, onBack, onOpen }: TopBarProps): ReactElement {
           </>
         )}
       </Row>
-      <View style={oneLine && styles.strip}>
+      <View style={styles.strip}>
         <SyncStrip onPress={() => onOpen('SyncStatus')} />
       </View>
     </View>
@@ -65,16 +62,22 @@ function SignedInAs({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 const useStyles = themedStyles(({ color }) => ({
-  bar: { backgroundColor: color.band },
-  oneLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: space[4], paddingRight: space[16] },
-  lead: { minHeight: 56, paddingHorizontal: space[4] },
-  strip: { width: 360, overflow: 'hidden', borderRadius: 12 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[4],
+    minHeight: 64,
+    paddingLeft: space[4],
+    paddingRight: space[16],
+    backgroundColor: color.band,
+  },
+  strip: { maxWidth: '62%', overflow: 'hidden', borderRadius: radius.card },
   person: {
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: space[12],
-    paddingHorizontal: space[12],
+    gap: space[8],
+    marginLeft: space[12],
   },
   names: { flexShrink: 1 },
 }));

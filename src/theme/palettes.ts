@@ -98,6 +98,10 @@ const lightBand: Theme = {
   tone: {
     ...dark.tone,
     brand: { ...dark.tone.brand, tint: '#54391a' },
+    brick: { ...dark.tone.brick, solid: '#ffa398', tint: '#6e271c' },
+    ochre: { ...dark.tone.ochre, solid: '#ffbd78', tint: '#5f3c0e' },
+    moss: { ...dark.tone.moss, tint: '#34461f' },
+    teal: { ...dark.tone.teal, tint: '#244546' },
     neutral: { solid: '#e8dac8', onSolid: light.color.ink, tint: '#4d3725' },
   },
 };
@@ -114,4 +118,4 @@ export const PALETTES = {
 };
 
 /** Behind the sign-in form: lamplight fading down a drive. */
-export const DRIVE_GRADIENT = ['#4a2f19', '#24170d', '#0e0905'] as const;
+export const DRIVE_GRADIENT = ['#24170d', '#1a1009', '#0e0905'] as const;

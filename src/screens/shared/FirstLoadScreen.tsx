@@ -19,7 +19,7 @@ export function FirstLoadScreen(): ReactElement {
   }
   return (
     <Portal>
-      <StepHeading title={state === 'noSignal' ? 'No signal' : 'The server is in trouble'}>
+      <StepHeading title={state === 'noSignal' ? 'No signal' : 'The server could not answer'}>
         This device needs the server once, to fetch your mine. It keeps trying, and after that it works
         without signal.
       </StepHeading>

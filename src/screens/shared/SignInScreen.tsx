@@ -1,13 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { counted } from '../../../domain/words';
-import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { useSession } from '../../hooks/useSession';
-import { OnBand } from '../../theme/theme';
 import { CodeStep } from './signIn/CodeStep';
 import { EmailStep } from './signIn/EmailStep';
 import { Portal } from './signIn/Portal';
 import { StepHeading } from './signIn/StepHeading';
+
+const FIRST_TIME =
+  'Joining a crew? Use the address that was invited. Any other starts a new mine, with you as its Manager.';
 
 const WHY_AGAIN = {
   expired:
@@ -17,29 +18,14 @@ const WHY_AGAIN = {
   left: undefined,
 };
 
-/** Its children go under the form. */
-export function SignInScreen({ children }: { children?: ReactNode }): ReactElement {
+export function SignInScreen(): ReactElement {
   const session = useSession();
   const last = session.state === 'signedOut' ? session.last : null;
   const whyAgain = last ? WHY_AGAIN[last.reason] : undefined;
   const [step, setStep] = useState({ email: last?.email ?? '', needsCode: false });
 
-  const below = (
-    <>
-      {!whyAgain && (
-        <OnBand>
-          <AppText variant="small" soft center>
-            Joining a crew? Use the address that was invited. Any other starts a new mine, with you as its
-            Manager.
-          </AppText>
-        </OnBand>
-      )}
-      {children}
-    </>
-  );
-
   return (
-    <Portal below={below}>
+    <Portal footnote={whyAgain ? undefined : FIRST_TIME}>
       {step.needsCode ? (
         <CodeStep email={step.email} onChangeEmail={() => setStep({ ...step, needsCode: false })} />
       ) : (

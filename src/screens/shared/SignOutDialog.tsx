@@ -23,7 +23,7 @@ const LEAVE = {
   message:
     'You are signed out and your email is free to join another. The work that you reported stays with the mine. Only a Manager can bring you back.',
   confirmLabel: 'Leave',
-  unsynced: 'Sync first. Nothing more from you reaches the mine once you have left.',
+  unsynced: 'You can leave once everything has reached the server.',
 };
 
 export function SignOutDialog({ leaving, onCancel }: SignOutDialogProps): ReactElement {

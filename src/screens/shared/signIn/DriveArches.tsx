@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../../theme/theme';
 
-const ARCH_RADII = [104, 176, 284, 446, 690];
-const WALL_HEIGHT = 1600;
+const NEARER = [1, 1.3, 1.75, 2.45, 3.5];
 
-/** The arched roof of a drive, receding into lamplight. It is centred on its parent and spills out of it. */
-export function DriveArches(): ReactElement {
+/** The arches of a drive, receding into lamplight. They are centred on their parent and spill far out of it. */
+export function DriveArches({ farthestRadius }: { farthestRadius: number }): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.centre}>
-      {ARCH_RADII.map((r) => (
+      {NEARER.map((scale) => scale * farthestRadius).map((r) => (
         <View
           key={r}
           style={[
@@ -19,7 +18,7 @@ export function DriveArches(): ReactElement {
               left: -r,
               top: -r,
               width: 2 * r,
-              height: r + WALL_HEIGHT,
+              height: 1.66 * r,
               borderTopLeftRadius: r,
               borderTopRightRadius: r,
             },
@@ -31,6 +30,6 @@ export function DriveArches(): ReactElement {
 }
 
 const useStyles = themedStyles(({ color }) => ({
-  centre: { position: 'absolute', pointerEvents: 'none' },
-  arch: { position: 'absolute', opacity: 0.025, backgroundColor: color.lamp },
+  centre: { position: 'absolute', top: '50%', left: '50%', pointerEvents: 'none' },
+  arch: { position: 'absolute', opacity: 0.045, backgroundColor: color.lamp },
 }));

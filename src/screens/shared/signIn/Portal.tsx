@@ -7,38 +7,45 @@ import { Card } from '../../../components/Card';
 import { KeyboardSafe } from '../../../components/KeyboardSafe';
 import { Mark } from '../../../components/Mark';
 import { Stack } from '../../../components/Stack';
-import { DRIVE_GRADIENT, OnBand, radius, space } from '../../../theme/theme';
+import { DRIVE_GRADIENT, OnBand, OnPage, radius, space, useWide } from '../../../theme/theme';
 import { DriveArches } from './DriveArches';
 
-interface PortalProps {
-  /** Goes in the card. */
-  children: ReactNode;
-  below?: ReactNode;
-}
-
-/** The way in: the mark, down a dark drive, above one card. */
-export function Portal({ children, below }: PortalProps): ReactElement {
+/** The way in: the mark at the end of a dark drive, and one card for the children. */
+export function Portal({ footnote, children }: { footnote?: string; children: ReactNode }): ReactElement {
+  const wide = useWide();
   return (
     <LinearGradient role="main" colors={DRIVE_GRADIENT} style={styles.fill}>
       <KeyboardSafe>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-          <SafeAreaView style={styles.column}>
+          <SafeAreaView style={[styles.layout, wide && styles.sideBySide]}>
             <OnBand>
-              <Stack gap={4} style={styles.brand}>
+              <Stack gap={4} style={styles.half}>
+                <DriveArches farthestRadius={wide ? 240 : 144} />
                 <View style={styles.mark}>
-                  <DriveArches />
-                  <Mark size={96} />
+                  <Mark size={wide ? 176 : 88} />
                 </View>
-                <AppText role="heading" aria-level={1} variant="display" center>
+                <AppText
+                  role="heading"
+                  aria-level={1}
+                  variant="display"
+                  center
+                  style={wide && styles.wideName}
+                >
                   Caplamp
                 </AppText>
-                <AppText soft center>
-                  The whole shift, from the face to the surface
-                </AppText>
+                <AppText center>The whole shift, from face to surface</AppText>
+              </Stack>
+              <Stack gap={16} style={styles.half}>
+                <OnPage>
+                  <Card style={styles.card}>{children}</Card>
+                </OnPage>
+                {!!footnote && (
+                  <AppText variant="small" soft center>
+                    {footnote}
+                  </AppText>
+                )}
               </Stack>
             </OnBand>
-            <Card style={styles.card}>{children}</Card>
-            {below}
           </SafeAreaView>
         </ScrollView>
       </KeyboardSafe>
@@ -48,15 +55,17 @@ export function Portal({ children, below }: PortalProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  column: {
-    width: '100%',
-    maxWidth: 452,
-    gap: space[16],
+  page: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
+  layout: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space[32],
     paddingHorizontal: space[16],
     paddingVertical: space[32],
   },
-  brand: { alignItems: 'center', paddingBottom: space[12] },
-  mark: { alignItems: 'center', justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row', gap: 120 },
+  half: { width: '100%', maxWidth: 420, flexShrink: 1 },
+  mark: { alignItems: 'center' },
+  wideName: { fontSize: 48, lineHeight: 56 },
   card: { gap: space[16], padding: space[20], borderRadius: radius.chip },
 });

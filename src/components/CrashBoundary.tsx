@@ -1,0 +1,45 @@
+import { Component, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/theme';
+import { ErrorState } from './ErrorState';
+import { Gutter } from './Gutter';
+
+interface CrashBoundaryProps {
+  title: string;
+  message: string;
+  onCrash: (error: unknown) => void;
+  children: ReactNode;
+}
+
+/** Stands in for children that threw, and offers to draw them again. It needs no provider above it. */
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onCrash(error);
+  }
+
+  override render(): ReactNode {
+    const { title, message, children } = this.props;
+    if (!this.state.crashed) return children;
+    return <Crashed title={title} message={message} onRetry={() => this.setState({ crashed: false })} />;
+  }
+}
+
+function Crashed(props: ComponentProps<typeof ErrorState>): ReactElement {
+  return (
+    <View style={useStyles().page}>
+      <Gutter>
+        <ErrorState {...props} />
+      </Gutter>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: color.page },
+}));
