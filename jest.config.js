@@ -11,6 +11,7 @@ const UNCOMPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.test.tsx'],

@@ -1,8 +1,9 @@
 import type { User } from '../../domain/records';
 import { RecordStore, type Records } from '../../domain/RecordStore';
 import { agedOut } from '../../domain/retention';
+import { heldFrom } from '../../domain/shifts';
 import type { Instant } from '../../domain/time';
-import type { PullReply, SessionReply } from '../../domain/wire';
+import type { PullReply, PushItem, PushReply, SessionReply, Verdict } from '../../domain/wire';
 import type { DemoOptions } from '../demo/options';
 import { playDemo, type Demo } from '../demo/playDemo';
 import type { DemoSite } from '../demo/site';
@@ -24,14 +25,27 @@ export async function seedDatabase(
   const signIn = async (email: string, timeZone?: string): Promise<SessionReply> =>
     server.auth.verify({ email, timeZone, code: await server.fetchCode(email) });
 
+  async function request<Reply>({ email }: User, path: string, body?: object): Promise<Reply> {
+    const { token } = await signIn(email ?? '');
+    const response = await fetch(`http://127.0.0.1:${server.port}${path}`, {
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+      ...(body && { method: 'POST', body: JSON.stringify(body) }),
+    });
+    if (!response.ok) throw new Error(`The demo's call to ${path} failed: ${await response.text()}`);
+    return response.json();
+  }
+
+  /** The last day goes over HTTP, so that the board knows when each person was last heard. */
+  async function push(author: User, items: PushItem[]): Promise<Verdict[]> {
+    if (time < heldFrom(now)) return server.push(author, items);
+    return (await request<PushReply>(author, '/sync/push', { items, verdictsOnly: true })).results;
+  }
+
   let records = new RecordStore();
   let query = '';
-  async function read({ email }: User): Promise<Records> {
-    const headers = { authorization: `Bearer ${(await signIn(email ?? '')).token}` };
+  async function read(viewer: User): Promise<Records> {
     for (let more = true; more;) {
-      const response = await fetch(`http://127.0.0.1:${server.port}/sync/pull${query}`, { headers });
-      if (!response.ok) throw new Error(`The demo could not read its mine: ${await response.text()}`);
-      const reply: PullReply = await response.json();
+      const reply = await request<PullReply>(viewer, `/sync/pull${query}`);
       records = (reply.reset ? new RecordStore() : records).absorb(reply);
       query = `?since=${encodeURIComponent(reply.cursor)}`;
       more = reply.more;
@@ -43,7 +57,7 @@ export async function seedDatabase(
     setTime: (at) => (time = at),
     signIn: async (email, timeZone) => (await signIn(email, timeZone)).user,
     passTime: server.catchUp,
-    push: server.push,
+    push,
     read,
   };
   try {
