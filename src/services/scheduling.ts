@@ -84,3 +84,15 @@ export function throttled(clock: Clock, restMs: number, run: () => void): Thrott
   };
   return { ask, stop: () => rest.clear() };
 }
+
+const LONGEST_SPELL_MS = 16;
+
+/** For a long job. Awaited between its steps, it lets the screen draw about once a frame. */
+export function pacer(clock: Clock): () => Promise<void> {
+  let restedAt = clock.uptime();
+  return async () => {
+    if (clock.uptime() - restedAt <= LONGEST_SPELL_MS) return;
+    await new Promise<void>((resume) => clock.after(0, resume));
+    restedAt = clock.uptime();
+  };
+}

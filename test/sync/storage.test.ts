@@ -161,3 +161,21 @@ test('a tab that is behind does not overwrite the records of one that is ahead',
 
   expect(behind.records.get('task', taskId)!.status).toBe('in_progress');
 });
+
+test('a mine too large for the storage still works in full while the app is open', async ({
+  deviceOf,
+  mine,
+}) => {
+  for (let n = 0; n < 30; n++) await mine.addTask();
+  const desk = await deviceOf(null);
+  desk.storage.capacity = 12_000;
+  await desk.signIn(mine.supervisor.user.email);
+  const payload = { action: 'publish', confirmed: true } as const;
+  await desk.send({ entity: 'shift', op: 'update', recordId: mine.shiftId, payload });
+  await desk.idle();
+  expect(desk.state).toBe('synced');
+  await expectInStep(desk, mine.supervisor);
+
+  await desk.restart();
+  await expectInStep(desk, mine.supervisor);
+});

@@ -1,4 +1,5 @@
 import type { Client, Config, Event } from '@bugsnag/expo';
+import { HOUR } from '../../../domain/time';
 import type { CrashReporter } from '../Services';
 
 /** Also as it reads inside an address. The bounds keep a long text without one quick to search. */
@@ -38,7 +39,7 @@ export function createCrashReporter(
   const client = apiKey
     ? bugsnag.start({ ...settings, apiKey, autoTrackSessions: false, onError: scrub })
     : undefined;
-  let lastReported = '';
+  const reportedAt = new Map<string, number>();
   return {
     identify(user) {
       client?.setUser(user?.id);
@@ -47,10 +48,10 @@ export function createCrashReporter(
     },
 
     report(error, context) {
-      // A fault such as full storage repeats every few seconds, and once says it all.
+      // A fault such as full storage repeats every few seconds, and once an hour says it all.
       const fault = `${context}: ${String(error)}`;
-      if (fault === lastReported) return;
-      lastReported = fault;
+      if (performance.now() - (reportedAt.get(fault) ?? -Infinity) < HOUR) return;
+      reportedAt.set(fault, performance.now());
       if (!client) return console.warn(context, error);
       client.notify(error instanceof Error ? error : new Error(String(error)), (event) => {
         event.context = context;

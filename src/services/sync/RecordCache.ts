@@ -3,6 +3,7 @@ import type { Instant } from '../../../domain/time';
 import type { Context } from '../Context';
 import { chunksFor, leastNeededFirst, SET_UP } from '../device/storageKeys';
 import { encode } from '../device/Store';
+import { pacer } from '../scheduling';
 import { CACHE_FORMAT, fingerprint, partsOf, rowsOf, type Row } from './chunks';
 import { unpack, type Pack } from './packing';
 
@@ -18,9 +19,7 @@ interface Index extends Pick<Pulled, 'cursor' | 'at'> {
   fingerprints: Record<string, string>;
 }
 
-const LONGEST_SPELL_MS = 16;
-
-const partName = (chunk: string, part: number): string => `${chunk}#${part}`;
+const partName = (chunk: string, part: number): string => `${chunk}#${String(part).padStart(3, '0')}`;
 const chunkName = (part: string): string => part.slice(0, part.lastIndexOf('#'));
 
 /** The stored copy of one user's records. A restart between any two writes costs at most a first pull. */
@@ -86,48 +85,48 @@ export class RecordCache {
         if (prints?.every(isStored)) prints.forEach((print, i) => (fingerprints[partName(chunk, i)] = print));
         else stale.push(chunk);
       }
-      const chunks = this.mostNeededFirst(stale, records);
-      const removeStored = (isGone: (part: string) => boolean): Promise<void> =>
-        store.remove([...stored].filter(isGone).map((part) => this.prefix + part));
+      this.touchedWhileSaving.clear();
+      await this.remove([...stored].filter((part) => !this.fingerprints.has(chunkName(part))));
+      const rest = pacer(this.context.clock);
+      for (const chunk of this.mostNeededFirst(stale)) {
+        const prints = await this.write(chunk, records, rest);
+        prints.forEach((print, i) => (fingerprints[partName(chunk, i)] = print));
+      }
+      await this.remove((await this.storedParts()).filter((part) => !fingerprints[part]));
 
-      await removeStored((part) => !fingerprints[part] && !chunks.has(chunkName(part)));
-      await this.write(chunks, fingerprints);
-      await removeStored((part) => !fingerprints[part] && chunks.has(chunkName(part)));
-      await store.write([
-        [this.indexKey, encode({ cursor, at, fingerprints } satisfies Index, CACHE_FORMAT)],
-      ]);
+      // A pull that landed meanwhile is in some chunks and not others. Its own save follows.
+      const saved: Index = { cursor: this.touchedWhileSaving.size > 0 ? null : cursor, at, fingerprints };
+      const text = encode(saved, CACHE_FORMAT);
+      if (text !== encode(index, CACHE_FORMAT)) await store.write([[this.indexKey, text]]);
       this.ownIndexAt = at;
     });
   }
 
-  /** Takes the rows now, so that a pull which lands while they are written does not mix with them. */
-  private mostNeededFirst(chunks: string[], records: Records): Map<string, Row[]> {
+  private mostNeededFirst(chunks: string[]): string[] {
     const keys = chunks.map((chunk) => this.prefix + chunk);
-    const taken = new Map<string, Row[]>();
-    for (const key of leastNeededFirst(keys, this.userId, this.context.time.now()).flat().reverse()) {
-      const chunk = key.slice(this.prefix.length);
-      const rows = rowsOf(chunk, records);
-      if (rows.length > 0) taken.set(chunk, rows);
-      else this.fingerprints.delete(chunk);
-    }
-    this.touchedWhileSaving.clear();
-    return taken;
+    return leastNeededFirst(keys, this.userId, this.context.time.now())
+      .flat()
+      .reverse()
+      .map((key) => key.slice(this.prefix.length));
   }
 
-  private async write(chunks: Map<string, Row[]>, written: Index['fingerprints']): Promise<void> {
-    const { store, clock } = this.context;
-    let restedAt = clock.uptime();
-    for (const [chunk, rows] of chunks) {
-      const texts = partsOf(rows);
-      const prints = texts.map(fingerprint);
-      await store.write(texts.map((text, i) => [this.prefix + partName(chunk, i), text]));
-      prints.forEach((print, i) => (written[partName(chunk, i)] = print));
-      if (!this.touchedWhileSaving.has(chunk)) this.fingerprints.set(chunk, prints);
-      if (clock.uptime() - restedAt > LONGEST_SPELL_MS) {
-        await new Promise<void>((resume) => clock.after(0, resume));
-        restedAt = clock.uptime();
-      }
+  private async write(chunk: string, records: Records, rest: () => Promise<void>): Promise<string[]> {
+    const pairs: [string, string][] = [];
+    const prints: string[] = [];
+    for (const text of partsOf(rowsOf(chunk, records))) {
+      pairs.push([this.prefix + partName(chunk, pairs.length), text]);
+      prints.push(fingerprint(text));
+      await rest();
     }
+    await this.context.store.write(pairs);
+    if (this.touchedWhileSaving.has(chunk)) return prints;
+    if (prints.length > 0) this.fingerprints.set(chunk, prints);
+    else this.fingerprints.delete(chunk);
+    return prints;
+  }
+
+  private remove(parts: string[]): Promise<void> {
+    return this.context.store.remove(parts.map((part) => this.prefix + part));
   }
 
   private async storedParts(): Promise<string[]> {

@@ -18,7 +18,7 @@ test('a chunk of long notes is split into values that Android can read back', ()
     'delay',
     { id: String(n), version: 1, note: `${n}${'岩'.repeat(1990)}` },
   ]) as Row[];
-  const parts = partsOf(rows);
+  const parts = [...partsOf(rows)];
 
   for (const part of parts) expect(Buffer.byteLength(part)).toBeLessThan(1_300_000);
   expect(parts.flatMap((part) => unpack(JSON.parse(part).value))).toEqual(rows);

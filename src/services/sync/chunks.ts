@@ -8,6 +8,7 @@ import { pack } from './packing';
 export const CACHE_FORMAT = 1;
 /** In characters, each of at most three bytes. Android cannot read a value of 2 MB. */
 export const LONGEST_VALUE = 400_000;
+const MOST_ROWS = 500;
 
 export type Row = [Entity, AnyRecord];
 
@@ -44,13 +45,17 @@ export function rowsOf(chunk: string, records: Records): Row[] {
   );
 }
 
-/** The values that store these rows: none, one, or as many as keeps each within the limit. */
-export function partsOf(rows: Row[]): string[] {
-  if (rows.length === 0) return [];
-  const text = encode(pack(rows), CACHE_FORMAT);
-  if (text.length <= LONGEST_VALUE || rows.length === 1) return [text];
-  const half = Math.ceil(rows.length / 2);
-  return [...partsOf(rows.slice(0, half)), ...partsOf(rows.slice(half))];
+/** The values that store these rows, each quick to make and within the limit. */
+export function* partsOf(rows: Row[]): Generator<string> {
+  if (rows.length === 0) return;
+  const text = rows.length <= MOST_ROWS ? encode(pack(rows), CACHE_FORMAT) : null;
+  if (text && (text.length <= LONGEST_VALUE || rows.length === 1)) {
+    yield text;
+  } else {
+    const half = Math.ceil(rows.length / 2);
+    yield* partsOf(rows.slice(0, half));
+    yield* partsOf(rows.slice(half));
+  }
 }
 
 /** Tells one stored value from another. It is no defence against tampering. */

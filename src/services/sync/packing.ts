@@ -36,12 +36,15 @@ export function pack(json: unknown): Pack {
 }
 
 export function unpack({ shapes, texts, root }: Pack): unknown {
+  const blanks = shapes.map((names) => Object.fromEntries(names.map((name) => [name, null])));
   const unpacked = (value: Packed | undefined): unknown => {
     if (typeof value === 'string') return texts[parseInt(value, 36)];
     if (!Array.isArray(value)) return value;
     const names = shapes[value[0] as number];
     if (!names) return value.slice(1).map(unpacked);
-    return Object.fromEntries(names.map((name, i) => [name, unpacked(value[i + 1])]));
+    const object: Record<string, unknown> = { ...blanks[value[0] as number] };
+    names.forEach((name, i) => (object[name] = unpacked(value[i + 1])));
+    return object;
   };
   return unpacked(root);
 }
