@@ -40,3 +40,19 @@ CREATE TABLE presence (
   PRIMARY KEY (org_id, user_id),
   FOREIGN KEY (org_id, user_id) REFERENCES users ON DELETE CASCADE
 ) WITH (fillfactor = 50);
+
+-- A closed shift's figures as of commit `seq`. Null from a change that feeds them until they are recomputed.
+CREATE TABLE shift_figures (
+  org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+  shift_id uuid NOT NULL,
+  seq bigint NOT NULL,
+  figures json,
+  tonnes double precision GENERATED ALWAYS AS ((figures ->> 'tonnes')::float8) STORED,
+  metres double precision GENERATED ALWAYS AS ((figures ->> 'metres')::float8) STORED,
+  tasks_done integer GENERATED ALWAYS AS ((figures ->> 'tasksDone')::integer) STORED,
+  tasks_planned integer GENERATED ALWAYS AS ((figures ->> 'tasksPlanned')::integer) STORED,
+  unit_minutes double precision GENERATED ALWAYS AS ((figures ->> 'shiftMinutes')::float8) STORED,
+  down_minutes double precision GENERATED ALWAYS AS ((figures ->> 'downMinutes')::float8) STORED,
+  in_use_minutes double precision GENERATED ALWAYS AS ((figures ->> 'inUseMinutes')::float8) STORED,
+  PRIMARY KEY (org_id, shift_id)
+);
