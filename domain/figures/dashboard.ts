@@ -35,6 +35,8 @@ export interface DashboardReply extends DateRange, Pick<Production, 'bareLoads' 
   totals: Kpis;
   /** The shifts that count, oldest first. */
   shifts: ShiftKpis[];
+  /** How many of them have ended. The figures of the rest are "so far". */
+  shiftsEnded: number;
   attainment: Attainment[];
   /** Largest first. */
   pareto: DelayTotal[];
@@ -85,6 +87,7 @@ export function dashboardOf(
       startAt: shift.startAt,
       ...kpisOf([shift]),
     })),
+    shiftsEnded: shifts.filter(({ endAt }) => endAt <= now).length,
     attainment: sumAttainment(shifts.flatMap((shift) => shift.attainment))
       .filter(({ target }) => target > 0)
       .sort((a, b) => MEASURES.indexOf(a.unit) - MEASURES.indexOf(b.unit)),

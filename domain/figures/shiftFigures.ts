@@ -22,7 +22,7 @@ export interface DelayTotal {
 }
 
 /** A shift's figures as plain JSON, in parts that add up across shifts: minutes, never percentages. */
-export interface ShiftFigures extends Production, UnitTime, Pick<Shift, 'date' | 'startAt'> {
+export interface ShiftFigures extends Production, UnitTime, Pick<Shift, 'date' | 'startAt' | 'endAt'> {
   shiftId: string;
   /** Whether the Dashboard includes the shift. */
   counts: boolean;
@@ -66,6 +66,7 @@ export function shiftFigures(records: Records, shift: Shift, now: Instant): Shif
     shiftId: shift.id,
     date: shift.date,
     startAt: shift.startAt,
+    endAt: shift.endAt,
     counts: shiftCounts(records, shift, now),
     ...production(shift, tasks),
     ...sumUnitTimes(Object.values(unitTimes(records, shift, now))),

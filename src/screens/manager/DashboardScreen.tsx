@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { dotted } from '../../../domain/descriptions';
-import { counted } from '../../../domain/words';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { Hero } from '../../components/Hero';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { useDashboard } from '../../hooks/useHistory';
@@ -13,10 +9,9 @@ import { useMine } from '../../hooks/useMine';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import type { BoardFocus, ScreenProps } from '../../navigation/routes';
-import { ExportSheet } from './dashboard/ExportSheet';
+import { DashboardHero } from './dashboard/DashboardHero';
 import { Figures } from './dashboard/Figures';
-import { RangeChips } from './dashboard/RangeChips';
-import { formatRange, rangeOf, workingDate, type RangeChoice } from './dashboard/ranges';
+import { rangeOf, workingDate, type RangeChoice } from './dashboard/ranges';
 import { StaleNotice } from './dashboard/StaleNotice';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
@@ -24,7 +19,6 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   const now = useNow();
   const today = useRecords((records) => workingDate(records, mine, now));
   const [choice, setChoice] = useState<RangeChoice>('week');
-  const [exporting, setExporting] = useState(false);
   const asked = rangeOf(choice, today);
   const read = useDashboard(asked, useIsFocused());
   const { data, error, noSignal, refetch } = read;
@@ -35,24 +29,13 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   }
 
   const hero = (
-    <Hero
-      title="Dashboard"
-      subtitle={dotted(
-        range ? formatRange(range) : 'The last 7 days',
-        data && counted(data.shifts.length, 'shift'),
-      )}
-      action={
-        <Button
-          kind="outline"
-          icon="download-outline"
-          label="Export"
-          disabled={!range}
-          onPress={() => setExporting(true)}
-        />
-      }
-    >
-      <RangeChips choice={choice} shown={range ?? { from: today, to: today }} onChoose={setChoice} />
-    </Hero>
+    <DashboardHero
+      choice={choice}
+      range={range}
+      shifts={data?.shifts.length}
+      today={today}
+      onChoose={setChoice}
+    />
   );
 
   return (
@@ -79,7 +62,6 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
         />
       )}
       {data && data.shifts.length > 0 && <Figures reply={data} onOpenBoard={openBoard} />}
-      {exporting && range && <ExportSheet range={range} onClose={() => setExporting(false)} />}
     </Screen>
   );
 }

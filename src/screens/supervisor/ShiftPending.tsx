@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
-import type { ChosenShift } from './useChosenShift';
+import type { ShiftRead } from '../../hooks/useShift';
 
 /** Stands in for an older shift until it has come from the server. */
 export function ShiftPending({
   chosen: { shift, error, refetch },
 }: {
-  chosen: ChosenShift;
+  chosen: ShiftRead;
 }): ReactElement | null {
   if (shift) return null;
   if (!error) return <LoadingState label="Loading the shift" />;

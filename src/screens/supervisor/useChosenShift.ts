@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { currentShift } from '../../../domain/board/scope';
 import type { Instant } from '../../../domain/time';
 import { useRecords } from '../../hooks/useRecords';
-import { useShift } from './plan/useShift';
+import { useShift } from '../../hooks/useShift';
 
 export type ChosenShift = ReturnType<typeof useShift> & { choose: (shiftId: string | undefined) => void };
 

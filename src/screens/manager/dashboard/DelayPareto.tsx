@@ -3,7 +3,7 @@ import { dotted } from '../../../../domain/descriptions';
 import type { DelayTotal } from '../../../../domain/figures/shiftFigures';
 import { sumOf } from '../../../../domain/figures/sums';
 import { percent } from '../../../../domain/figures/unitTime';
-import { counted, formatNumber, label } from '../../../../domain/words';
+import { counted, formatNumber, formatPercent, label } from '../../../../domain/words';
 import { delayIcon } from '../../../components/icons';
 import { BarRow } from './BarRow';
 import { Breakdown } from './Breakdown';
@@ -37,7 +37,7 @@ export function DelayPareto({ pareto }: { pareto: DelayTotal[] }): ReactElement 
             title={label(category)}
             detail={dotted(
               counted(count, 'delay'),
-              cumulative !== null && `${formatNumber(cumulative, 0)}% cumulative`,
+              cumulative !== null && `${formatPercent(cumulative)} cumulative`,
             )}
             value={formatMinutes(minutes)}
             tone="brick"

@@ -21,12 +21,12 @@ export function Figures({ reply, onOpenBoard }: FiguresProps): ReactElement {
   const mine = useMine();
   return (
     <>
-      <Grid narrowest={165}>
+      <Grid narrowest={155}>
         {KPIS.map((kpi) => (
           <KpiTile key={kpi.focus} kpi={kpi} reply={reply} onPress={() => onOpenBoard(kpi.focus)} />
         ))}
       </Grid>
-      <ShiftCharts shifts={reply.shifts} />
+      <ShiftCharts shifts={reply.shifts} ended={reply.shiftsEnded} />
       <Grid narrowest={340}>
         <DelayPareto pareto={reply.pareto} />
         <StageTimes stages={reply.stages} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DashboardReply } from '../../../../domain/figures/dashboard';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useWide } from '../../../theme/theme';
@@ -20,15 +20,17 @@ export function KpiTile({ kpi, reply, onPress }: KpiTileProps): ReactElement {
   return (
     <Card grow onPress={onPress}>
       <Row>
-        <IconTile icon={kpi.icon} tone={kpi.tone} size={32} />
+        <Icon name={kpi.icon} tone={kpi.tone} />
         <Stack grow>
           <AppText variant="smallStrong">{kpi.title}</AppText>
         </Stack>
         <Icon name="chevron-forward" size={14} soft />
       </Row>
       <Stack gap={4}>
-        <AppText variant={useWide() ? 'display' : 'title'}>{kpi.format(reply.totals)}</AppText>
-        {!!aside && <AppText variant="smallStrong">{aside}</AppText>}
+        <Row wrap align="baseline" style={styles.figure}>
+          <AppText variant={useWide() ? 'display' : 'title'}>{kpi.format(reply.totals)}</AppText>
+          {!!aside && <AppText variant="smallStrong">{aside}</AppText>}
+        </Row>
         <AppText variant="small" soft>
           {kpi.explanation}
         </AppText>
@@ -36,3 +38,5 @@ export function KpiTile({ kpi, reply, onPress }: KpiTileProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { rowGap: 0 } });

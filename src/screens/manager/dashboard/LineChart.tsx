@@ -14,6 +14,7 @@ import { shortDate } from './ranges';
 interface LineChartProps {
   kpi: Kpi;
   shifts: readonly ShiftKpis[];
+  ended: number;
   /** The index of the shift that is spelt out. */
   marked: number;
   withYear: boolean;
@@ -23,7 +24,7 @@ interface LineChartProps {
 interface Drawing extends Scale {
   ticks: number[];
   binSize: number;
-  paths: Record<'band' | 'plan' | 'line' | 'dots', string>;
+  paths: Record<'band' | 'plan' | 'line' | 'soFar' | 'dots', string>;
 }
 
 const PLOT_HEIGHT = 110;
@@ -32,7 +33,7 @@ const SIDE = 8;
 const POINT_SPACING = 4;
 const DOT_SPACING = 12;
 
-function draw(kpi: Kpi, shifts: readonly ShiftKpis[], width: number, margin: number): Drawing {
+function draw(kpi: Kpi, shifts: readonly ShiftKpis[], ended: number, width: number, margin: number): Drawing {
   const { field, planField } = kpi;
   const values = shifts.map((shift) => shift[field]);
   const planned = planField ? shifts.map((shift) => shift[planField]) : [];
@@ -43,17 +44,23 @@ function draw(kpi: Kpi, shifts: readonly ShiftKpis[], width: number, margin: num
     y: (value) => margin + PLOT_HEIGHT * (1 - value / top),
   };
   const binSize = Math.ceil((shifts.length * POINT_SPACING) / span);
-  const runs = runsOf(values, binSize);
+  const runs = runsOf(values.slice(0, ended), binSize);
+  // A shift under way is drawn apart, so that its half-made total does not read as a collapse.
+  const tail = runsOf(
+    values.map((value, index) => (index >= ended - 1 && ended < values.length ? value : null)),
+    1,
+  );
   const paths = {
     band: binSize > 1 ? bandPath(runs, scale) : '',
     plan: linePath(runsOf(planned, binSize), scale),
     line: linePath(runs, scale),
-    dots: shifts.length * DOT_SPACING <= span ? dotsPath(runs, scale) : '',
+    soFar: linePath(tail, scale),
+    dots: shifts.length * DOT_SPACING <= span ? dotsPath([...runs, ...tail], scale) : '',
   };
   return { ...scale, ticks: [top, top / 2, 0], binSize, paths };
 }
 
-export function LineChart({ kpi, shifts, marked, withYear, onMark }: LineChartProps): ReactElement {
+export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: LineChartProps): ReactElement {
   const { color, tone } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -61,8 +68,8 @@ export function LineChart({ kpi, shifts, marked, withYear, onMark }: LineChartPr
   const margin = (lettering.small.lineHeight * fontScale) / 2;
   const height = PLOT_HEIGHT + 2 * margin;
   const { x, y, ticks, binSize, paths } = useMemo(
-    () => draw(kpi, shifts, width, margin),
-    [kpi, shifts, width, margin],
+    () => draw(kpi, shifts, ended, width, margin),
+    [kpi, shifts, ended, width, margin],
   );
 
   const ink = tone[kpi.tone].solid;
@@ -109,6 +116,7 @@ export function LineChart({ kpi, shifts, marked, withYear, onMark }: LineChartPr
                 <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                   <Path d={paths.plan} stroke={color.inkSoft} strokeWidth={1.5} strokeDasharray="3 4" />
                   <Path d={paths.line} stroke={ink} strokeWidth={2} />
+                  <Path d={paths.soFar} stroke={ink} strokeWidth={2} strokeOpacity={0.25} />
                   <Path d={paths.dots} stroke={ink} strokeWidth={6} />
                 </G>
                 {value !== null && (

@@ -10,7 +10,7 @@ export function PlanAttainment({ attainment }: { attainment: Attainment[] }): Re
   return (
     <Breakdown
       title="Plan attainment"
-      summary="Reported against target, over every published task that was not cancelled. A loader and its trucks each count here."
+      summary="Actual against target. Every published task counts in its own measure, so these can differ from the tiles."
       whenEmpty="No published task in these shifts has a target."
     >
       {attainment.map(({ unit, actual, target }) => {

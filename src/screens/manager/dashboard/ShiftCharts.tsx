@@ -14,12 +14,17 @@ import { KPIS } from './kpis';
 import { LineChart } from './LineChart';
 import { shortDate, spansYears } from './ranges';
 
+interface ShiftChartsProps {
+  shifts: ShiftKpis[];
+  /** How many of the shifts have ended. */
+  ended: number;
+}
+
 /** A chart for each figure. They all spell out the same shift: the latest, until another is pointed at. */
 export const ShiftCharts = memo(function ShiftCharts({
   shifts,
-}: {
-  shifts: ShiftKpis[];
-}): ReactElement | null {
+  ended,
+}: ShiftChartsProps): ReactElement | null {
   const mine = useMine();
   const [chosenId, setChosenId] = useState<string>();
   const [first, last] = [shifts[0], shifts.at(-1)];
@@ -54,14 +59,21 @@ export const ShiftCharts = memo(function ShiftCharts({
               <Stack gap={0}>
                 <AppText variant="strong">{kpi.title}</AppText>
                 <AppText variant="small" soft>
-                  {name}
+                  {dotted(name, index >= ended && 'so far')}
                 </AppText>
               </Stack>
               <AppText variant="heading" tone={kpi.tone}>
                 {kpi.format(marked)}
               </AppText>
             </Row>
-            <LineChart kpi={kpi} shifts={shifts} marked={index} withYear={withYear} onMark={mark} />
+            <LineChart
+              kpi={kpi}
+              shifts={shifts}
+              ended={ended}
+              marked={index}
+              withYear={withYear}
+              onMark={mark}
+            />
           </Card>
         ))}
       </Grid>

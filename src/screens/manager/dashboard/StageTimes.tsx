@@ -13,11 +13,11 @@ const wholeOf = (stage: StageAverage): number => waitOf(stage) + (stage.averageM
 export function StageTimes({ stages }: { stages: StageAverage[] }): ReactElement {
   const longest = Math.max(...stages.map(wholeOf));
   const [slowest] = stages.filter((stage) => waitOf(stage) >= 1).sort((a, b) => waitOf(b) - waitOf(a));
-  const finding = slowest ? `Places wait longest before ${label(slowest.activity)}. ` : '';
+  const finding = slowest ? `The longest wait is before ${label(slowest.activity)}. ` : '';
   return (
     <Breakdown
-      title="Time in each stage"
-      summary={`${finding}The pale bar is the average wait, the solid one the stage itself.`}
+      title="Average time in each stage"
+      summary={`${finding}The pale bar is the wait.`}
       whenEmpty="Averages appear once a task has been started and completed."
     >
       {stages.map((stage) => (

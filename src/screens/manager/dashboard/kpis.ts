@@ -53,7 +53,7 @@ export const KPIS: readonly Kpi[] = [
   {
     focus: 'tasks',
     title: 'Tasks completed',
-    explanation: 'Done, of those planned in published shifts.',
+    explanation: 'Done, against the published plans.',
     icon: 'checkmark-done',
     tone: 'moss',
     field: 'tasksDone',
@@ -69,7 +69,7 @@ export const KPIS: readonly Kpi[] = [
   {
     focus: 'availability',
     title: 'Availability',
-    explanation: 'Shift time that units were not down or in maintenance.',
+    explanation: 'Shift time not down or in maintenance.',
     icon: 'construct',
     tone: 'teal',
     field: 'availabilityPct',

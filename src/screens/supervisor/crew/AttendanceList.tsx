@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { StatStrip } from '../../../components/StatStrip';
 import { useNow } from '../../../hooks/useNow';
-import { useRecords } from '../../../hooks/useRecords';
+import { useOverview } from '../../../hooks/useOverview';
 import type { Tone } from '../../../theme/theme';
 import { ShiftChooser } from '../board/ShiftChooser';
 import { ShiftPending } from '../ShiftPending';
@@ -39,7 +39,7 @@ export function AttendanceList({ top, onShowRoster }: AttendanceListProps): Reac
   const chosen = useChosenShift(now);
   const { shift, from } = chosen;
   const [query, setQuery] = useState('');
-  const people = useRecords(
+  const people = useOverview(
     useCallback((records: Records) => (shift ? muster(records, shift, now) : []), [shift, now]),
     from,
   );
@@ -65,7 +65,7 @@ export function AttendanceList({ top, onShowRoster }: AttendanceListProps): Reac
           stats={[
             { label: 'On shift', value: formatNumber(inSection(ON_SHIFT).length) },
             {
-              label: begun ? 'Absent' : 'Expected',
+              label: begun ? 'Not clocked in' : 'Expected',
               value: formatNumber(absent),
               tone: begun && absent > 0 ? 'ochre' : undefined,
             },

@@ -14,6 +14,7 @@ import { useClock } from '../../../hooks/useClock';
 import { useMine } from '../../../hooks/useMine';
 import { useNow } from '../../../hooks/useNow';
 import { useSend } from '../../../hooks/useSend';
+import { CutShort } from './CutShort';
 import { firstValues, hasEnd, problemsOf, REASONS, statusChanges } from './statusForm';
 import { StatusHistory } from './StatusHistory';
 import { UnitStatus } from './UnitStatus';
@@ -59,8 +60,8 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
       onClose();
     },
   });
-  const status = useStore(form.store, ({ values }) => values.status);
-  const ends = useStore(form.store, ({ values }) => hasEnd(values));
+  const values = useStore(form.store, (state) => state.values);
+  const { status } = values;
 
   const timeField = (name: 'from' | 'to', title: string): ReactElement => (
     <form.Field name={name}>
@@ -114,7 +115,8 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
             )}
           </form.Field>
         )}
-        {ends && timeField('to', 'To')}
+        {hasEnd(values) && timeField('to', 'To')}
+        <CutShort unitId={unit.id} values={values} now={now} />
         <StatusHistory unitId={unit.id} now={now} />
       </form.Sheet>
     </form.AppForm>

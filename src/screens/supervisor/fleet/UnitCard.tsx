@@ -28,7 +28,7 @@ interface UnitCardProps {
 }
 
 const HOURS: Record<string, (time: UnitTime) => string> = {
-  'Hours in use': (time) => formatDuration(time.inUseMinutes),
+  'Time in use': (time) => formatDuration(time.inUseMinutes),
   Downtime: (time) => formatDuration(time.downMinutes),
   Availability: (time) => formatPercent(availabilityPct(time)),
 };
@@ -63,9 +63,9 @@ export const UnitCard = memo(function UnitCard({
           {unsent && <Badge tone="ochre" icon="cloud-upload-outline" label="Not sent yet" />}
         </Stack>
         <Divider />
-        <Row wrap spread>
+        <Row wrap>
           {Object.entries(HOURS).map(([name, format]) => (
-            <Stack key={name} gap={0}>
+            <Stack key={name} gap={0} style={styles.figure}>
               <AppText variant="small" soft>
                 {name}
               </AppText>
@@ -78,4 +78,4 @@ export const UnitCard = memo(function UnitCard({
   );
 });
 
-const styles = StyleSheet.create({ grows: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grows: { flexGrow: 1 }, figure: { flexGrow: 1, minWidth: '30%' } });

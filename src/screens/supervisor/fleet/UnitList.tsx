@@ -16,7 +16,7 @@ import { Gutter } from '../../../components/Gutter';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
-import { useRecords } from '../../../hooks/useRecords';
+import { useOverview } from '../../../hooks/useOverview';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useUser } from '../../../hooks/useUser';
 import type { Navigation } from '../../../navigation/routes';
@@ -72,7 +72,7 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
   const [status, setStatus] = useState<EquipmentStatus | 'all'>('all');
   const times = useUnitTimes(chosen.shift, now);
   const unsent = useUnsentUnits();
-  const known = useRecords(everyUnit);
+  const known = useOverview(everyUnit);
   const units = useMemo(() => [...known].sort(outOfServiceFirst), [known]).filter(({ id }) => times?.[id]);
 
   const having = (wanted: typeof status): Equipment[] =>

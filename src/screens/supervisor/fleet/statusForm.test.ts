@@ -44,6 +44,10 @@ it('sets a unit down from an earlier time, with its reason and details', () => {
 });
 
 it('keeps a correction to a past shift inside that shift', () => {
-  const { save } = form('40:00', { reason: 'Engine', from: typed('15:00', '2027-01-07') });
+  const { save } = form('40:00', {
+    reason: 'Engine',
+    from: typed('12:00', '2027-01-07'),
+    to: typed('15:00', '2027-01-07'),
+  });
   expect(save()).toMatchObject({ status: 'available', availability: 75 });
 });

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { noteField } from '../../../../domain/fields';
-import { mineDate, mineTime } from '../../../../domain/mineTime';
 import type { ChangeRequest } from '../../../../domain/payloads';
 import type { Equipment, Mine, Shift } from '../../../../domain/records';
 import type { Instant } from '../../../../domain/time';
@@ -38,7 +37,7 @@ export const REASONS: Record<EquipmentStatus, readonly string[]> = {
   maintenance: ['Planned service', 'Repair', 'Inspection', 'Waiting for parts', OTHER],
 };
 
-/** The likeliest change: a working unit has gone down, or a stopped one is back. For a past shift, within its times. */
+/** The likeliest change: a working unit has gone down, or a stopped one is back. For a past shift, a spell on its date. */
 export function firstValues(
   unit: Equipment,
   shift: Shift | undefined,
@@ -55,12 +54,8 @@ export function firstValues(
       to: NOW,
     };
   }
-  const typed = (at: Instant): When => ({
-    kind: 'typed',
-    time: mineTime(mine, at),
-    date: mineDate(mine, at),
-  });
-  return { ...blank, status: 'down', from: typed(shift.startAt), over: true, to: typed(shift.endAt) };
+  const thatDay: When = { kind: 'typed', time: '', date: shift.date };
+  return { ...blank, status: 'down', from: thatDay, over: true, to: thatDay };
 }
 
 export function hasEnd({ status, over }: StatusValues): boolean {

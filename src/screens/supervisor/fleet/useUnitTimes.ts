@@ -5,6 +5,7 @@ import type { Records } from '../../../../domain/RecordStore';
 import { later, type Instant } from '../../../../domain/time';
 import { useClock } from '../../../hooks/useClock';
 import { useOlderShift } from '../../../hooks/useHistory';
+import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 
 /** Each unit's minutes in a shift, by unit id; undefined until an older shift's have arrived. */
@@ -16,7 +17,7 @@ export function useUnitTimes(shift: Shift | undefined, now: Instant): Record<str
       shift?.state === 'closed' && !records.all('shift').some(({ startAt }) => startAt < shift.startAt),
   );
   const served = useOlderShift(shift && needsServer ? shift.id : null).unitTimes;
-  const held = useRecords(
+  const held = useOverview(
     useCallback(
       // `now` only ticks, and a status that was set since the last tick has to count in full.
       (records: Records) =>

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { dotted } from '../../../../domain/descriptions';
+import { openingRange, type DateRange } from '../../../../domain/figures/dateRange';
+import { counted } from '../../../../domain/words';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Hero } from '../../../components/Hero';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { useWide } from '../../../theme/theme';
+import { ExportSheet } from './ExportSheet';
+import { formatRange, PRESETS, type RangeChoice } from './ranges';
+import { RangeSheet } from './RangeSheet';
+
+interface DashboardHeroProps {
+  choice: RangeChoice;
+  /** Null until the server has said which seven days the Dashboard opens on. */
+  range: DateRange | null;
+  shifts: number | undefined;
+  today: string;
+  onChoose: (choice: RangeChoice) => void;
+}
+
+export function DashboardHero({ choice, range, shifts, today, onChoose }: DashboardHeroProps): ReactElement {
+  const wide = useWide();
+  const [sheet, setSheet] = useState<'dates' | 'export'>();
+  const close = (): void => setSheet(undefined);
+  const dates = range ?? openingRange(today);
+  const Action = wide ? Button : IconButton;
+  const presets = (
+    <ChipGroup
+      label="Date range"
+      hideLabel
+      scroll={!wide}
+      options={PRESETS}
+      value={typeof choice === 'object' ? null : choice}
+      onChange={onChoose}
+    />
+  );
+  return (
+    <Hero
+      title="Dashboard"
+      subtitle={dotted(
+        range ? formatRange(range) : 'The last 7 days',
+        shifts !== undefined && counted(shifts, 'shift'),
+      )}
+      action={
+        <Row wrap>
+          {wide && presets}
+          <Action
+            kind="outline"
+            icon="calendar-outline"
+            label="Choose dates"
+            onPress={() => setSheet('dates')}
+          />
+          <Action kind="outline" icon="download-outline" label="Export" onPress={() => setSheet('export')} />
+        </Row>
+      }
+    >
+      {!wide && presets}
+      {sheet === 'dates' && <RangeSheet range={dates} onChoose={onChoose} onClose={close} />}
+      {sheet === 'export' && <ExportSheet range={dates} onClose={close} />}
+    </Hero>
+  );
+}
