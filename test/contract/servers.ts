@@ -16,21 +16,21 @@ export interface Subject {
   stop(): Promise<void>;
 }
 
+async function startRealServer() {
+  const server = await startTestServer();
+  return { ...server, transport: createHttpTransport(server.url, WebSocket) };
+}
+
+export async function startFakeServer() {
+  const clock = testClock();
+  const fake = new FakeServer(clock);
+  return { fake, transport: fake.transport, clock, codeFor: () => FAKE_CODE, stop: async () => undefined };
+}
+
 /** Each is reached only as the app reaches it. */
 export const SERVERS: Record<string, () => Promise<Subject>> = {
-  async real() {
-    const server = await startTestServer();
-    return { ...server, transport: createHttpTransport(server.url, WebSocket) };
-  },
-  async fake() {
-    const clock = testClock();
-    return {
-      transport: new FakeServer(clock).transport,
-      clock,
-      codeFor: () => FAKE_CODE,
-      stop: async () => undefined,
-    };
-  },
+  real: startRealServer,
+  fake: startFakeServer,
 };
 
 export function ask({ transport }: Subject, path: string, body?: unknown, token?: string) {
