@@ -1,5 +1,6 @@
 import { createFormHook, createFormHookContexts, useStore } from '@tanstack/react-form';
 import type { ComponentProps, ReactElement } from 'react';
+import { AppText } from './AppText';
 import { ChipGroup } from './ChipGroup';
 import { ChooserField } from './ChooserField';
 import { NumberField } from './NumberField';
@@ -48,9 +49,30 @@ function BoundChooser(props: Unbound<ComponentProps<typeof ChooserField>>): Reac
   return <ChooserField {...props} {...useBinding<string | null>(props.error)} />;
 }
 
-function FormSheet(props: Omit<ComponentProps<typeof Sheet>, 'dirty'>): ReactElement {
-  const unchanged = useStore(useFormContext().store, (state) => state.isDefaultValue);
-  return <Sheet {...props} dirty={!unchanged} />;
+function FormSheet({ footer, ...sheet }: Omit<ComponentProps<typeof Sheet>, 'dirty'>): ReactElement {
+  const { store } = useFormContext();
+  const unchanged = useStore(store, (state) => state.isDefaultValue);
+  const valid = useStore(store, (state) => state.isValid);
+  // The field at fault may be scrolled out of sight.
+  const pointer = !valid && (
+    <AppText variant="smallStrong" tone="brick">
+      Not saved yet: check the marked fields
+    </AppText>
+  );
+  return (
+    <Sheet
+      {...sheet}
+      dirty={!unchanged}
+      footer={
+        footer && (
+          <>
+            {pointer}
+            {footer}
+          </>
+        )
+      }
+    />
+  );
 }
 
 /** TanStack Form with the shared controls bound to its fields. */

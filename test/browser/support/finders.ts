@@ -4,7 +4,8 @@ import type { TestClient } from '../../support/client';
 
 type Within = Page | Locator;
 
-export const button = (within: Within, name: string | RegExp) => within.getByRole('button', { name, exact: true });
+export const button = (within: Within, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
 export const field = (within: Within, name: string) => within.getByRole('textbox', { name, exact: true });
 export const dialog = (within: Within, name: string | RegExp) => within.getByRole('dialog', { name });
 

@@ -41,7 +41,7 @@ export function CrewSheet({ record, onClose }: RecordFormProps<'crew'>): ReactEl
               error={saving.duplicate}
               autoFocus={!record}
               autoCapitalize="words"
-              onSubmitEditing={() => void form.handleSubmit()}
+              onSubmitEditing={() => void form.handleSubmit(saving.onEnter)}
             />
           )}
         </form.AppField>

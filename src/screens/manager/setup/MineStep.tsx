@@ -3,12 +3,14 @@ import { counted } from '../../../../domain/words';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useMine } from '../../../hooks/useMine';
+import { useRecords } from '../../../hooks/useRecords';
 import { DeleteMineDialog } from './DeleteMineDialog';
 import { MineSheet } from './MineSheet';
 import { RefusedChange } from './RefusedChange';
 
 export function MineStep(): ReactElement {
   const mine = useMine();
+  const hasTasks = useRecords((records) => records.all('task').length > 0);
   const [open, setOpen] = useState<'edit' | 'delete' | null>(null);
   const edit = (): void => setOpen('edit');
   const close = (): void => setOpen(null);
@@ -26,15 +28,17 @@ export function MineStep(): ReactElement {
         />
         <ListRow icon="time" title="Shift pattern" description={pattern} onPress={edit} />
       </RowGroup>
-      <RowGroup title="Started by mistake?">
-        <ListRow
-          icon="trash"
-          tone="brick"
-          title="Delete this mine"
-          description="Frees your email to join the mine that invites you. Only a mine with no tasks can be deleted"
-          onPress={() => setOpen('delete')}
-        />
-      </RowGroup>
+      {!hasTasks && (
+        <RowGroup title="Started by mistake?">
+          <ListRow
+            icon="trash"
+            tone="brick"
+            title="Delete this mine"
+            description="Frees your email to join the mine that invites you. Only a mine with no tasks can be deleted"
+            onPress={() => setOpen('delete')}
+          />
+        </RowGroup>
+      )}
       {open === 'edit' && <MineSheet onClose={close} />}
       {open === 'delete' && <DeleteMineDialog name={mine.name} onCancel={close} />}
     </>

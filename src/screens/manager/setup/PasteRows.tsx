@@ -47,7 +47,9 @@ export function PasteRows({ preview }: { preview: PastePreview }): ReactElement 
           />
         ))}
       </Row>
-      {unusedColumns.length > 0 && <Callout tone="ochre" message={`Not read: ${someOf(unusedColumns)}`} />}
+      {unusedColumns.length > 0 && (
+        <Callout tone="ochre" message={`Columns left out:  ${someOf(unusedColumns)}`} />
+      )}
       {newCrews.length > 0 && (
         <Callout
           icon="people"

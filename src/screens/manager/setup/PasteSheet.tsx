@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PastedEntity } from '../../../../domain/paste/lists';
-import { pasteChanges, previewPaste } from '../../../../domain/paste/preview';
+import { pasteChanges, previewPaste, type PreviewRow } from '../../../../domain/paste/preview';
 import { RecordStore } from '../../../../domain/RecordStore';
 import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
@@ -46,7 +46,7 @@ export function PasteSheet({ entity, onClose }: PasteSheetProps): ReactElement {
   const toast = useToast();
   const [typed, setTyped] = useState('');
   const [busy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
+  const [outcome, setOutcome] = useState<{ news?: string; refusal?: string }>({});
 
   // Only what a paste can clash with, so that a long list is not read again for each report from underground.
   const changes = useRecords((records) => ({ [entity]: records.all(entity), crew: records.all('crew') }));
@@ -56,22 +56,28 @@ export function PasteSheet({ entity, onClose }: PasteSheetProps): ReactElement {
     [entity, text, changes],
   );
   const count = preview.entries.length;
+  const has = (status: PreviewRow['status']): boolean => preview.rows.some((row) => row.status === status);
 
   async function addNewRows(): Promise<void> {
     setBusy(true);
     const result = await sendAll((records) => pasteChanges(preview, records, newId));
     setBusy(false);
-    setRefusal(result.ok ? undefined : result.reason);
+    if (!result.ok) {
+      const tooMany = 'This device has no room to queue so many rows. Paste the list in parts.';
+      return setOutcome({ refusal: result.code === 'not_stored' && count > 1 ? tooMany : result.reason });
+    }
+    const news = `${counted(count, one, many)} ${added}`;
     // With bad rows the text stays, so that they can be put right and added too.
-    if (!result.ok || preview.rows.some((row) => row.status === 'bad')) return;
-    toast(`${counted(count, one, many)} ${added}`);
+    if (has('bad')) return setOutcome({ news });
+    toast(news);
     onClose();
   }
 
   const footer = (
     <>
-      {!!refusal && <Callout tone="brick" title="Nothing was added" message={refusal} />}
-      {count === 0 && preview.rows.length > 0 ? (
+      {!!outcome.refusal && <Callout tone="brick" title="Nothing was added" message={outcome.refusal} />}
+      {!!outcome.news && <Callout tone="moss" title={outcome.news} />}
+      {count === 0 && has('known') ? (
         <Button kind="outline" label="Done" onPress={onClose} />
       ) : (
         <Button
@@ -85,7 +91,7 @@ export function PasteSheet({ entity, onClose }: PasteSheetProps): ReactElement {
   );
 
   return (
-    <Sheet wide title={`Paste ${many}`} dirty={count > 0} onClose={onClose} footer={footer}>
+    <Sheet wide title={`Paste ${many}`} dirty={count > 0 || has('bad')} onClose={onClose} footer={footer}>
       <TextField
         label="Rows from a spreadsheet"
         hint={`${columns}. With a header row, they can be in any order`}

@@ -78,13 +78,17 @@ export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): React
           {(field) => (
             <field.Text
               label="Email"
-              hint="Their invitation and sign-in codes go here"
+              hint={
+                record && !record.invited
+                  ? 'Changing it signs them out and invites the new address'
+                  : 'Their invitation and sign-in codes go here'
+              }
               error={saving.duplicate}
               inputMode="email"
               autoCapitalize="none"
               autoComplete="off"
               autoCorrect={false}
-              onSubmitEditing={() => void form.handleSubmit()}
+              onSubmitEditing={() => void form.handleSubmit(saving.onEnter)}
             />
           )}
         </form.AppField>

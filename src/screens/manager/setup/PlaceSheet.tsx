@@ -37,7 +37,7 @@ export function PlaceSheet({ record, onClose }: RecordFormProps<'place'>): React
       firstField.current?.focus();
     },
   });
-  const submit = (): void => void form.handleSubmit();
+  const submit = (): void => void form.handleSubmit(saving.onEnter);
 
   return (
     <form.AppForm>

@@ -38,14 +38,16 @@ export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
   const listed = useRecords(select);
   const all = useMemo(() => inListOrder(listed), [listed]);
   const found = useMemo(
-    () => all.filter((item) => matchesSearch(query, item.title, item.description, item.standing)),
+    () => all.filter((item) => matchesSearch(query, item.title, item.description, item.email, item.standing)),
     [all, query],
   );
 
+  // The people always include the Manager who is looking.
+  const isBare = all.length === (entity === 'user' ? 1 : 0);
   const header = (
     <Gutter style={styles.header}>
       <RefusedChange entity={entity} />
-      {all.length === 0 && <EmptyState {...empty} />}
+      {isBare && <EmptyState {...empty} />}
       <Row wrap>
         <Button grow icon="add" label={addLabel} onPress={() => setEditing({})} />
         {entity !== 'crew' && (

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Initials } from '../../../components/Initials';
 import { ListRow } from '../../../components/ListRow';
@@ -30,7 +31,13 @@ export function RecordRow({ item, onOpen }: RecordRowProps): ReactElement {
         leading={<Initials name={item.title} size={44} />}
         trailing={standing && <Badge label={standing} {...BADGES[standing]} />}
         onPress={() => onOpen(item)}
-      />
+      >
+        {!!item.email && (
+          <AppText variant="small" soft numberOfLines={1}>
+            {item.email}
+          </AppText>
+        )}
+      </ListRow>
     </RowGroup>
   );
 }

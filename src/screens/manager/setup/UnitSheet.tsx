@@ -46,7 +46,7 @@ export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): Re
       firstField.current?.focus();
     },
   });
-  const submit = (): void => void form.handleSubmit();
+  const submit = (): void => void form.handleSubmit(saving.onEnter);
 
   return (
     <form.AppForm>

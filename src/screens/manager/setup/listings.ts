@@ -10,6 +10,7 @@ export interface Listed {
   id: string;
   title: string;
   description: string;
+  email?: string | null;
   /** A person has initials instead. */
   icon?: IconName;
   standing: 'Archived' | 'Deactivated' | 'Invited' | null;
@@ -83,13 +84,14 @@ export const LISTINGS: Record<ListedEntity, Listing> = {
     empty: {
       icon: 'person',
       title: 'Invite your people',
-      message: 'They sign in with a code sent by email.',
+      message: 'Operators and supervisors sign in with a code sent by email. Invite one, or paste them all.',
     },
     select: (records) =>
       records.all('user').map((person) => ({
         id: person.id,
         title: person.displayName,
-        description: dotted(label(person.role), records.get('crew', person.crewId)?.name, person.email),
+        description: dotted(label(person.role), records.get('crew', person.crewId)?.name),
+        email: person.email,
         standing: standingOf(person),
       })),
   },

@@ -20,6 +20,8 @@ interface Saving {
   /** For the field that has to be unique. */
   duplicate?: string;
   clearRefusal: () => void;
+  /** What the Enter key does: once one has been added with "Save and add another", the same again. */
+  onEnter: { another: boolean };
   footer: { adding: boolean; saved?: string; refusal?: string };
 }
 
@@ -54,6 +56,7 @@ export function useSaving({ record, onClose }: RecordFormProps<ListedEntity>): S
     save,
     duplicate: refused?.duplicate,
     clearRefusal: () => setRefused(undefined),
+    onEnter: { another: saved !== undefined },
     footer: { adding: !record, saved, refusal: refused?.refusal },
   };
 }

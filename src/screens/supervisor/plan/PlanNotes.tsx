@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
-import { useOutcomes } from '../../../hooks/useOutcomes';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { Refusals } from '../Refusals';
 import { usePublishQueued } from './usePublishQueued';
 
 interface PlanNotesProps {
@@ -14,18 +14,10 @@ interface PlanNotesProps {
 export function PlanNotes({ shiftId, closed, editable }: PlanNotesProps): ReactElement {
   const queued = usePublishQueued(shiftId);
   const { state } = useSyncStatus();
-  const { outcomes, dismiss } = useOutcomes();
-  const refused = outcomes.find(({ entity, recordId }) => recordId === shiftId || entity === 'task');
   return (
     <>
-      {refused && (
-        <Callout
-          tone={refused.status === 'rejected' ? 'brick' : 'ochre'}
-          title={refused.items[0]?.summary.split('\n')[0]}
-          message={refused.reason}
-          onDismiss={() => dismiss(refused)}
-        />
-      )}
+      <Refusals entity="shift" />
+      <Refusals entity="task" />
       {queued && state !== 'syncing' && state !== 'synced' && (
         <Callout
           tone="ochre"

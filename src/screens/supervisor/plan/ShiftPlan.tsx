@@ -12,9 +12,11 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/Toast';
 import { useNow } from '../../../hooks/useNow';
+import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSend } from '../../../hooks/useSend';
 import { useUser } from '../../../hooks/useUser';
+import { useWide } from '../../../theme/theme';
 import { CarryOverSheet } from './CarryOverSheet';
 import { NoTasks } from './NoTasks';
 import { PlanHero } from './PlanHero';
@@ -38,12 +40,13 @@ interface ShiftPlanProps {
 export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanProps): ReactElement {
   const { send } = useSend();
   const toast = useToast();
+  const wide = useWide();
   const state = shiftStateAt(shift, useNow());
   const closed = state === 'closed';
   const editable = useUser().role === 'manager' || !closed;
   const hasPlace = useRecords((records) => records.all('place').some((place) => !place.archived));
   const unfinished = useUnfinishedWork(closed ? null : shift);
-  const { rows, warnings, target } = useRecords(
+  const { rows, warnings, target } = useOverview(
     useCallback(
       (records: Records) => {
         // Today's breakdowns and rosters say nothing about a shift that is over.
@@ -71,9 +74,9 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
 
   const publishable = state === 'draft' && taskCount > 0;
   const footer = editable && hasPlace && (
-    <Row wrap>
+    <Row wrap spread>
       <Button
-        grow
+        grow={!wide}
         kind={publishable ? 'outline' : 'solid'}
         icon="add"
         label="Add task"
@@ -81,7 +84,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
       />
       {publishable && (
         <Button
-          grow
+          grow={!wide}
           icon="paper-plane"
           label="Publish"
           onPress={() => (warnings.length > 0 ? onSheet({ name: 'publish' }) : publish(false))}

@@ -31,11 +31,11 @@ export const TaskFields = withForm({
     const fixed = task && isWorkFixed(shift, task);
     const outage = outageOf(records, equipmentId);
 
-    /** Fills in what follows from a new task's place and activity, but never over the planner's own entry. */
+    /** Fills in what follows from the place and activity, but never over the planner's own entry. */
     function suggest(): void {
-      if (task) return;
       const { values } = form.state;
       const chosen = form.getFieldMeta('activity')?.isDirty ? values.activity : undefined;
+      if (task && !chosen) return;
       const suggestion = suggestionFor(records, { shift, now, placeId: values.placeId, chosen });
       // 250 is no suggestion once tonnes have become loads.
       if (form.getFieldMeta('unit')?.isDirty && values.unit !== suggestion.unit) suggestion.targetQty = '';

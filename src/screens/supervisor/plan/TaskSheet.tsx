@@ -10,11 +10,11 @@ import { useToast } from '../../../components/Toast';
 import { useAppForm } from '../../../components/useAppForm';
 import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
+import { useShift } from '../../../hooks/useShift';
 import { DropTask } from './DropTask';
 import { TaskFields } from './TaskFields';
 import { BLANK_TASK, suggestionFor, taskSchema, valuesOf, type TaskValues } from './taskValues';
 import { useAssigning } from './useAssigning';
-import { useShift } from './useShift';
 
 interface TaskSheetProps {
   shiftId: string;

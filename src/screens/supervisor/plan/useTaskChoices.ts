@@ -12,7 +12,7 @@ import { choiceOf } from '../../../components/candidateChoice';
 import type { Choice } from '../../../components/Chooser';
 import { stageIcon } from '../../../components/icons';
 import { useNow } from '../../../hooks/useNow';
-import { useRecords } from '../../../hooks/useRecords';
+import { useOverview } from '../../../hooks/useOverview';
 
 /** Places with nothing planned in the shift come first, so the next one to plan is always at the top. */
 function placeChoices(records: Records, shift: Shift, now: Instant): Choice[] {
@@ -54,7 +54,7 @@ export function useTaskChoices(
   task: Task | undefined,
 ): Record<'places' | 'operators' | 'units', Choice[]> {
   const now = useNow();
-  return useRecords(
+  return useOverview(
     useCallback(
       (records: Records) => {
         const { id, placeId, operatorId, equipmentId } = task ?? {};
@@ -67,7 +67,7 @@ export function useTaskChoices(
             records.get('user', operatorId)?.displayName,
           ),
           units: including(
-            rankUnits(records, work, now).map(choiceOf),
+            rankUnits(records, work, now).map((unit) => ({ ...choiceOf(unit), code: true })),
             equipmentId,
             records.get('equipment', equipmentId)?.code,
           ),

@@ -5,8 +5,9 @@ import type { Shift, Task } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import { useOlderShifts } from '../../../hooks/useHistory';
 import { useNow } from '../../../hooks/useNow';
+import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
-import { useShift } from './useShift';
+import { useShift } from '../../../hooks/useShift';
 
 export interface UnfinishedWork {
   shift: Shift;
@@ -25,7 +26,7 @@ export function useUnfinishedWork(into: Shift | null): UnfinishedWork | null {
   );
   const last = held ?? (into && lastWorkedShift(older.data ?? [], into, now));
   const { shift, from } = useShift(last?.id);
-  const tasks = useRecords(
+  const tasks = useOverview(
     useCallback((records: Records) => (shift ? unfinishedWork(records, shift.id) : []), [shift]),
     from,
   );

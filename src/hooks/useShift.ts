@@ -1,9 +1,9 @@
-import type { Shift } from '../../../../domain/records';
-import type { Records } from '../../../../domain/RecordStore';
-import { useOlderShift } from '../../../hooks/useHistory';
-import { useRecords } from '../../../hooks/useRecords';
+import type { Shift } from '../../domain/records';
+import type { Records } from '../../domain/RecordStore';
+import { useOlderShift } from './useHistory';
+import { useRecords } from './useRecords';
 
-interface ShiftRead {
+export interface ShiftRead {
   shift: Shift | undefined;
   /** The records to select from, for a shift that the device no longer holds. */
   from: Records | undefined;
@@ -11,6 +11,7 @@ interface ShiftRead {
   refetch: () => Promise<void>;
 }
 
+/** A shift of any age: from the device if it is held, and otherwise from the server. */
 export function useShift(shiftId: string | undefined): ShiftRead {
   const held = useRecords((records) => records.get('shift', shiftId));
   const { data: from, error, refetch } = useOlderShift(held ? null : (shiftId ?? null));
