@@ -43,7 +43,10 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: BAND },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BAND }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND, defaultChannel: 'orders' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
   ],

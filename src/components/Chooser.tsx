@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { matchesSearch } from '../../domain/matchesSearch';
 import { formatNumber } from '../../domain/words';
 import { radius, space, themedStyles, type Tone } from '../theme/theme';
@@ -32,6 +33,8 @@ interface ChooserProps {
 
 const SEARCH_ABOVE = 8;
 const PAGE = 40;
+const ROW_HEIGHT = 56;
+const ROW_PITCH = ROW_HEIGHT + space[8];
 
 export function Chooser({
   label,
@@ -42,14 +45,16 @@ export function Chooser({
 }: ChooserProps): ReactElement {
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState(PAGE);
+  const { height } = useWindowDimensions();
   if (choices.length === 0) return <AppText soft>{emptyText}</AppText>;
 
   const found = choices.filter((choice) => matchesSearch(query, choice.title, choice.reason));
+  const searchable = choices.length > SEARCH_ABOVE || query !== '';
+  // A list that shrank with each letter would slide its search field down the screen.
+  const minHeight = searchable ? Math.min(height, choices.length * ROW_PITCH) : 0;
   return (
-    <Stack>
-      {(choices.length > SEARCH_ABOVE || query !== '') && (
-        <SearchField label="Search" value={query} onChangeText={setQuery} />
-      )}
+    <Stack style={{ minHeight }}>
+      {searchable && <SearchField label="Search" value={query} onChangeText={setQuery} />}
       <Stack role="radiogroup" aria-label={label} gap={8}>
         {found.slice(0, shown).map((choice) => (
           <ChoiceRow
@@ -108,7 +113,7 @@ const useStyles = themedStyles(({ color, tone }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space[12],
-    minHeight: 56,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: space[12],
     paddingVertical: space[8],
     borderRadius: radius.card,

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Chooser, type Choice } from './Chooser';
 import { Field, type FieldFrame } from './Field';
 import { FieldButton } from './FieldButton';
 import { Sheet } from './Sheet';
+import { useSteadyOrder } from './useSteadyOrder';
 
 interface ChooserFieldProps extends FieldFrame {
   choices: readonly Choice[];
@@ -47,7 +48,7 @@ export function ChooserField({
       />
       {open && (
         <Sheet title={field.label} onClose={() => setOpen(false)}>
-          <Chooser
+          <SteadyChooser
             label={field.label}
             choices={noneLabel ? [{ id: NONE, title: noneLabel }, ...choices] : choices}
             value={value ?? NONE}
@@ -58,4 +59,8 @@ export function ChooserField({
       )}
     </Field>
   );
+}
+
+function SteadyChooser(props: ComponentProps<typeof Chooser>): ReactElement {
+  return <Chooser {...props} choices={useSteadyOrder(props.choices)} />;
 }

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type Tone } from '../theme/theme';
@@ -22,4 +23,10 @@ export function Icon({ name, size = 20, tone, soft, color }: IconProps): ReactEl
       <Ionicons name={name} size={size} color={color ?? themed} style={{ lineHeight: size }} />
     </View>
   );
+}
+
+/** Fetches the icon font. True once it has arrived or failed: every icon has a word or a name beside it. */
+export function useIconsSettled(): boolean {
+  const [loaded, error] = useFonts(Ionicons.font);
+  return loaded || error !== null;
 }

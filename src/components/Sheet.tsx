@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useUnsaved } from './useUnsaved';
 
 interface SheetProps {
   title: string;
@@ -35,6 +36,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const placement = useWide() ? 'center' : 'bottom';
   const [asking, setAsking] = useState(false);
+  useUnsaved(dirty);
   const close = (): void => (dirty ? setAsking(true) : onClose());
   return (
     <Overlay label={title} placement={placement} maxWidth={wide ? 840 : 560} onDismiss={close}>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useIconsSettled } from '../components/Icon';
 import { useLoaded } from '../hooks/useLoaded';
 import { useSession } from '../hooks/useSession';
 import { useUser } from '../hooks/useUser';
@@ -11,9 +12,11 @@ import { RoleStack } from './RoleStack';
 
 const SignedOut = createNativeStackNavigator<{ SignIn: undefined }>();
 
-export function RootNavigation(): ReactElement {
+export function RootNavigation(): ReactElement | null {
   const session = useSession();
-  if (session.state === 'signedIn') return <SignedIn />;
+  // Fetched during sign-in, so that someone who goes straight underground has them.
+  const iconsSettled = useIconsSettled();
+  if (session.state === 'signedIn') return iconsSettled ? <SignedIn /> : null;
 
   // Sign-in has an address of its own, so the next person starts at their home, not where the last one left off.
   return (

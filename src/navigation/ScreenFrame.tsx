@@ -2,13 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CrashGuard } from '../screens/shared/CrashGuard';
+import { LeaveGuard } from './LeaveGuard';
 
 /** Around each screen, so that one that crashes leaves the header and tabs working. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   return (
     <View style={[styles.frame, !focused && styles.behind]}>
-      <CrashGuard>{children}</CrashGuard>
+      <CrashGuard>
+        <LeaveGuard>{children}</LeaveGuard>
+      </CrashGuard>
     </View>
   );
 }

@@ -25,14 +25,17 @@ interface ShellProps {
   children: ReactNode;
 }
 
+function tabOf(route: Route<string> | undefined): string | undefined {
+  if (route?.name === 'Tabs') return getFocusedRouteNameFromRoute(route);
+  return route?.name === 'PlaceDetail' ? 'ShiftBoard' : 'More';
+}
+
 /** What stays around every screen: the header with the unsynced strip, and the tabs. */
 export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const tabs = openTo(role, TABS);
-  const tabsRoute = routes.find((route) => route.name === 'Tabs');
-  const currentTab = tabsRoute && (getFocusedRouteNameFromRoute(tabsRoute) ?? homeOf(role));
   const top = routes.at(-1);
 
   function openTab(screen: TabName, params?: object): void {
@@ -43,7 +46,7 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
     if (tabs.includes('MyTasks')) openTab('MyTasks', { taskId: taskId ?? undefined });
   });
 
-  const tabBar = <TabBar tabs={tabs} current={currentTab} rail={wide} onOpen={openTab} />;
+  const tabBar = <TabBar tabs={tabs} current={tabOf(top) ?? homeOf(role)} rail={wide} onOpen={openTab} />;
   return (
     <View
       style={[styles.shell, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
@@ -52,7 +55,7 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
       <View style={[styles.column, wide && { paddingBottom: insets.bottom }]}>
         <OnBand>
           <TopBar
-            title={top && top !== tabsRoute ? titleOf(top) : undefined}
+            title={top && top.name !== 'Tabs' ? titleOf(top) : undefined}
             onBack={() => (routes.length > 1 ? dispatch(StackActions.pop()) : openTab(homeOf(role)))}
             onOpen={(page) => dispatch(CommonActions.navigate(page))}
           />

@@ -12,7 +12,7 @@ import { NoticeCount } from './NoticeCount';
 
 interface TabBarProps {
   tabs: readonly TabName[];
-  current: string | undefined;
+  current: string;
   /** Down the side instead of along the bottom. */
   rail: boolean;
   onOpen: (tab: TabName) => void;

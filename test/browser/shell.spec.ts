@@ -82,6 +82,20 @@ test('the theme is chosen by keyboard and remembered, and a typed name is not dr
   await expectAt(page, '/report', 'Report');
 });
 
+test('the browser’s Back asks before it takes a half-filled sheet with it', async ({ mine, open }) => {
+  const page = await open(mine.manager, { path: '/more' });
+  await button(page, /^Mine Setup/).click();
+  await button(page, /^Add (a )?(working )?place/).click();
+  await field(page, 'Name').fill('L5 Stope 3');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('L5 Stope 3');
+  await expectAt(page, '/setup', 'Mine Setup');
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expectAt(page, '/more', 'More');
+});
+
 test('denied notifications are mentioned once', async ({ mine, open }) => {
   const page = await open(mine.a, { permissions: [] });
   const banner = page.getByText('Notifications are off');

@@ -14,11 +14,11 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
+import { useUnsaved } from '../../components/useUnsaved';
 import { useMine } from '../../hooks/useMine';
 import { useRecords } from '../../hooks/useRecords';
 import { useSend } from '../../hooks/useSend';
 import { useUser } from '../../hooks/useUser';
-import { LeaveGuard } from './LeaveGuard';
 
 const nameRule = userFields.entries.displayName;
 
@@ -47,6 +47,7 @@ export function ProfileScreen(): ReactElement {
     },
   });
   const changed = useStore(form.store, (state) => state.values.name) !== user.displayName;
+  useUnsaved(changed);
   const save = (): void => void form.handleSubmit();
 
   return (
@@ -85,7 +86,6 @@ export function ProfileScreen(): ReactElement {
         <ListRow icon="id-card" tone="neutral" title="Role" description={label(user.role)} />
         <ListRow icon="people" tone="neutral" title="Crew" description={crew?.name ?? 'Not in a crew'} />
       </RowGroup>
-      <LeaveGuard dirty={changed} />
     </Screen>
   );
 }

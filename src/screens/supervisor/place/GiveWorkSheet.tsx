@@ -13,7 +13,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { onTask, useOrder } from './useOrder';
-import { useSteadyOrder } from './useSteadyOrder';
+import { useSteadyOrder } from '../../../components/useSteadyOrder';
 
 interface GiveWorkSheetProps {
   shiftId: string;

@@ -21,7 +21,7 @@ import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { NowContext } from '../board/BoardContext';
 import { onTask, useOrder } from './useOrder';
-import { useSteadyOrder } from './useSteadyOrder';
+import { useSteadyOrder } from '../../../components/useSteadyOrder';
 
 interface ReassignSheetProps {
   holder: Holder;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Choice } from '../../../components/Chooser';
+import type { Choice } from './Chooser';
 
 /** Keeps choices in the order in which they first showed, so that none moves from under a finger. */
 export function useSteadyOrder(choices: readonly Choice[]): Choice[] {

@@ -1,0 +1,10 @@
+import { createContext, use, useEffect } from 'react';
+
+/** Counts one more unsaved form on the screen, until the function that it returns is called. */
+export const UnsavedContext = createContext<(() => () => void) | null>(null);
+
+/** While a form is dirty, leaving its screen asks first. */
+export function useUnsaved(dirty: boolean | undefined): void {
+  const count = use(UnsavedContext);
+  useEffect(() => (dirty ? count?.() : undefined), [dirty, count]);
+}
