@@ -61,7 +61,8 @@ export interface Mine extends Versioned {
 
 /** The task most recently started at a place, remembered after its shift leaves the device. */
 export interface LastWork {
-  taskId: string;
+  /** Its `createdAt`, which tells it from the place's other tasks without giving its id to every operator. */
+  plannedAt: Instant;
   activity: Activity;
   startedAt: Instant;
   doneAt: Instant | null;

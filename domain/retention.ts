@@ -30,11 +30,14 @@ export function agedOut(records: Records, now: Instant): IdSet {
   const contents = old.map((id) => recordsOfShift(records, id));
   const idsOf = (entity: keyof ShiftRecords): string[] =>
     contents.flatMap((shift) => shift[entity].map(({ id }) => id));
-  const superseded = records.all('equipment').flatMap((unit) =>
-    inEventOrder(records.where('equipmentEvent', 'equipmentId', unit.id))
-      .filter((event) => event.at < firstHeld)
-      .slice(0, -1),
-  );
+  const superseded = records.all('equipment').flatMap((unit) => {
+    const events = inEventOrder(records.where('equipmentEvent', 'equipmentId', unit.id)).filter(
+      (event) => event.at < firstHeld,
+    );
+    // The last status set from Fleet says whether a restart may end a breakdown that is reported after it.
+    const lastSet = events.filter((event) => !event.reportedBy).at(-1);
+    return events.slice(0, -1).filter((event) => event !== lastSet);
+  });
   return {
     shift: old,
     task: idsOf('task'),

@@ -45,7 +45,9 @@ export function scheduleJobs(
     );
 
   const queue = places.map((place) => {
-    const last = records.get('task', place.lastWork?.taskId);
+    const last = records
+      .where('task', 'placeId', place.id)
+      .find((task) => task.createdAt === place.lastWork?.plannedAt);
     const rest = last && canCarryOver(records, last) ? remainderOf(last, place) : undefined;
     return {
       place,

@@ -2,7 +2,7 @@ import { advanceCountedBy } from '../advance';
 import type { Draft } from '../Draft';
 import type { Shift } from '../records';
 import { resettle } from '../settle/resettle';
-import { shiftStateAt, unclosedShifts } from '../shifts';
+import { shiftAt, shiftStateAt, unclosedShifts } from '../shifts';
 import { compareInstants } from '../time';
 import { isFinished } from '../vocabulary';
 import { closeOpenAttendance } from './attendance';
@@ -29,6 +29,10 @@ export function passTime(draft: Draft): void {
     endOpenReports(draft, shift);
     if (shift.state === 'closed') close(draft, shift);
   }
-  for (const { id } of draft.where('equipment', 'statusSetTo', 'in_use')) draft.unsettled.units.add(id);
+  for (const unit of draft.where('equipment', 'statusSetTo', 'in_use')) {
+    const event = draft.get('equipmentEvent', unit.statusEventId);
+    const lapsesAt = event && shiftAt(draft, event.at)?.endAt;
+    if (lapsesAt && lapsesAt <= draft.now) draft.unsettled.units.add(unit.id);
+  }
   resettle(draft);
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { workingShift } from '../../test/support/workingShift';
 import { RecordStore } from '../RecordStore';
+import { agedOut } from '../retention';
 import { applyChanges } from './applyChanges';
 
 const cannotRun = { category: 'breakdown', note: 'Burst hose', unitDown: true };
@@ -57,6 +58,20 @@ it('never lets a report and a restart undo a supervisor’s outage', () => {
   mine.create(ben, 'delay', { ...cannotRun, equipmentId: loader }, '08:00');
   mine.act(ama, task, '09:00', 'start');
   expect(mine.get('equipment', loader).status).toBe('down');
+});
+
+it('remembers a supervisor’s outage behind a report after both have aged out', () => {
+  const { mine, ama, ben, loader } = workingShift();
+  mine.setStatus(loader, '07:00', 'maintenance');
+  mine.create(ben, 'delay', { ...cannotRun, equipmentId: loader }, '08:00');
+  mine.clock('2027-01-11T07:00:00Z').records.absorb({ removed: agedOut(mine.records, mine.now) });
+  const task = mine.task({ operatorId: ama, equipmentId: loader });
+  mine.publish();
+  mine.act(ama, task, mine.now, 'start');
+  expect([mine.get('task', task).status, mine.get('equipment', loader).status]).toEqual([
+    'in_progress',
+    'down',
+  ]);
 });
 
 it('leaves a unit up for a cracked mirror, and stops the report at the shift’s end', () => {

@@ -5,7 +5,7 @@ import { isFinished } from '../vocabulary';
 function workOf(task: Task): LastWork | null {
   if (!task.startedAt) return null;
   const doneAt = task.status === 'done' ? task.finishedAt : null;
-  return { taskId: task.id, activity: task.activity, startedAt: task.startedAt, doneAt };
+  return { plannedAt: task.createdAt, activity: task.activity, startedAt: task.startedAt, doneAt };
 }
 
 function follows(work: LastWork, other: LastWork): boolean {
@@ -16,7 +16,7 @@ function follows(work: LastWork, other: LastWork): boolean {
 /** A place's stage follows the most recent start by tap time. */
 export function settlePlace(draft: Draft, place: WorkingPlace): void {
   const tasks = draft.where('task', 'placeId', place.id);
-  const incumbent = draft.get('task', place.lastWork?.taskId);
+  const incumbent = tasks.find((task) => task.startedAt && task.createdAt === place.lastWork?.plannedAt);
   let lastWork = incumbent ? workOf(incumbent) : place.lastWork;
   for (const work of tasks.map(workOf)) {
     if (work && (!lastWork || follows(work, lastWork))) lastWork = work;
@@ -28,7 +28,7 @@ export function settlePlace(draft: Draft, place: WorkingPlace): void {
     return !isFinished(task.status) && (state === 'published' || state === 'active');
   };
   // Work that is planned after a place fell idle does not put it back to muck.
-  const fellIdle = place.cycleStage === 'idle' && place.lastWork?.taskId === lastWork.taskId;
+  const fellIdle = place.cycleStage === 'idle' && place.lastWork?.plannedAt === lastWork.plannedAt;
   const idleSince =
     lastWork.activity === 'muck' && (fellIdle || !tasks.some(isSuccessor)) ? lastWork.doneAt : null;
   draft.amend('place', place, {

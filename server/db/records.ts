@@ -68,13 +68,14 @@ export function inShifts(
   };
 }
 
-/** Each unit's events in a period, with its last one before and its first one after. */
+/** Each unit's events in a period, with its last one before, its last from Fleet, and its first one after. */
 export function unitEventsDuring({ from, to }: Period): Filter {
   const ofUnit = 'SELECT id FROM equipment_events WHERE org_id = $1 AND equipment_id = unit.id';
   return [
     `id = ANY(ARRAY(
        SELECT event.id FROM equipment unit, LATERAL (
          (${ofUnit} AND at < $2 ORDER BY at DESC, turn DESC LIMIT 1)
+         UNION ALL (${ofUnit} AND at < $2 AND reported_by IS NULL ORDER BY at DESC, turn DESC LIMIT 1)
          UNION ALL (${ofUnit} AND at >= $2 AND at < $3)
          UNION ALL (${ofUnit} AND at >= $3 ORDER BY at, turn LIMIT 1)
        ) event WHERE unit.org_id = $1))`,
