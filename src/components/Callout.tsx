@@ -38,9 +38,9 @@ export function Callout({
       aria-live="polite"
       style={[styles.callout, flush && styles.flush, { backgroundColor: tint, borderColor: solid }]}
     >
-      <Row gap={4} align="flex-start">
+      <Row gap={4} align={flush ? 'center' : 'flex-start'}>
         <Row grow wrap gap={12} style={styles.main}>
-          <Row align="flex-start" style={styles.words}>
+          <Row align="flex-start" style={[styles.words, flush && styles.besideAction]}>
             <Icon name={icon} size={22} tone={tone} />
             <Stack gap={0} grow>
               {!!title && (
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
   flush: { paddingLeft: space[16], borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   main: { justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  besideAction: { flexBasis: 130 },
   dismiss: { margin: -space[12], marginLeft: 0 },
 });

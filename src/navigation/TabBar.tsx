@@ -61,8 +61,8 @@ export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactEleme
 const useStyles = themedStyles(({ color, tone }) => ({
   bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.surface },
   barTabs: { flexDirection: 'row' },
-  rail: { width: 96, gap: space[12], borderRightWidth: 1, borderColor: color.rule },
-  railTabs: { gap: space[12] },
+  rail: { width: 96, gap: space[4], borderRightWidth: 1, borderColor: color.rule },
+  railTabs: { gap: space[4] },
   mark: { height: 64, alignItems: 'center', justifyContent: 'center' },
   tab: {
     flexGrow: 1,

@@ -119,3 +119,4 @@ export const PALETTES = {
 
 /** Behind the sign-in form: lamplight fading down a drive. */
 export const DRIVE_GRADIENT = ['#24170d', '#1a1009', '#0e0905'] as const;
+export const DRIVE_GLOW = 'rgba(200, 108, 32, 0.075)';

@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { applyToPlatform } from './applyToPlatform';
 import { PALETTES, type Theme } from './palettes';
 
-export { DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
+export { DRIVE_GLOW, DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
 export { lettering, monospace, radius, space, touch, type Gap } from './scales';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';

@@ -32,7 +32,7 @@ describe('the shell', () => {
     await press('Send code');
     fireEvent.changeText(await screen.findByLabelText('Sign-in code'), FAKE_CODE);
     await press('Sign in');
-    await screen.findByText(/so that no new or changed task is missed/);
+    await screen.findByText('Get notified when your tasks change.');
     expect(tabNames()).toEqual(['My Tasks', 'Report', 'More']);
     await press('Allow');
     expect(await app.push.permission()).toBe('granted');

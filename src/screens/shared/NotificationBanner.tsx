@@ -20,7 +20,7 @@ export function NotificationBanner(): ReactElement | null {
       flush
       tone="brand"
       icon="notifications"
-      message="Allow notifications, so that no new or changed task is missed."
+      message="Get notified when your tasks change."
       action={{ label: 'Allow', onPress: allow }}
       onDismiss={() => setAsked(true)}
     />
@@ -42,7 +42,7 @@ function DeniedBanner(): ReactElement | null {
       tone="ochre"
       icon="notifications-off"
       title="Notifications are off"
-      message="Everything still updates while the app is open. You can turn them on in More."
+      message="Everything still updates while the app is open."
       onDismiss={() => setShowing(false)}
     />
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { themedStyles } from '../../../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import { DRIVE_GLOW } from '../../../theme/theme';
 
 const NEARER = [1, 1.3, 1.75, 2.45, 3.5];
 
 /** The arches of a drive, receding into lamplight. They are centred on their parent and spill far out of it. */
 export function DriveArches({ farthestRadius }: { farthestRadius: number }): ReactElement {
-  const styles = useStyles();
   return (
     <View aria-hidden style={styles.centre}>
       {NEARER.map((scale) => scale * farthestRadius).map((r) => (
@@ -29,7 +28,7 @@ export function DriveArches({ farthestRadius }: { farthestRadius: number }): Rea
   );
 }
 
-const useStyles = themedStyles(({ color }) => ({
+const styles = StyleSheet.create({
   centre: { position: 'absolute', top: '50%', left: '50%', pointerEvents: 'none' },
-  arch: { position: 'absolute', opacity: 0.045, backgroundColor: color.lamp },
-}));
+  arch: { position: 'absolute', backgroundColor: DRIVE_GLOW },
+});
