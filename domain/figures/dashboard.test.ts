@@ -28,6 +28,7 @@ it('counts a shift once it is published and has begun, or once something is reco
   mine.create(mine.supervisor, 'attendance', {}, '29:30');
   mine.create(mine.supervisor, 'delay', { category: 'other' }, '17:00');
   expect(starts()).toEqual(['06:00', '18:00', '30:00'].map((time) => mine.at(time)));
+  expect(dashboard(mine).shiftsEnded).toBe(1);
   expect(dashboard(mine, { from: '2027-01-07', to: '2027-01-07' }).shifts).toHaveLength(2);
 });
 

@@ -44,7 +44,22 @@ export interface DashboardReply extends DateRange, Pick<Production, 'bareLoads' 
   stages: StageAverage[];
 }
 
-function kpisOf(shifts: readonly ShiftFigures[]): Kpis {
+function kpisOf(shift: ShiftFigures): ShiftKpis {
+  const { shiftId, date, startAt, tonnes, metres, tasksDone, tasksPlanned } = shift;
+  return {
+    shiftId,
+    date,
+    startAt,
+    tonnes,
+    metres,
+    tasksDone,
+    tasksPlanned,
+    availabilityPct: availabilityPct(shift),
+    utilisationPct: utilisationPct(shift),
+  };
+}
+
+function totalsOf(shifts: readonly ShiftFigures[]): Kpis {
   const time = sumUnitTimes(shifts);
   return {
     tonnes: sumOf(shifts, (shift) => shift.tonnes),
@@ -78,24 +93,19 @@ export function dashboardOf(
     from: range.from,
     to: range.to,
     asOf: now,
-    totals: kpisOf(shifts),
+    totals: totalsOf(shifts),
     bareLoads: sumOf(shifts, (shift) => shift.bareLoads),
     tasksCancelled: sumOf(shifts, (shift) => shift.tasksCancelled),
-    shifts: shifts.map((shift) => ({
-      shiftId: shift.shiftId,
-      date: shift.date,
-      startAt: shift.startAt,
-      ...kpisOf([shift]),
-    })),
+    shifts: shifts.map(kpisOf),
     shiftsEnded: shifts.filter(({ endAt }) => endAt <= now).length,
-    attainment: sumAttainment(shifts.flatMap((shift) => shift.attainment))
+    attainment: sumAttainment(shifts.map((shift) => shift.attainment))
       .filter(({ target }) => target > 0)
       .sort((a, b) => MEASURES.indexOf(a.unit) - MEASURES.indexOf(b.unit)),
-    pareto: sumDelays(shifts.flatMap((shift) => shift.delays)).sort(
+    pareto: sumDelays(shifts.map((shift) => shift.delays)).sort(
       (a, b) =>
         b.minutes - a.minutes || DELAY_CATEGORIES.indexOf(a.category) - DELAY_CATEGORIES.indexOf(b.category),
     ),
-    stages: sumStages(shifts.flatMap((shift) => shift.stages))
+    stages: sumStages(shifts.map((shift) => shift.stages))
       .filter(({ count, waits }) => count + waits > 0)
       .sort((a, b) => ACTIVITIES.indexOf(a.activity) - ACTIVITIES.indexOf(b.activity))
       .map(averageOf),

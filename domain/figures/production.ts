@@ -28,7 +28,15 @@ export function isPlanned(task: Task, shift: Published): boolean {
 
 /** Trucks carry the rock that the loader at their place dug, so the larger of the two totals counts. */
 function rockMoved(hauls: { placeId: string; truckT: number; otherT: number }[]): number {
-  return sumOf(sumBy(hauls, 'placeId', ['truckT', 'otherT']), (haul) => Math.max(haul.truckT, haul.otherT));
+  const byPlace = sumBy(
+    [hauls],
+    (haul) => haul.placeId,
+    (sum, haul) => {
+      sum.truckT += haul.truckT;
+      sum.otherT += haul.otherT;
+    },
+  );
+  return sumOf(byPlace, (haul) => Math.max(haul.truckT, haul.otherT));
 }
 
 /** What the tasks of one shift produced. Work reported before a cancellation still counts. */

@@ -1,4 +1,4 @@
-import type { Shift, Task } from '../records';
+import type { Shift } from '../records';
 import type { Records } from '../RecordStore';
 import type { Instant } from '../time';
 import type { DelayCategory, Measure } from '../vocabulary';
@@ -31,16 +31,39 @@ export interface ShiftFigures extends Production, UnitTime, Pick<Shift, 'date' |
   stages: StageTime[];
 }
 
-export function sumAttainment(rows: readonly Attainment[]): Attainment[] {
-  return sumBy(rows, 'unit', ['actual', 'target']);
+export function sumAttainment(lists: readonly Attainment[][]): Attainment[] {
+  return sumBy(
+    lists,
+    (row) => row.unit,
+    (sum, row) => {
+      sum.actual += row.actual;
+      sum.target += row.target;
+    },
+  );
 }
 
-export function sumDelays(rows: readonly DelayTotal[]): DelayTotal[] {
-  return sumBy(rows, 'category', ['minutes', 'count']);
+export function sumDelays(lists: readonly DelayTotal[][]): DelayTotal[] {
+  return sumBy(
+    lists,
+    (row) => row.category,
+    (sum, row) => {
+      sum.minutes += row.minutes;
+      sum.count += row.count;
+    },
+  );
 }
 
-export function sumStages(rows: readonly StageTime[]): StageTime[] {
-  return sumBy(rows, 'activity', ['minutes', 'count', 'waitMinutes', 'waits']);
+export function sumStages(lists: readonly StageTime[][]): StageTime[] {
+  return sumBy(
+    lists,
+    (row) => row.activity,
+    (sum, row) => {
+      sum.minutes += row.minutes;
+      sum.count += row.count;
+      sum.waitMinutes += row.waitMinutes;
+      sum.waits += row.waits;
+    },
+  );
 }
 
 /** A shift counts once it is published and has begun, or something is recorded in it. A plan is not a record. */
@@ -61,7 +84,14 @@ export function shiftCounts(records: Records, shift: Shift, now: Instant): boole
  */
 export function shiftFigures(records: Records, shift: Shift, now: Instant): ShiftFigures {
   const tasks = inIdOrder(records.where('task', 'shiftId', shift.id));
-  const delays = inIdOrder(records.where('delay', 'shiftId', shift.id));
+  const planned = tasks
+    .filter((task) => isPlanned(task, shift))
+    .map(({ unit, actualQty, targetQty }) => ({ unit, actual: actualQty ?? 0, target: targetQty }));
+  const delays = inIdOrder(records.where('delay', 'shiftId', shift.id)).map((delay) => ({
+    category: delay.category,
+    minutes: delayMinutes(delay, shift, now),
+    count: 1,
+  }));
   return {
     shiftId: shift.id,
     date: shift.date,
@@ -70,22 +100,8 @@ export function shiftFigures(records: Records, shift: Shift, now: Instant): Shif
     counts: shiftCounts(records, shift, now),
     ...production(shift, tasks),
     ...sumUnitTimes(Object.values(unitTimes(records, shift, now))),
-    attainment: sumAttainment(
-      tasks
-        .filter((task) => isPlanned(task, shift))
-        .map(({ unit, actualQty, targetQty }) => ({
-          unit,
-          actual: actualQty ?? 0,
-          target: targetQty,
-        })),
-    ),
-    delays: sumDelays(
-      delays.map((delay) => ({
-        category: delay.category,
-        minutes: delayMinutes(delay, shift, now),
-        count: 1,
-      })),
-    ),
-    stages: sumStages(stageTimes(records, shift, tasks, now)),
+    attainment: sumAttainment([planned]),
+    delays: sumDelays([delays]),
+    stages: sumStages([stageTimes(records, shift, tasks, now)]),
   };
 }

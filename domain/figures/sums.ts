@@ -1,14 +1,16 @@
-/** Adds up the given fields of the rows that share a key, keeping the order in which keys first appear. */
-export function sumBy<Key extends string, Field extends string, Row extends Record<Field, number>>(
-  rows: readonly (Row & Record<Key, string>)[],
-  key: Key,
-  fields: readonly Field[],
+/** Adds up the rows that share a key, keeping the order in which keys first appear. */
+export function sumBy<Row extends object>(
+  lists: readonly (readonly Row[])[],
+  keyOf: (row: Row) => string,
+  add: (sum: Row, row: Row) => void,
 ): Row[] {
   const sums = new Map<string, Row>();
-  for (const row of rows) {
-    const sum: Record<Field, number> | undefined = sums.get(row[key]);
-    if (sum) for (const field of fields) sum[field] += row[field];
-    else sums.set(row[key], { ...row });
+  for (const rows of lists) {
+    for (const row of rows) {
+      const sum = sums.get(keyOf(row));
+      if (sum) add(sum, row);
+      else sums.set(keyOf(row), { ...row });
+    }
   }
   return Array.from(sums.values());
 }

@@ -28,15 +28,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
     navigation.navigate('ShiftBoard', { ...range, shiftId: data?.shifts.at(-1)?.shiftId, focus });
   }
 
-  const hero = (
-    <DashboardHero
-      choice={choice}
-      range={range}
-      shifts={data?.shifts.length}
-      today={today}
-      onChoose={setChoice}
-    />
-  );
+  const hero = <DashboardHero choice={choice} range={range} today={today} onChoose={setChoice} />;
 
   return (
     <Screen width="full" hero={hero} onRefresh={refetch}>

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { dotted } from '../../../../domain/descriptions';
 import { openingRange, type DateRange } from '../../../../domain/figures/dateRange';
-import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Hero } from '../../../components/Hero';
@@ -16,12 +14,11 @@ interface DashboardHeroProps {
   choice: RangeChoice;
   /** Null until the server has said which seven days the Dashboard opens on. */
   range: DateRange | null;
-  shifts: number | undefined;
   today: string;
   onChoose: (choice: RangeChoice) => void;
 }
 
-export function DashboardHero({ choice, range, shifts, today, onChoose }: DashboardHeroProps): ReactElement {
+export function DashboardHero({ choice, range, today, onChoose }: DashboardHeroProps): ReactElement {
   const wide = useWide();
   const [sheet, setSheet] = useState<'dates' | 'export'>();
   const close = (): void => setSheet(undefined);
@@ -40,10 +37,7 @@ export function DashboardHero({ choice, range, shifts, today, onChoose }: Dashbo
   return (
     <Hero
       title="Dashboard"
-      subtitle={dotted(
-        range ? formatRange(range) : 'The last 7 days',
-        shifts !== undefined && counted(shifts, 'shift'),
-      )}
+      subtitle={range ? formatRange(range) : 'The last 7 days'}
       action={
         <Row wrap>
           {wide && presets}

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import type { DateRange } from '../../../../domain/figures/dateRange';
@@ -33,7 +34,7 @@ function paperTheme({ dark, color, tone: { brand } }: Theme): MD3Theme {
       onPrimaryContainer: color.ink,
       surface: color.surface,
       onSurface: color.ink,
-      onSurfaceVariant: color.inkSoft,
+      onSurfaceVariant: color.ink,
       elevation: { ...base.colors.elevation, level3: color.surface },
     },
     fonts: {
@@ -56,9 +57,12 @@ function dateOf(day: Date | undefined): string {
 
 export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactElement {
   const theme = useTheme();
+  const { width } = useWindowDimensions();
   return (
     <PaperProvider theme={useMemo(() => paperTheme(theme), [theme])} settings={SETTINGS}>
       <Calendar
+        // It measures itself only once, so it starts again when the device is turned.
+        key={width}
         locale={LOCALE}
         mode="range"
         startWeekOnMonday

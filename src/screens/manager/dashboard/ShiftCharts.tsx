@@ -51,21 +51,21 @@ export const ShiftCharts = memo(function ShiftCharts({
   );
   return (
     <>
-      <SectionHeading title="By shift" action={shifts.length > 1 && stepper} />
+      <SectionHeading title="By shift" count={shifts.length} action={shifts.length > 1 && stepper} />
       <Grid narrowest={300}>
         {KPIS.map((kpi) => (
           <Card key={kpi.focus} grow label={`${kpi.title} by shift`}>
-            <Row wrap spread align="flex-start">
-              <Stack gap={0}>
+            <Stack gap={0}>
+              <Row wrap spread align="baseline">
                 <AppText variant="strong">{kpi.title}</AppText>
-                <AppText variant="small" soft>
-                  {dotted(name, index >= ended && 'so far')}
+                <AppText variant="heading" tone={kpi.tone}>
+                  {kpi.format(marked)}
                 </AppText>
-              </Stack>
-              <AppText variant="heading" tone={kpi.tone}>
-                {kpi.format(marked)}
+              </Row>
+              <AppText variant="small" soft>
+                {dotted(name, index >= ended && 'so far')}
               </AppText>
-            </Row>
+            </Stack>
             <LineChart
               kpi={kpi}
               shifts={shifts}
