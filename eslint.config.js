@@ -4,9 +4,18 @@ const expo = require('eslint-config-expo/flat');
 const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
 const NOT_ON_HERMES = 'Hermes, the engine on a phone, lacks it.';
 
+// React's rules are the slow ones, and have nothing to say outside the app.
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith('react'));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.cache', '**/.expo', 'coverage', 'test-results', 'android', 'ios']),
   expo,
+  {
+    ignores: ['src/**', '**/*.tsx'],
+    rules: Object.fromEntries(reactRules.map((rule) => [rule, 'off'])),
+  },
   {
     rules: {
       // The compiler checks these, in a fraction of the time.

@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const ROOT = path.resolve(__dirname, '..');
+const ROOT = path.dirname(require.resolve('../package.json'));
 
 /** The root's app config, with its paths to assets made good from another folder. */
 exports.appConfig = ({ projectRoot }) => {

@@ -1,8 +1,10 @@
 import path from 'node:path';
 import { pino } from 'pino';
+import { Problem } from '../../server/problems';
 import type { Mail, Services } from '../../server/services';
 import { startServer, type RunningServer } from '../../server/startServer';
 import { ROOT } from '../environment';
+import { forgetSpentCodes } from './spentCodes';
 
 interface Options extends Pick<Services, 'clock' | 'before'> {
   databaseUrl: string;
@@ -47,7 +49,11 @@ export async function startLocalServer({
   );
 
   async function fetchCode(email: string): Promise<string> {
-    await server.auth.start(email, 'dev');
+    const ask = (): Promise<void> => server.auth.start(email, 'dev');
+    await ask().catch((error: unknown) => {
+      if (!(error instanceof Problem && error.body.code === 'too_many_codes')) throw error;
+      return forgetSpentCodes(databaseUrl).then(ask);
+    });
     const code = codes.get(email);
     if (!code) throw new Error(`No sign-in code was mailed to ${email}`);
     return code;

@@ -19,9 +19,9 @@ export const CHROMIUM_ADVICE =
 
 function findChromium(): string {
   loadEnvironment();
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const onPath = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = [...onPath, ...USUAL_PLACES].find((file) => existsSync(file));
   if (!found) throw new SetupError(`Chromium was not found. ${CHROMIUM_ADVICE}`);
   return found;
