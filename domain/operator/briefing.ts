@@ -7,7 +7,7 @@ import { logOf } from '../taskLog';
 import { placeName, taskTitle } from '../taskWords';
 import { isFinished, type CycleStage } from '../vocabulary';
 import { formatQuantity } from '../words';
-import { othersTotal, ownTotal, tallyStep, undoTotal, type TallyStep } from './tally';
+import { othersTotal, ownTotal, radioTotal, tallyStep, undoTotal, type TallyStep } from './tally';
 
 export interface Outage {
   /** "LH-07 is down". */
@@ -30,6 +30,7 @@ export interface Briefing {
   pause: DelayEvent | undefined;
   ownQty: number;
   othersQty: number;
+  radioQty: number;
   step: TallyStep | null;
   /** The operator's total after one more tap, and after an Undo. */
   nextQty: number | null;
@@ -89,6 +90,7 @@ export function briefingOf(records: Records, task: Task, operatorId: string): Br
     pause: records.where('delay', 'taskId', task.id).find((delay) => !delay.endAt),
     ownQty,
     othersQty,
+    radioQty: radioTotal(log, operatorId),
     step,
     nextQty: step && tidy(ownQty + step.qty),
     undoTo: undoTotal(log, operatorId, step),

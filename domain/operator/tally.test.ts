@@ -70,6 +70,7 @@ describe('Undo', () => {
     const { add, radio, undo, briefing } = mucking('loads');
     add();
     radio(8);
+    expect(briefing().radioQty).toBe(8);
     expect([add(), undo(), briefing().undoTo]).toEqual([9, 8, null]);
   });
 });

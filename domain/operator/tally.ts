@@ -33,6 +33,15 @@ export function othersTotal(task: Pick<Task, 'credits'>, operatorId: string): nu
   );
 }
 
+function totalsOf(log: readonly TaskEntry[], operatorId: string): TaskEntry[] {
+  return log.filter((entry) => entry.operatorId === operatorId && entry.qty !== null && !entry.keptAsNote);
+}
+
+/** The latest total recorded for the operator by radio. Until they complete, a lower one of their own does not count. */
+export function radioTotal(log: readonly TaskEntry[], operatorId: string): number {
+  return totalsOf(log, operatorId).filter(isRadio).pop()?.qty ?? 0;
+}
+
 /**
  * The total that Undo goes back to, or null. An Undo is logged as one more total, so the trail is read back
  * from the log: it survives a restart, and each further Undo goes one further back.
@@ -44,9 +53,8 @@ export function undoTotal(
 ): number | null {
   const trail = [0];
   const latest = { own: 0, radio: 0 };
-  for (const entry of log) {
-    if (entry.operatorId !== operatorId || entry.qty === null || entry.keptAsNote) continue;
-    latest[isRadio(entry) ? 'radio' : 'own'] = entry.qty;
+  for (const entry of totalsOf(log, operatorId)) {
+    latest[isRadio(entry) ? 'radio' : 'own'] = entry.qty ?? 0;
     const total = Math.max(latest.own, latest.radio);
     const before = trail[trail.length - 1] ?? 0;
     const tapped = step !== null && total === tidy(before + step.qty);

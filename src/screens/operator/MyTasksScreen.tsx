@@ -44,7 +44,7 @@ export function MyTasksScreen({ route }: ScreenProps<'MyTasks'>): ReactElement {
   const shown = useRef<string>(undefined);
   const [unfolded, setUnfolded] = useState<boolean>();
   const showFinished = unfolded ?? finished.some(({ task }) => task.id === taskId);
-  const leader = inHand ?? toDo[0]?.tasks[0];
+  const leader = inHand ?? toDo.find(({ when }) => when === 'running')?.tasks[0];
 
   function bringIntoView({ nativeEvent }: LayoutChangeEvent): void {
     if (shown.current !== taskId) scroller.current?.scrollTo({ y: nativeEvent.layout.y });
@@ -62,11 +62,11 @@ export function MyTasksScreen({ route }: ScreenProps<'MyTasks'>): ReactElement {
     );
   }
 
-  // A task started from far down the list moves to the top, and the view goes with it.
+  // What to do now is always at the top: a task started from far down the list, or the one after it.
   const inHandId = inHand?.task.id;
   const askedFor = inHandId === taskId;
   useEffect(() => {
-    if (inHandId) scroller.current?.scrollTo({ y: 0, animated: false });
+    scroller.current?.scrollTo({ y: 0, animated: false });
   }, [inHandId, askedFor]);
 
   return (
@@ -85,7 +85,7 @@ export function MyTasksScreen({ route }: ScreenProps<'MyTasks'>): ReactElement {
             actions={actions}
           />
         ))}
-        {!leader && owed.length === 0 && <NothingToDo anyFinished={finished.length > 0} />}
+        {!inHand && toDo.length + owed.length === 0 && <NothingToDo anyFinished={finished.length > 0} />}
         {toDo.map((group) => (
           <Fragment key={group.shift.id}>
             <SectionHeading title={headingOf(mine, group)} count={group.tasks.length} />

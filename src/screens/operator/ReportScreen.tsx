@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { revalidateLogic } from '@tanstack/react-form';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import * as v from 'valibot';
+import { idField, noteField } from '../../../domain/fields';
 import { agendaOf } from '../../../domain/operator/agenda';
 import { ownReports } from '../../../domain/operator/ownReports';
 import { delayCreate } from '../../../domain/payloads';
@@ -22,10 +24,9 @@ import { useAppForm } from '../../components/useAppForm';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
-import { ReportCard } from './report/ReportCard';
+import { ReportList } from './report/ReportList';
 import { useReportOptions } from './report/useReportOptions';
 import { useSave } from './useSave';
-import { idField, noteField } from '../../../domain/fields';
 
 const schema = v.object({
   category: v.pipe(v.nullable(v.string()), delayCreate.entries.category),
@@ -69,32 +70,30 @@ export function ReportScreen(): ReactElement {
     },
   });
 
+  // A form left with nothing in it starts afresh, or it would still name the unit of hours ago.
+  useFocusEffect(
+    useCallback(() => {
+      const { category, note } = form.state.values;
+      if (!category && !note) form.reset();
+    }, [form]),
+  );
+
   async function send(payload: Report): Promise<void> {
     setBreakdown(undefined);
     const failure = await save([{ entity: 'delay', op: 'create', payload }]);
     setRefusal(failure);
     if (failure) return;
     form.reset();
-    toast('Report saved');
     scroller.current?.scrollTo({ y: 0 });
   }
 
-  const listed = (title: string, some: DelayEvent[]): ReactElement | false =>
-    some.length > 0 && (
-      <>
-        <SectionHeading title={title} count={some.length} />
-        {some.map((report) => (
-          <ReportCard key={report.id} report={report} now={now} />
-        ))}
-      </>
-    );
   const open = reports.filter(({ endAt }) => !endAt);
   const ended = reports.filter(({ endAt }) => endAt);
 
   return (
     <Screen
       scrollRef={scroller}
-      hero={<Hero title="Report" subtitle="A delay or a fault" />}
+      hero={<Hero title="Report" />}
       footer={
         <>
           {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
@@ -102,7 +101,7 @@ export function ReportScreen(): ReactElement {
         </>
       }
     >
-      {listed('Still open', open)}
+      <ReportList title="Still open" reports={open} now={now} />
       {open.length > 0 && <SectionHeading title="New report" />}
       <Row wrap align="flex-start">
         <View style={styles.unit}>
@@ -118,7 +117,7 @@ export function ReportScreen(): ReactElement {
       </Row>
       <form.AppField name="category">
         {({ state, handleChange }) => (
-          <Field label="Category" error={state.meta.errors[0]?.message}>
+          <Field label="Kind of delay or fault" error={state.meta.errors[0]?.message}>
             <ReasonTiles value={state.value as DelayCategory | null} onChoose={handleChange} />
           </Field>
         )}
@@ -126,7 +125,7 @@ export function ReportScreen(): ReactElement {
       <form.AppField name="note">
         {(field) => <field.Text multiline label="What happened (optional)" />}
       </form.AppField>
-      {listed('Earlier this shift', ended)}
+      <ReportList title="Earlier this shift" reports={ended} now={now} />
       {breakdown && (
         <Sheet title="Breakdown" onClose={() => setBreakdown(undefined)}>
           <CanItRun

@@ -1,48 +1,54 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { dotted } from '../../../domain/descriptions';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { space, touch, useTheme } from '../../theme/theme';
+import { radius, space, touch, useTheme } from '../../theme/theme';
 import { syncHeadline } from './syncStatus/syncHeadline';
+
+/** The most that two lines can grow and still fit. */
+const FITTED = { variant: 'smallStrong', numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
 /** Always there and always one height, so that signal coming and going moves nothing under a thumb. */
 export function SyncStrip({ onPress }: { onPress: () => void }): ReactElement {
-  const { words, tone, icon, calm } = syncHeadline(useSyncStatus());
-  const { tint } = useTheme().tone[tone];
+  const theme = useTheme();
+  const { title, waiting, tone, icon, calm } = syncHeadline(useSyncStatus());
+  const { solid, tint } = theme.tone[tone];
+  // No signal lasts for hours underground, so it is outlined: a lit block would glare.
+  const frame = calm
+    ? { backgroundColor: theme.color.surface, borderColor: theme.color.surface }
+    : { backgroundColor: tint, borderColor: solid };
   return (
     <Tappable
-      label={`Sync status: ${words}`}
+      label={`Sync status: ${dotted(title, waiting)}`}
       onPress={onPress}
-      style={[styles.strip, !calm && { backgroundColor: tint }]}
+      style={[styles.strip, frame]}
     >
-      <Icon name={icon} size={22} tone={tone} />
-      <AppText
-        variant={calm ? 'body' : 'strong'}
-        soft={calm}
-        tone={calm ? undefined : tone}
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-        style={styles.words}
-      >
-        {words}
-      </AppText>
-      <Icon name="chevron-forward" soft />
+      <Row gap={4}>
+        <Icon name={icon} size={18} tone={tone} />
+        <AppText {...FITTED} soft tone={calm ? undefined : tone}>
+          {title}
+        </AppText>
+      </Row>
+      {!!waiting && (
+        <AppText {...FITTED} soft={calm}>
+          {waiting}
+        </AppText>
+      )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space[8],
     height: touch.normal,
-    paddingLeft: space[16],
-    paddingRight: space[12],
+    justifyContent: 'center',
+    paddingHorizontal: space[8],
+    borderWidth: 1,
+    borderRadius: radius.card,
     outlineOffset: -3,
   },
-  words: { flex: 1, maxHeight: touch.normal },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { dotted } from '../../../../domain/descriptions';
 import { mineTime } from '../../../../domain/mineTime';
 import { announcementsOf } from '../../../../domain/operator/announcements';
@@ -30,7 +30,7 @@ const LOOKS: Record<NoticeKind, { title: string; tone: Tone; icon: IconName }> =
 };
 
 /** Orders and conflicts, one task at a time, each waiting for "Got it". */
-export function NewsDock({ taskId, actions }: NewsDockProps): ReactElement | null {
+export const NewsDock = memo(function NewsDock({ taskId, actions }: NewsDockProps): ReactElement | null {
   const mine = useMine();
   const { id } = useUser();
   const { outcomes, dismiss } = useOutcomes();
@@ -58,4 +58,4 @@ export function NewsDock({ taskId, actions }: NewsDockProps): ReactElement | nul
       {news.lines.length > 0 && <AppText>{news.lines.join('\n')}</AppText>}
     </Dock>
   );
-}
+});

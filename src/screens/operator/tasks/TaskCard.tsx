@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Briefing } from '../../../../domain/operator/briefing';
 import { minutesWorked } from '../../../../domain/taskLog';
 import type { Instant } from '../../../../domain/time';
@@ -28,6 +29,9 @@ interface TaskCardProps {
   actions: TaskActions;
 }
 
+/** On a shorter screen the cycle goes under the buttons of the task in hand, to keep them in view. */
+const ROOM_FOR_CYCLE = 700;
+
 // A progress tap redraws the card, and the cycle's discs are most of it.
 const Cycle = memo(CycleTrack);
 
@@ -49,6 +53,8 @@ export const TaskCard = memo(function TaskCard({
   const { task, unitCode, outage, counted } = briefing;
   const open = !isFinished(task.status);
   const inHand = task.status === 'in_progress' || (leads && task.pausedBy === 'delay');
+  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_CYCLE && inHand;
+  const cycle = open && <Cycle stage={briefing.stage} />;
   const warnings = open && (
     <>
       {outage && <Callout tone="brick" {...outage} />}
@@ -74,7 +80,7 @@ export const TaskCard = memo(function TaskCard({
           {briefing.whereabouts}
         </AppText>
       </Stack>
-      {open && <Cycle stage={briefing.stage} />}
+      {!buttonsFirst && cycle}
       <TaskProgress
         briefing={briefing}
         large={inHand}
@@ -88,6 +94,7 @@ export const TaskCard = memo(function TaskCard({
       {!inHand && warnings}
       <TaskButtons briefing={briefing} leads={leads} now={now} actions={actions} />
       {inHand && warnings}
+      {buttonsFirst && cycle}
       {(briefing.reported || !!task.startedAt) && (
         <Row wrap spread>
           <AppText soft>Worked {formatDuration(minutesWorked(task, now))}</AppText>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Step } from '../../../../domain/payloads';
 import type { Task } from '../../../../domain/records';
-import { Callout } from '../../../components/Callout';
-import { QuantitySheet, type TypedTotal } from '../../../components/QuantitySheet';
-import { useToast } from '../../../components/Toast';
 import { formatQuantity } from '../../../../domain/words';
+import { Callout } from '../../../components/Callout';
+import { QuantitySheet } from '../../../components/QuantitySheet';
 import { useSave } from '../useSave';
 import { ArrivedNews } from './ArrivedNews';
 import { stepOn } from './changes';
@@ -15,33 +13,20 @@ interface TotalSheetProps {
   title: string;
   ownQty: number;
   othersQty?: number;
+  radioQty?: number;
   counted?: string[];
   onClose: () => void;
 }
 
 const KINDS = {
-  progress: {
-    heading: 'My total so far',
-    saveLabel: 'Save total',
-    saved: null,
-    step: { action: 'progress' },
-  },
-  complete: {
-    heading: 'Complete task',
-    saveLabel: 'Complete',
-    saved: 'Completed',
-    step: { action: 'complete' },
-  },
+  progress: { heading: 'My total so far', saveLabel: 'Save total', step: { action: 'progress' } },
+  complete: { heading: 'Complete task', saveLabel: 'Complete', step: { action: 'complete' } },
   owed: {
     heading: 'Report my total',
     saveLabel: 'Send total',
-    saved: 'Total saved',
     step: { action: 'progress', totalOnly: true },
   },
-} as const satisfies Record<
-  string,
-  { heading: string; saveLabel: string; saved: string | null; step: Partial<Step> }
->;
+} as const;
 
 /** Asks for the operator's own total: so far, on completing, or on a task that is out of their hands. */
 export function TotalSheet({
@@ -50,20 +35,12 @@ export function TotalSheet({
   title,
   ownQty,
   othersQty,
+  radioQty = 0,
   counted = [],
   onClose,
 }: TotalSheetProps): ReactElement {
   const save = useSave();
-  const toast = useToast();
-  const { heading, saveLabel, saved, step } = KINDS[kind];
-
-  async function send(total: TypedTotal): Promise<string | undefined> {
-    const refusal = await save([stepOn(task, { ...step, ...total })]);
-    // The card leaves the list, so something must say where the work went.
-    if (saved && !refusal) toast(`${saved}: ${formatQuantity(total.qty, task.unit)}`);
-    return refusal;
-  }
-
+  const { heading, saveLabel, step } = KINDS[kind];
   return (
     <QuantitySheet
       title={heading}
@@ -73,9 +50,14 @@ export function TotalSheet({
       // With nothing tallied the field is empty, so that two quick taps cannot report a zero.
       qty={ownQty > 0 ? ownQty : null}
       othersQty={othersQty}
+      hint={
+        kind === 'progress' && radioQty > 0
+          ? `You gave ${formatQuantity(radioQty, task.unit)} by radio. A lower total counts once you complete the task.`
+          : undefined
+      }
       retyping={kind === 'progress'}
       saveLabel={saveLabel}
-      onSave={send}
+      onSave={(total) => save([stepOn(task, { ...step, ...total })])}
       onClose={onClose}
     >
       <ArrivedNews taskId={task.id} />

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { dotted } from '../../../../domain/descriptions';
 import { syncHeadline } from './syncHeadline';
 
 it.each([
@@ -11,5 +12,6 @@ it.each([
   ['Sign-in needed · 3 unsynced changes', 'signInNeeded', 3, 0],
   ['2 changes refused', 'refused', 0, 2],
 ] as const)('the unsynced banner can read “%s”', (words, state, unsynced, refused) => {
-  expect(syncHeadline({ state, unsynced, refused }).words).toBe(words);
+  const { title, waiting } = syncHeadline({ state, unsynced, refused });
+  expect(dotted(title, waiting)).toBe(words);
 });

@@ -55,18 +55,18 @@ const LOOKS: Record<SyncStatus['state'], Look> = {
   },
 };
 
-/** The state of sync in a line: "No signal · 3 unsynced changes". A refusal is never hidden by another state. */
+/** "No signal" and "3 unsynced changes". A refusal is never hidden by another state. */
 export function syncHeadline({
   state,
   unsynced,
   refused,
-}: Pick<SyncStatus, 'state' | 'unsynced' | 'refused'>): Look & { words: string } {
+}: Pick<SyncStatus, 'state' | 'unsynced' | 'refused'>): Look & { waiting: string | null } {
   const look = LOOKS[state];
-  if (state === 'refused') return { ...look, words: `${counted(refused, 'change')} refused` };
-  const words = dotted(
-    look.title,
-    unsynced > 0 && counted(unsynced, 'unsynced change'),
-    refused > 0 && `${formatNumber(refused)} refused`,
-  );
-  return refused > 0 ? { ...look, words, tone: 'brick', calm: false } : { ...look, words };
+  const waiting = unsynced > 0 ? counted(unsynced, 'unsynced change') : null;
+  if (refused === 0) return { ...look, waiting };
+  const title =
+    state === 'refused'
+      ? `${counted(refused, 'change')} refused`
+      : dotted(look.title, `${formatNumber(refused)} refused`);
+  return { ...look, title, waiting, tone: 'brick', calm: false };
 }
