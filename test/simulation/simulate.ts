@@ -45,14 +45,17 @@ export async function simulate(parameters: fc.Parameters<unknown>, tamper?: Tamp
     for (const { status, code } of rows) if (code) count(`${status} ${code}`);
   }
 
+  // Every schedule begins at the same moment, so their sign-ins would add up to the hourly limit.
+  async function startAfresh() {
+    server.logs.length = server.mails.length = 0;
+    await db.query('DELETE FROM sign_in_codes');
+  }
+
   try {
     const property = fc.asyncProperty(fc.noBias(schedules), (schedule) =>
       playShift(server, schedule, inspect, tamper),
     );
-    await fc.assert(
-      property.beforeEach(() => void (server.logs.length = server.mails.length = 0)),
-      { includeErrorInReport: true, ...parameters },
-    );
+    await fc.assert(property.beforeEach(startAfresh), { includeErrorInReport: true, ...parameters });
     return counts;
   } finally {
     await db.close();
