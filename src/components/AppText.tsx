@@ -9,6 +9,9 @@ export interface AppTextProps extends TextProps {
   center?: boolean;
 }
 
+/** Type that is large already grows less with the system's text size, or it would split words. */
+const MOST_GROWTH: Partial<Record<keyof typeof lettering, number>> = { display: 1.4, title: 1.6 };
+
 export function AppText({
   variant = 'body',
   tone,
@@ -20,7 +23,11 @@ export function AppText({
   const theme = useTheme();
   const color = tone ? theme.tone[tone].solid : theme.color[soft ? 'inkSoft' : 'ink'];
   return (
-    <Text {...text} style={[styles.wraps, styles[variant], { color }, center && styles.center, style]} />
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      {...text}
+      style={[styles.wraps, styles[variant], { color }, center && styles.center, style]}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, touch, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -30,9 +30,11 @@ export function ListRow({
   label,
   children,
 }: ListRowProps): ReactElement {
+  // Large text needs the tile's room to keep its words whole.
+  const roomForTile = useWindowDimensions().fontScale < 1.5;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? roomForTile && <IconTile icon={icon} tone={tone} /> : leading}
       <Row grow wrap>
         <View style={styles.words}>
           <AppText variant="strong">{title}</AppText>

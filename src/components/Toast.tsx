@@ -22,7 +22,7 @@ const FAILURE_SHOWN_MS = 8000;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-/** Toasts lie over the name in the header, where they hide no control and no keyboard hides them. */
+/** Toasts lie over the header, where they hide none of the work and no keyboard hides them. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
