@@ -12,10 +12,7 @@ export interface CodeCounts {
   address: number;
 }
 
-/**
- * Counts recent codes, and holds off other requests for the email or address until the transaction ends.
- * A code that signed someone in was asked for by the email's owner, so it is not held against that email.
- */
+/** Counts recent codes, and holds off other requests for the email or address until the transaction ends. */
 export async function countCodes(
   db: Db,
   { email, address }: CodeRequest,
@@ -24,8 +21,8 @@ export async function countCodes(
   await takeTurn(db, `address ${address}`);
   await takeTurn(db, `email ${email}`);
   const [counts] = await db.query<CodeCounts>(
-    `SELECT count(*) FILTER (WHERE email = $1 AND NOT used AND address = $2) AS "emailHere",
-            count(*) FILTER (WHERE email = $1 AND NOT used) AS email,
+    `SELECT count(*) FILTER (WHERE email = $1 AND address = $2) AS "emailHere",
+            count(*) FILTER (WHERE email = $1) AS email,
             count(*) FILTER (WHERE address = $2) AS address
      FROM sign_in_codes WHERE (email = $1 OR address = $2) AND created_at > $3`,
     [email, address, since],

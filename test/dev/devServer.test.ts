@@ -64,8 +64,12 @@ describe('npm run dev', () => {
     onTestFinished(server.stop);
     const ask = call.bind(null, `http://127.0.0.1:${server.port}`);
     const { email } = (await ask('GET', '/dev/logins')).body.find(({ role }) => role === 'supervisor');
-    const { code } = (await ask('POST', `/dev/logins/${email}`)).body;
-    const { token } = (await ask('POST', '/auth/verify', { body: { email, code } })).body;
+    let code, token;
+    // More often than the server lets one email ask for a code.
+    for (let i = 0; i < 6; i++) {
+      ({ code } = (await ask('POST', `/dev/logins/${email}`)).body);
+      ({ token } = (await ask('POST', '/auth/verify', { body: { email, code } })).body);
+    }
     const { changes } = (await ask('GET', '/sync/pull', { token })).body;
     expect(changes.task.map(({ status }) => status)).toContain('in_progress');
     expect(printed).toHaveBeenCalledWith(expect.stringContaining(code));

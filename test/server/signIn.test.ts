@@ -99,6 +99,12 @@ describe('codes', () => {
     expect((await start(email, '192.0.2.2')).status).toBe(202);
   });
 
+  it('count toward the limits even when they signed someone in', async () => {
+    const email = newEmail();
+    for (let i = 0; i < 5; i++) expect((await verify(await codeFor(email))).status).toBe(200);
+    expect((await start(email)).body.code).toBe('too_many_codes');
+  });
+
   it('reach a whole mine behind one address, up to 1,000 an hour', async () => {
     await server.sql(
       `INSERT INTO sign_in_codes (email, address, code_hash, created_at)
