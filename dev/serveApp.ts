@@ -10,6 +10,7 @@ export async function serveApp(projectRoot: string, lan: boolean): Promise<void>
     // Headless, Expo neither announces itself on the network nor downloads a debugger, but it draws no QR code.
     ...(!lan && { EXPO_UNSTABLE_HEADLESS: '1' }),
   };
+  console.log('\nStarting the app. Open the address that Expo prints in a browser.');
   // Port 0 takes 8081, or the next free one, without asking.
   const expo = startTool('expo', ['start', projectRoot, '--port', '0', lan ? '--lan' : '--localhost'], {
     env,

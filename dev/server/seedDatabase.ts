@@ -20,13 +20,20 @@ export async function seedDatabase(
   playedUntil?: Instant,
 ): Promise<Demo> {
   // Until the demo sets it, a time at which nothing can be due.
-  let time = new Date(0).toISOString();
+  let time = playedUntil ?? now;
   const server = await startLocalServer({ databaseUrl, port: 0, clock: { now: () => Date.parse(time) } });
-  const signIn = async (email: string, timeZone?: string): Promise<SessionReply> =>
-    server.auth.verify({ email, timeZone, code: await server.fetchCode(email) });
+
+  const sessions = new Map<string, SessionReply>();
+  async function sessionOf(email: string, timeZone?: string): Promise<SessionReply> {
+    const known = sessions.get(email);
+    if (known && known.expiresAt > time) return known;
+    const session = await server.auth.verify({ email, timeZone, code: await server.fetchCode(email) });
+    sessions.set(email, session);
+    return session;
+  }
 
   async function request<Reply>({ email }: User, path: string, body?: object): Promise<Reply> {
-    const { token } = await signIn(email ?? '');
+    const { token } = await sessionOf(email ?? '');
     const response = await fetch(`http://127.0.0.1:${server.port}${path}`, {
       headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
       ...(body && { method: 'POST', body: JSON.stringify(body) }),
@@ -55,7 +62,7 @@ export async function seedDatabase(
 
   const site: DemoSite = {
     setTime: (at) => (time = at),
-    signIn: async (email, timeZone) => (await signIn(email, timeZone)).user,
+    signIn: async (email, timeZone) => (await sessionOf(email, timeZone)).user,
     passTime: server.catchUp,
     push,
     read,
