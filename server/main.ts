@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { fileURLToPath, URL } from 'node:url';
 import { pino } from 'pino';
 import { createGorushSender } from './outbound/gorush';
@@ -23,12 +22,15 @@ async function main(): Promise<void> {
       log,
     },
   );
-  const asked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The handlers stay, because npm passes on a signal that has already reached this process.
+  const asked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ port: server.port }, 'Listening');
 
   await asked;
   await server.stop();
   log.info('Stopped');
+  // A database or mail server that has gone silent would keep its socket, and so the process, alive.
+  process.exit();
 }
 
 main().catch((error: unknown) => {

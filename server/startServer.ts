@@ -53,7 +53,7 @@ async function finishRequests(http: Server): Promise<void> {
 export async function startServer(settings: ServerSettings, services: Services): Promise<RunningServer> {
   const { clock, mailer, pushSender } = services;
   const log = services.log.child({}, { serializers: { err: describeError } });
-  await migrate(settings.databaseUrl, settings.migrationsDir, log);
+  await migrate(settings.databaseUrl, settings.migrationsDir, instant(clock.now()), log);
 
   const db = openDatabase(settings.databaseUrl, log);
   const context: Context = { db, now: () => instant(clock.now()), mailer, pushSender, log };
@@ -78,14 +78,15 @@ export async function startServer(settings: ServerSettings, services: Services):
   live.attachTo(http);
 
   async function stop(): Promise<void> {
+    const graceOver = delay(GRACE_MS, undefined, { ref: false });
     live.close();
     const finished = Promise.all([finishRequests(http), background.stop()])
       .then(() => presence.save())
       .catch((err: unknown) => log.warn({ err }, 'The latest presence was not saved'));
-    await Promise.race([finished, delay(GRACE_MS, undefined, { ref: false })]);
+    await Promise.race([finished, graceOver]);
     http.closeAllConnections();
     listener.close();
-    await db.close();
+    await Promise.race([db.close(), graceOver]);
   }
 
   try {

@@ -52,7 +52,7 @@ export function openDatabase(url: string, log: Logger): Database {
     types,
     max: 10,
     idleTimeoutMillis: 60_000,
-    options: '-c jit=off',
+    options: '-c jit=off -c DateStyle=ISO',
     // Neither a connection that died silently nor a process that froze may hold an organization for long.
     query_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,

@@ -7,7 +7,7 @@ export async function startDatabaseLink(databaseUrl: string) {
   const links = new Set<{ ends; listening: boolean }>();
   let open = true;
 
-  const proxy = createServer((near) => {
+  const proxy = createServer({ allowHalfOpen: true }, (near) => {
     if (!open) return void near.destroy();
     const far = connect(Number(target.port || 5432), target.hostname);
     const link = { ends: [near, far], listening: false };
@@ -41,6 +41,10 @@ export async function startDatabaseLink(databaseUrl: string) {
     /** Leaves the listening connections open, and lets nothing more through them. */
     silenceListeners() {
       for (const { ends, listening } of links) if (listening) for (const end of ends) end.unpipe();
+    },
+    /** The same for every connection, as when the cable to the database's machine is pulled. */
+    silence() {
+      for (const { ends } of links) for (const end of ends) end.unpipe().pause();
     },
     close() {
       cut();

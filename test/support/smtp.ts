@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
 export interface Mail {
   from: string;
@@ -21,6 +22,8 @@ export interface TestSmtp {
   waitForMail(to: string, subject?: RegExp): Promise<Mail>;
   /** The code in that address's next sign-in mail. */
   waitForCode(to: string): Promise<string>;
+  /** The code in the latest sign-in mail that has reached that address. */
+  codeFor(to: string): string;
   setMode(mode: Mode): void;
   close(): Promise<void>;
 }
@@ -40,13 +43,19 @@ export async function startTestSmtp(): Promise<TestSmtp> {
     if (mode === 'down') throw Object.assign(new Error('Service not available'), { responseCode: 421 });
   }
 
-  async function receive(stream, { mailFrom, rcptTo }) {
+  async function receive(stream: SMTPServerDataStream, { mailFrom, rcptTo }: SMTPServerEnvelope) {
     const {
       subject = '',
       text = '',
       html = '',
     } = await PostalMime.parse(Buffer.concat(await stream.toArray()));
-    inbox.push({ from: mailFrom.address, to: rcptTo.map(({ address }) => address), subject, text, html });
+    inbox.push({
+      from: mailFrom ? mailFrom.address : '',
+      to: rcptTo.map(({ address }) => address),
+      subject,
+      text,
+      html,
+    });
     events.emit('mail');
   }
 
@@ -80,17 +89,19 @@ export async function startTestSmtp(): Promise<TestSmtp> {
     onData: (stream, session, done) => receive(stream, session.envelope).then(() => done(), done),
   });
   // A sender that a test kills mid-mail resets its connection; anything else is a fault.
-  server.on('error', (error) => {
-    if (!['ECONNRESET', 'EPIPE'].includes(error.code)) throw error;
+  server.on('error', (error: NodeJS.ErrnoException) => {
+    if (!['ECONNRESET', 'EPIPE'].includes(error.code!)) throw error;
   });
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
   return {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     inbox,
     waitForMail,
     waitForCode: async (to) => CODE.exec((await waitForMail(to, CODE)).subject)![0],
+    codeFor: (email) =>
+      inbox.flatMap(({ to, subject }) => (to.includes(email) && CODE.exec(subject)) || []).at(-1)!,
     setMode,
     close() {
       setMode('down');
