@@ -44,8 +44,10 @@ export const idField = v.pipe(
 
 export const emailField = v.pipe(
   v.string('Enter an email address'),
-  v.transform(nameKey),
+  v.trim(),
+  // First, because normalising a long run of accents takes quadratic time.
   v.maxLength(254, 'An email address can be at most 254 characters'),
+  v.transform(nameKey),
   v.rfcEmail('Enter an email address like name@mine.example'),
   v.regex(/@[^@]+\./, 'Enter an email address like name@mine.example'),
 );

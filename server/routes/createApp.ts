@@ -1,7 +1,6 @@
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { LIMITS } from '../../domain/limits';
 import { ping } from '../db/database';
 import type { Settings } from '../settings';
 import { authRoutes } from './auth';
@@ -9,6 +8,7 @@ import type { Backend } from './callers';
 import { deviceRoutes } from './devices';
 import { answerFailures, notFound } from './failures';
 import { historyRoutes } from './history';
+import { jsonBody } from './jsonBody';
 import { syncRoutes } from './sync';
 import { webAppRoutes } from './webApp';
 
@@ -51,7 +51,7 @@ export function createApp(
 
   if (before) app.use(before);
   app.use(securityHeaders(publicUrl, isHttps), compression());
-  app.use(API_PATHS, express.json({ limit: LIMITS.bodyBytes }), (_request, response, next) => {
+  app.use(API_PATHS, ...jsonBody, (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
