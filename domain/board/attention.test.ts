@@ -103,6 +103,13 @@ describe('Needs attention', () => {
     expect(flags()).toEqual([]);
   });
 
+  it('calls for the radio when work that ran past the shift change is cancelled', () => {
+    const { mine, flags, order } = shiftUnderWay();
+    order('18:20', 'cancel');
+    mine.clock('18:25');
+    expect(flags()).toMatchObject([{ kind: 'undelivered', detail: 'Muck at Heading 1 was cancelled' }]);
+  });
+
   it('offers to count a report on a cancelled task, in place of the total that it replaces', () => {
     const { mine, ama, task, flags, order } = shiftUnderWay();
     mine.act(ama, task, '07:30', 'progress', { qty: 40 });

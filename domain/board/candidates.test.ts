@@ -68,7 +68,7 @@ describe('ranking units', () => {
       'LH-10: Loader · 14 t · Available',
       'LH-02: Loader · 14 t · With Ama at Heading 2',
       'TR-01: Truck · 40 t · Available',
-      'DJ-01: Drill jumbo · Available',
+      'DJ-01: Drill jumbo · Available · Not the usual kind for this work',
       'LH-01: Loader · 14 t · Down for 25 min: Hose',
     ]);
   });

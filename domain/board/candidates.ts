@@ -155,7 +155,12 @@ export function rankUnits(records: Records, work: Work, now: Instant): Candidate
       const { standing, holder, load } = unitStanding(records, unit, work, now);
       const misfit = kindsInUse.has(unit.kind) ? 0 : (suitable?.includes(unit.kind) ?? true) ? 1 : 2;
       return {
-        candidate: { id: unit.id, name: unit.code, standing, reason: dotted(describeUnit(unit), holder) },
+        candidate: {
+          id: unit.id,
+          name: unit.code,
+          standing,
+          reason: dotted(describeUnit(unit), holder, misfit === 2 && 'Not the usual kind for this work'),
+        },
         rank: [Number(standing === 'out_of_service'), misfit, STANDINGS.indexOf(standing), load],
       };
     }),

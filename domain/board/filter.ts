@@ -47,8 +47,8 @@ export function unitsInFocus(
   const field = focus && FOCUS_MINUTES[focus];
   if (!field) return [];
   return Object.entries(times)
-    .map(([id, time]) => ({ id, minutes: time[field] }))
-    .filter(({ minutes }) => minutes > 0)
+    .filter(([, time]) => time[field] > 0)
+    .map(([id, time]) => ({ id, minutes: Math.floor(time[field]) }))
     .sort((a, b) => b.minutes - a.minutes);
 }
 

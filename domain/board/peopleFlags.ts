@@ -1,4 +1,4 @@
-import type { Notice } from '../records';
+import type { Notice, Shift } from '../records';
 import { unclosedShifts } from '../shifts';
 import { personName } from '../taskWords';
 import { compareInstants, earliest, later, MINUTE, plus } from '../time';
@@ -10,22 +10,20 @@ import { groupBy } from './groupBy';
 const DELIVERY_GRACE = 15_000;
 const ARRIVAL_GRACE = 30 * MINUTE;
 
-export function undeliveredOrders({ records, scope, queued, now, remaining }: Watch): Flag[] {
+export function undeliveredOrders({ records, scope, queued, now }: Watch): Flag[] {
   const overdue = plus(now, -DELIVERY_GRACE);
-  const shifts = unclosedShifts(records).filter(
-    ({ id, endAt }) => (id === scope.shiftId && endAt > now) || remaining.some((task) => task.shiftId === id),
-  );
-  const onBoard = new Set(remaining.map(({ id }) => id));
-  const matters = (notice: Notice, begun: boolean): boolean =>
-    notice.kind === 'published'
-      ? begun && notice.shiftId === scope.shiftId
-      : notice.shiftId === scope.shiftId || onBoard.has(notice.taskId ?? '');
-  const waiting = shifts
-    .flatMap(({ id, startAt }) =>
+  function matters({ kind, taskId }: Notice, shift: Shift): boolean {
+    const onScreen = shift.id === scope.shiftId;
+    if (onScreen && shift.endAt > now) return kind !== 'published' || shift.startAt <= now;
+    // Whichever shift a started task is in, its operator goes on with it until they hear otherwise.
+    return (onScreen || scope.when === 'current') && Boolean(records.get('task', taskId)?.startedAt);
+  }
+  const waiting = unclosedShifts(records)
+    .flatMap((shift) =>
       records
-        .where('notice', 'shiftId', id)
-        .filter((notice) => !notice.deliveredAt && !notice.acknowledgedAt && notice.createdAt <= overdue)
-        .filter((notice) => matters(notice, startAt <= now) && records.get('user', notice.userId)?.active),
+        .where('notice', 'shiftId', shift.id)
+        .filter((notice) => !notice.deliveredAt && notice.createdAt <= overdue)
+        .filter((notice) => matters(notice, shift) && records.get('user', notice.userId)?.active),
     )
     .sort((a, b) => compareInstants(b.createdAt, a.createdAt) || (a.id < b.id ? -1 : 1));
 
@@ -87,7 +85,7 @@ export function absentOperators({ records, scope, now, remaining }: Watch): Flag
         holder: 'operatorId',
         taskIds: tasks.map(({ id }) => id),
       },
-      waveOff: 'Leave',
+      waveOff: 'Ignore',
     });
   });
 }

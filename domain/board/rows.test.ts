@@ -4,6 +4,7 @@ import { unitTimes } from '../figures/unitTime';
 import { NO_FILTER, unitsInFocus, type BoardFilter } from './filter';
 import { placeRow, rowsByLevel } from './rows';
 import { scopeOf } from './scope';
+import { foldLines } from './taskLine';
 import { boardTotals, shareElapsed } from './totals';
 
 function smallMine() {
@@ -60,6 +61,15 @@ describe('the board’s rows', () => {
     expect(placeRow(mine.records, heading, view({ search: 'ben' }))?.tasks).toMatchObject([
       { operator: 'Ben' },
     ]);
+  });
+
+  it('fold the finished tasks of a busy place into a count, and never the unfinished ones', () => {
+    const { mine, heading, view } = smallMine();
+    const folded = () => foldLines(placeRow(mine.records, heading, view())!.tasks);
+    const added = [1, 2, 3, 4].map(() => mine.task({ placeId: heading }));
+    expect(folded()).toMatchObject({ lines: { length: 6 }, others: null });
+    for (const id of added) mine.act(mine.supervisor, id, '08:00', 'cancel');
+    expect(folded()).toMatchObject({ lines: { length: 3 }, others: 'and 3 more cancelled' });
   });
 
   it('follow a focus on availability to the work of the units that were down', () => {

@@ -43,7 +43,7 @@ export function longPauses({ records, now, remaining }: Watch): Flag[] {
       remedy: NEEDS_A_UNIT.includes(pause.category)
         ? { label: 'Send a unit', action: 'reassign', holder: 'equipmentId', taskIds: [task.id] }
         : { label: 'Record resume', action: 'radio', taskId: task.id },
-      waveOff: 'Leave',
+      waveOff: 'Ignore',
     });
   });
 }
@@ -89,7 +89,7 @@ export function twoPeople({ records, scope, role, now }: Watch): Flag[] {
       since: first.at,
       placeId: task.placeId,
       remedy: correctable ? { label: 'Check total', action: 'correct', taskId: task.id } : null,
-      waveOff: correctable ? 'Leave' : 'Told by radio',
+      waveOff: correctable ? 'Ignore' : 'Told by radio',
     });
   });
 }
@@ -112,7 +112,7 @@ function noteFlag(watch: Watch, task: Task, note: TaskEntry): Flag {
     placeId: task.placeId,
     remedy:
       correctable && note.qty !== null ? { label: 'Count it', action: 'correct', taskId: task.id } : null,
-    waveOff: 'Leave',
+    waveOff: 'Ignore',
   });
 }
 

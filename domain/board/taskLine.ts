@@ -5,6 +5,7 @@ import { personName } from '../taskWords';
 import type { Instant } from '../time';
 import { isFinished, isOutOfService, type EquipmentStatus } from '../vocabulary';
 import { label } from '../words';
+import { groupBy } from './groupBy';
 import { unitCode } from './names';
 import { ordersOn, type Order, type Queued } from './orders';
 import type { BoardScope } from './scope';
@@ -68,4 +69,19 @@ export function taskLine(records: Records, scope: BoardScope, task: Task, queued
     pause: pauseOf(records, task),
     orders: ordersOn(records, task, queued),
   };
+}
+
+const USUAL_LINES = 3;
+const MOST_LINES = 8;
+
+/** At a busy place, finished tasks give way to a count: "and 4 more done". The lines come in board order. */
+export function foldLines(all: readonly TaskLine[]): { lines: TaskLine[]; others: string | null } {
+  const open = all.filter(({ status, closed }) => !closed && !isFinished(status)).length;
+  const room = open === 0 ? MOST_LINES : Math.min(MOST_LINES, Math.max(USUAL_LINES, open));
+  if (all.length <= room + 1) return { lines: [...all], others: null };
+  const counts = Array.from(
+    groupBy(all.slice(room), ({ status }) => status).values(),
+    (group) => `${group.length} more ${label(group[0].status).toLowerCase()}`,
+  );
+  return { lines: all.slice(0, room), others: `and ${counts.join(', ')}` };
 }

@@ -51,7 +51,7 @@ export function openReports({ records, scope, now }: Watch): Flag[] {
     if (unit && isOutOfService(unit.status)) return [];
     const where = delay.placeId ? ` at ${placeName(records, delay.placeId)}` : '';
     return flag('open_report', delay.id, {
-      text: `${label(delay.category)} reported${unit ? ` on ${unit.code}` : ''}${where}`,
+      text: `${delay.category === 'other' ? 'Delay' : label(delay.category)} reported${unit ? ` on ${unit.code}` : ''}${where}`,
       detail: `${personName(records, delay.reportedBy)}${delay.note ? `: ${delay.note}` : ''}`,
       since: delay.startAt,
       placeId: delay.placeId,

@@ -6,7 +6,7 @@ import { PlaceDetail } from './place/PlaceDetail';
 export function PlaceDetailScreen({ route, navigation }: ScreenProps<'PlaceDetail'>): ReactElement {
   const { placeId, shiftId } = route.params;
   return (
-    <BoardProvider shiftId={shiftId} onLeaveShift={() => navigation.setParams({ shiftId: undefined })}>
+    <BoardProvider shiftId={shiftId} onFollowClock={() => navigation.setParams({ shiftId: undefined })}>
       <PlaceDetail placeId={placeId} />
     </BoardProvider>
   );

@@ -18,9 +18,8 @@ import { PlaceList } from './board/PlaceList';
 import { PlaceDetail } from './place/PlaceDetail';
 
 /** From this width Needs attention has a column of its own, and the totals never scroll away. */
-const WALL_FROM = 1600;
+const WALL_FROM = 1260;
 const RAIL_WIDTH = 96;
-const ATTENTION_WIDTH = 420;
 const DETAIL_WIDTH = 440;
 
 export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'>): ReactElement {
@@ -34,7 +33,8 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
 
   const wall = width >= WALL_FROM * fontScale;
   const besideId = wide ? placeId : undefined;
-  const listWidth = width - RAIL_WIDTH - (wall ? ATTENTION_WIDTH : 0) - (besideId ? DETAIL_WIDTH : 0);
+  const attentionWidth = wall ? Math.max(350, Math.round(width * 0.23)) : 0;
+  const listWidth = width - (wide ? RAIL_WIDTH : 0) - attentionWidth - (besideId ? DETAIL_WIDTH : 0);
 
   const openPlace = useCallback(
     (id: string) =>
@@ -54,14 +54,18 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
   const chooseShift = (id: string | undefined): void => navigation.setParams({ shiftId: id });
   const clearFocus = (): void => navigation.setParams({ focus: undefined, from: undefined, to: undefined });
   const hero = <BoardHero range={range} wall={wall} onChooseShift={chooseShift} />;
-  const attention = <Attention atFirst={wall ? 12 : 3} onOpenPlace={openPlace} />;
+  const attention = <Attention atFirst={wall ? 8 : 3} large={attentionWidth > 400} onOpenPlace={openPlace} />;
 
   return (
-    <BoardProvider shiftId={shiftId} onLeaveShift={() => chooseShift(undefined)}>
+    <BoardProvider shiftId={shiftId} onFollowClock={() => chooseShift(undefined)}>
       <Screen scroll={false} width="full" hero={wall && hero}>
         <Row grow gap={0} align="stretch">
           {wall && (
-            <ScrollView tabIndex={0} style={styles.attention} contentContainerStyle={styles.attentionContent}>
+            <ScrollView
+              tabIndex={0}
+              style={[styles.attention, { width: attentionWidth }]}
+              contentContainerStyle={styles.attentionContent}
+            >
               {attention}
             </ScrollView>
           )}
@@ -99,7 +103,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
 }
 
 const useStyles = themedStyles(({ color }) => ({
-  attention: { width: ATTENTION_WIDTH, flexGrow: 0, flexShrink: 0 },
+  attention: { flexGrow: 0, flexShrink: 0 },
   attentionContent: { paddingLeft: space[16], paddingVertical: space[8] },
   attentionAbove: { paddingTop: space[8] },
   detail: { width: DETAIL_WIDTH, borderLeftWidth: 1, borderColor: color.rule },

@@ -1,4 +1,4 @@
-import { memo, use, useCallback, useState, type ReactElement } from 'react';
+import { memo, use, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { needsAttention } from '../../../../domain/board/attention';
 import type { Records } from '../../../../domain/RecordStore';
 import { formatNumber } from '../../../../domain/words';
@@ -16,18 +16,24 @@ import { FlagRow } from './FlagRow';
 import { LostChanges } from './LostChanges';
 
 interface AttentionProps {
-  /** How many lines show before "Show more". */
+  /** How many lines show until more are asked for. */
   atFirst: number;
+  large: boolean;
   onOpenPlace: (placeId: string) => void;
 }
 
 const PAGE = 20;
 const MOST_REMEMBERED = 500;
 
-export const Attention = memo(function Attention({ atFirst, onOpenPlace }: AttentionProps): ReactElement {
+export const Attention = memo(function Attention({
+  atFirst,
+  large,
+  onOpenPlace,
+}: AttentionProps): ReactElement {
   const { scope, from, queued } = useBoard();
   const { role } = useUser();
-  const now = use(NowContext);
+  // Deferred, so that working out the flags and redrawing every clock on the board are two short tasks.
+  const now = useDeferredValue(use(NowContext));
   const [wavedOff, setWavedOff] = useRememberedIds('wavedOffFlags');
   const [more, setMore] = useState(0);
   const flags = useOverview(
@@ -60,11 +66,11 @@ export const Attention = memo(function Attention({ atFirst, onOpenPlace }: Atten
             icon="checkmark-circle"
             tone="moss"
             title="Nothing needs you"
-            description="Breakdowns, long pauses and lost orders show here."
+            description="Breakdowns, long pauses and undelivered orders show here."
           />
         )}
         {flags.slice(0, atFirst + more).map((flag) => (
-          <FlagRow key={flag.key} flag={flag} onOpenPlace={onOpenPlace} onWaveOff={waveOff} />
+          <FlagRow key={flag.key} flag={flag} large={large} onOpenPlace={onOpenPlace} onWaveOff={waveOff} />
         ))}
         {(unseen > 0 || (more > 0 && flags.length > atFirst)) && (
           <Row>

@@ -43,7 +43,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
     <Row wrap>
       <View style={styles.search}>
         <SearchField
-          label={inline ? 'Search places, people, units' : 'Search the board'}
+          label={inline ? 'Search places, people, units' : 'Search'}
           value={search}
           onChangeText={(search) => change({ search })}
         />

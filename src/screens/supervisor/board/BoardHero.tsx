@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { boardTotals, shareElapsed, type BoardTotals } from '../../../../domain/board/totals';
 import { dotted } from '../../../../domain/descriptions';
 import type { DateRange } from '../../../../domain/figures/dateRange';
-import { shiftName } from '../../../../domain/mineTime';
 import type { Shift } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import { shiftStateAt } from '../../../../domain/shifts';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { counted, formatDuration, formatNumber } from '../../../../domain/words';
-import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Hero } from '../../../components/Hero';
 import { StatStrip, type Stat } from '../../../components/StatStrip';
 import { StatusBadge } from '../../../components/StatusBadge';
-import { statusLook } from '../../../components/statusLooks';
-import { useMine } from '../../../hooks/useMine';
 import { useOverview } from '../../../hooks/useOverview';
 import { useWide } from '../../../theme/theme';
 import { NowContext, useBoard } from './BoardContext';
@@ -31,8 +28,8 @@ interface BoardHeroProps {
 const SLACK = 0.15;
 
 function clockWords(shift: Shift, now: Instant): string {
-  if (now < shift.startAt) return `starts in ${formatDuration(minutesBetween(now, shift.startAt))}`;
-  if (now >= shift.endAt) return shiftStateAt(shift, now) === 'closed' ? 'closed' : 'ended';
+  if (now < shift.startAt) return `Starts in ${formatDuration(minutesBetween(now, shift.startAt))}`;
+  if (now >= shift.endAt) return `Ended ${formatDuration(minutesBetween(shift.endAt, now))} ago`;
   const gone = Math.floor(shareElapsed(shift, now) * 100);
   return `${formatDuration(minutesBetween(shift.startAt, now))} in (${gone}%)`;
 }
@@ -60,7 +57,6 @@ function statsOf(totals: BoardTotals, elapsed: number): Stat[] {
 
 export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): ReactElement {
   const { shift, scope, from } = useBoard();
-  const mine = useMine();
   const wide = useWide();
   const now = use(NowContext);
   const totals = useOverview(
@@ -69,51 +65,50 @@ export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): React
   );
   const stats = statsOf(totals, shareElapsed(shift, now));
   const unitsDown = scope.when === 'past' ? null : totals.unitsDown;
-  const subtitle = dotted(
-    shiftName(mine, shift),
-    clockWords(shift, now),
-    !shift.publishedAt && 'not published',
-  );
-  const chooser = <ShiftChooser shift={shift} range={range} onChoose={onChooseShift} />;
-  const freshness = shiftStateAt(shift, now) === 'closed' ? <StatusBadge status="closed" /> : <Freshness />;
-
-  if (!wide) {
-    return (
-      <Hero
-        title="Shift Board"
-        subtitle={subtitle}
-        badge={freshness}
-        stats={stats}
-        action={!!unitsDown && <Badge label={`${counted(unitsDown, 'unit')} down`} {...statusLook('down')} />}
-      >
-        {chooser}
-      </Hero>
-    );
-  }
-  if (unitsDown !== null) {
+  if (wide && unitsDown !== null) {
     stats.push({
       label: 'Units down',
       value: formatNumber(unitsDown),
       tone: unitsDown > 0 ? 'brick' : undefined,
     });
   }
-  if (!wall)
-    return <Hero title="Shift Board" subtitle={subtitle} badge={freshness} action={chooser} stats={stats} />;
+
   return (
     <Hero
       title="Shift Board"
-      subtitle={subtitle}
-      badge={freshness}
+      subtitle={dotted(
+        clockWords(shift, now),
+        !shift.publishedAt && 'Not published',
+        !wide && !!unitsDown && `${counted(unitsDown, 'unit')} down`,
+      )}
+      badge={shiftStateAt(shift, now) === 'closed' ? <StatusBadge status="closed" /> : <Freshness />}
+      stats={wall ? undefined : stats}
       action={
         <>
-          <View style={styles.totals}>
-            <StatStrip stats={stats} />
+          {wall && (
+            <View style={styles.totals}>
+              <StatStrip stats={stats} />
+            </View>
+          )}
+          {scope.when !== 'current' && (
+            <Button
+              kind="outline"
+              label="Now"
+              name="Now: back to the running shift"
+              onPress={() => onChooseShift(undefined)}
+            />
+          )}
+          <View style={wide ? styles.chooserBeside : styles.chooser}>
+            <ShiftChooser shift={shift} range={range} onChoose={onChooseShift} />
           </View>
-          {chooser}
         </>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ totals: { flexGrow: 1, flexBasis: 520 } });
+const styles = StyleSheet.create({
+  totals: { flexGrow: 1, flexBasis: 400 },
+  chooser: { maxWidth: '100%' },
+  chooserBeside: { width: 320, maxWidth: '100%' },
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { scopeOf } from '../../../../domain/board/scope';
 import type { Records } from '../../../../domain/RecordStore';
 import { Button } from '../../../components/Button';
@@ -18,14 +18,14 @@ import { BoardContext, NowContext, PresenceContext, type Command } from './Board
 interface BoardProviderProps {
   /** Left out, the board follows the running shift. */
   shiftId: string | undefined;
-  onLeaveShift: () => void;
+  onFollowClock: () => void;
   children: ReactNode;
 }
 
 const TICK_MS = 10_000;
 
 /** Finds the shift for the board or a place. Sheets open here, above anything that a change could unmount. */
-export function BoardProvider({ shiftId, onLeaveShift, children }: BoardProviderProps): ReactElement {
+export function BoardProvider({ shiftId, onFollowClock, children }: BoardProviderProps): ReactElement {
   const now = useNow(TICK_MS);
   const presence = usePresence();
   const queued = useWaitingIds();
@@ -35,6 +35,12 @@ export function BoardProvider({ shiftId, onLeaveShift, children }: BoardProvider
   const { data: from, unitTimes: olderUnitTimes } = older;
   const shift = held ?? from?.get('shift', shiftId);
   const [sheet, setSheet] = useState<{ command: Command; shiftId: string }>();
+
+  // A link may name the running shift; a screen left open on it must still move on with the shift change.
+  const pinnedToNow = shiftId !== undefined && scope?.when === 'current';
+  useEffect(() => {
+    if (pinnedToNow) onFollowClock();
+  }, [pinnedToNow, onFollowClock]);
 
   const board = useMemo(() => {
     if (!scope || !shift) return null;
@@ -48,7 +54,7 @@ export function BoardProvider({ shiftId, onLeaveShift, children }: BoardProvider
         {board ? (
           <BoardContext value={board}>{children}</BoardContext>
         ) : (
-          <NoShift read={older} onLeave={shiftId ? onLeaveShift : undefined} />
+          <NoShift read={older} onLeave={shiftId ? onFollowClock : undefined} />
         )}
         {sheet && (
           <CommandSheet

@@ -15,6 +15,8 @@ import { Elapsed } from './timeWords';
 
 interface FlagRowProps {
   flag: Flag;
+  /** For reading from across a room. */
+  large: boolean;
   onOpenPlace: (placeId: string) => void;
   onWaveOff: (key: string) => void;
 }
@@ -34,7 +36,12 @@ const LOOKS: Record<FlagKind, { icon: IconName; tone: Tone }> = {
   idle_operator: { icon: 'person', tone: 'teal' },
 };
 
-export const FlagRow = memo(function FlagRow({ flag, onOpenPlace, onWaveOff }: FlagRowProps): ReactElement {
+export const FlagRow = memo(function FlagRow({
+  flag,
+  large,
+  onOpenPlace,
+  onWaveOff,
+}: FlagRowProps): ReactElement {
   const { open } = useBoard();
   const navigation = useNavigation<Navigation>();
   const { key, text, detail, since, placeId, remedy, waveOff } = flag;
@@ -43,10 +50,10 @@ export const FlagRow = memo(function FlagRow({ flag, onOpenPlace, onWaveOff }: F
   const { tint } = useTheme().tone[tone];
 
   const words = (
-    <Row align="flex-start" gap={12}>
+    <Row align="flex-start">
       <Icon name={icon} size={22} tone={tone} />
       <Stack gap={0} grow>
-        <AppText variant="strong">{text}</AppText>
+        <AppText variant={large ? 'heading' : 'strong'}>{text}</AppText>
         {!!(since ?? detail) && (
           <AppText variant="small" soft numberOfLines={3}>
             {!!since && (
@@ -98,5 +105,5 @@ export const FlagRow = memo(function FlagRow({ flag, onOpenPlace, onWaveOff }: F
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: space[12], paddingVertical: space[8] },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, justifyContent: 'center' },
 });

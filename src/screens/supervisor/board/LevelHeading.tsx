@@ -22,11 +22,11 @@ export const LevelHeading = memo(function LevelHeading({
   const heading = <SectionHeading title={levelName(level) || 'No level'} count={count} />;
   if (!grid) return <View style={styles.plain}>{heading}</View>;
   return (
-    <Row gap={12} align="flex-end" style={styles.grid}>
+    <Row align="flex-end" style={styles.grid}>
       <View style={columns.place}>
         <View style={styles.outdent}>{heading}</View>
       </View>
-      <Row aria-hidden grow gap={12}>
+      <Row aria-hidden grow>
         {TASK_COLUMNS.map((name) => (
           <AppText key={name} variant="caps" soft style={columns[name]}>
             {name}

@@ -2,7 +2,8 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BoardFilter } from '../../../../domain/board/filter';
 import { placeRow, type PlaceRow, type PlaceStage } from '../../../../domain/board/rows';
-import { counted, label } from '../../../../domain/words';
+import { foldLines } from '../../../../domain/board/taskLine';
+import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -26,9 +27,6 @@ interface PlaceItemProps {
   onOpen: (placeId: string) => void;
 }
 
-/** A place can have hundreds of tasks; Place Detail lists the rest. */
-const MOST_TASKS = 8;
-
 /** Watches its own place, so that a change anywhere else does not redraw it. */
 export const PlaceItem = memo(function PlaceItem({
   filter,
@@ -42,7 +40,9 @@ export const PlaceItem = memo(function PlaceItem({
 function edgeOf({ tasks }: PlaceRow): Tone | undefined {
   if (tasks.some(({ unitTrouble }) => unitTrouble)) return 'brick';
   const [first] = tasks;
-  return first && first.status !== 'cancelled' ? statusLook(first.status).tone : undefined;
+  return first && first.status !== 'planned' && first.status !== 'cancelled'
+    ? statusLook(first.status).tone
+    : undefined;
 }
 
 function Stage({ stage, since, lastDone }: PlaceStage): ReactElement {
@@ -70,10 +70,10 @@ const PlaceView = memo(function PlaceView({
   const theme = useTheme();
   const themed = useStyles();
   const edge = edgeOf(row);
-  const lines = row.tasks.slice(0, MOST_TASKS);
-  const rest = row.tasks.length > MOST_TASKS && (
-    <AppText variant="small" soft>
-      and {counted(row.tasks.length - MOST_TASKS, 'more task')}
+  const { lines, others } = foldLines(row.tasks);
+  const rest = !!others && (
+    <AppText variant="small" soft style={styles.rest}>
+      {others}
     </AppText>
   );
 
@@ -109,8 +109,10 @@ const PlaceView = memo(function PlaceView({
       style={[themed.row, edge === 'brick' && themed.stopped, selected && themed.selected]}
     >
       {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
-      <Row wrap style={[columns.place, styles.place]}>
-        <AppText variant="heading">{row.name}</AppText>
+      <Row wrap gap={0} style={columns.place}>
+        <AppText variant="heading" style={styles.name}>
+          {row.name}
+        </AppText>
         <Stage {...row} />
       </Row>
       <Stack gap={0} grow>
@@ -128,9 +130,10 @@ const PlaceView = memo(function PlaceView({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: space[8], marginBottom: space[8], paddingVertical: space[12] },
+  card: { gap: space[8], marginBottom: space[8], paddingVertical: space[12], paddingLeft: space[20] },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space[8] },
-  place: { rowGap: 0 },
+  name: { minWidth: 156, paddingRight: space[8] },
+  rest: { paddingBottom: space[4] },
   shrinks: { flexShrink: 1 },
 });
 
@@ -138,10 +141,10 @@ const useStyles = themedStyles(({ color, tone }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space[12],
+    gap: space[8],
     paddingLeft: space[20],
     paddingRight: space[12],
-    paddingVertical: space[4],
+    paddingVertical: 2,
     borderBottomWidth: 1,
     borderColor: color.rule,
     backgroundColor: color.surface,

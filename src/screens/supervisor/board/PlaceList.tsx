@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { NO_FILTER, type Focus } from '../../../../domain/board/filter';
 import type { DateRange } from '../../../../domain/figures/dateRange';
@@ -47,6 +56,14 @@ export function PlaceList({
   const [typed, setTyped] = useState<Narrowing>(NO_FILTER);
   const { items, filter, units } = useBoardItems(useDeferredValue(typed), focus);
 
+  // Opening a place can turn the grid into taller cards, which would push that place out of view.
+  const list = useRef<FlashListRef<BoardItem>>(null);
+  const showSelected = useEffectEvent(() => {
+    const index = items.findIndex(({ key }) => key === selectedId);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  });
+  useEffect(() => showSelected(), [grid]);
+
   const renderItem = useCallback(
     ({ item }: { item: BoardItem }) => (
       <Gutter>
@@ -74,6 +91,7 @@ export function PlaceList({
   return (
     <FlashList
       {...pull}
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -5,10 +5,10 @@ import type { TaskLine } from '../../../../domain/board/taskLine';
 import { isFinished } from '../../../../domain/vocabulary';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { StatusBadge } from '../../../components/StatusBadge';
 import { statusLook } from '../../../components/statusLooks';
 import { UnitCode } from '../../../components/UnitCode';
 import { space } from '../../../theme/theme';
@@ -18,6 +18,15 @@ import { Elapsed, LastHeard } from './timeWords';
 
 interface LineProps {
   line: TaskLine;
+}
+
+function isUnderWay({ status, closed }: TaskLine): boolean {
+  return !closed && (status === 'in_progress' || status === 'paused');
+}
+
+/** Only work under way is filled in, so that it stands out from across a room. */
+function Status({ line }: LineProps): ReactElement {
+  return <Badge label={label(line.status)} {...statusLook(line.status)} solid={isUnderWay(line)} />;
 }
 
 function Operator({ line }: LineProps): ReactElement {
@@ -41,23 +50,24 @@ function Unit({ line: { unitCode, unitTrouble } }: LineProps): ReactElement | nu
 }
 
 export function PauseWords({ line: { pause } }: LineProps): ReactElement | null {
+  if (!pause) return null;
   return (
-    pause && (
+    <View style={styles.run}>
       <AppText variant="smallStrong" tone="ochre">
         {pause.reason}
-        {!!pause.since && (
-          <>
-            , <Elapsed since={pause.since} />
-          </>
-        )}
       </AppText>
-    )
+      {!!pause.since && (
+        <AppText variant="small" tone="ochre">
+          <Elapsed since={pause.since} />
+        </AppText>
+      )}
+    </View>
   );
 }
 
 /** Whether the operator can be reached, and has been. */
 function Contact({ line }: LineProps): ReactElement | null {
-  const [order] = line.orders;
+  const order = line.orders.find((each) => !hasArrived(each) || each.userId === line.operatorId);
   if (line.closed) return null;
   const open = !isFinished(line.status);
   const worthSaying = order && (!hasArrived(order) || (open && order.kind !== 'published'));
@@ -100,23 +110,22 @@ function Activity({ line }: LineProps): ReactElement {
 
 /** A task on a phone's card. */
 export const TaskBlock = memo(function TaskBlock({ line }: LineProps): ReactElement {
-  const started = line.status === 'in_progress' || line.status === 'paused';
   return (
     <Stack gap={4}>
       <Row wrap spread>
         <Row wrap>
           <Activity line={line} />
-          <StatusBadge status={line.status} />
+          <Status line={line} />
         </Row>
         <Quantity line={line} />
       </Row>
-      <Row wrap style={styles.run}>
+      <PauseWords line={line} />
+      <View style={styles.run}>
         <Operator line={line} />
         <Unit line={line} />
         <Contact line={line} />
-      </Row>
-      <PauseWords line={line} />
-      {started && <Progress line={line} />}
+      </View>
+      {isUnderWay(line) && <Progress line={line} />}
     </Stack>
   );
 });
@@ -124,18 +133,18 @@ export const TaskBlock = memo(function TaskBlock({ line }: LineProps): ReactElem
 /** A task as one line of the grid. */
 export const TaskCells = memo(function TaskCells({ line }: LineProps): ReactElement {
   return (
-    <Row gap={12} style={styles.line}>
+    <Row style={styles.line}>
       <View style={columns.task}>
         <Activity line={line} />
       </View>
-      <Row wrap style={[columns.status, styles.run]}>
-        <StatusBadge status={line.status} />
+      <View style={[columns.status, styles.run]}>
+        <Status line={line} />
         <PauseWords line={line} />
-      </Row>
-      <Row wrap style={[columns.operator, styles.run]}>
+      </View>
+      <View style={[columns.operator, styles.run]}>
         <Operator line={line} />
         <Contact line={line} />
-      </Row>
+      </View>
       <View style={columns.unit}>
         <Unit line={line} />
       </View>
@@ -148,7 +157,7 @@ export const TaskCells = memo(function TaskCells({ line }: LineProps): ReactElem
 });
 
 const styles = StyleSheet.create({
-  line: { minHeight: 38, paddingVertical: space[4] },
-  run: { rowGap: 0 },
+  line: { paddingVertical: 2 },
+  run: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: space[8] },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -17,24 +17,16 @@ export function Ago({ at }: { at: Instant }): string {
   return minutes < 1 ? 'just now' : `${formatDuration(minutes)} ago`;
 }
 
-const QUIET_MINUTES = 15;
+const QUIET_MINUTES = 30;
 
 /** When a person's device last reached the server. Nothing is claimed until the server has said. */
 export function LastHeard({ userId }: { userId: string }): ReactElement | null {
   const now = use(NowContext);
-  const presence = use(PresenceContext);
-  if (!presence) return null;
-  const at = presence[userId];
-  const quiet = !at || minutesBetween(at, now) >= QUIET_MINUTES;
+  const at = use(PresenceContext)?.[userId];
+  if (!at) return null;
   return (
-    <AppText variant="small" soft tone={quiet ? 'ochre' : undefined}>
-      {at ? (
-        <>
-          last heard <Ago at={at} />
-        </>
-      ) : (
-        'not heard from yet'
-      )}
+    <AppText variant="small" soft tone={minutesBetween(at, now) >= QUIET_MINUTES ? 'ochre' : undefined}>
+      last heard <Ago at={at} />
     </AppText>
   );
 }

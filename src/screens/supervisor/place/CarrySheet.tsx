@@ -23,11 +23,12 @@ export function CarrySheet({ task, title, from, onClose }: OrderSheetProps): Rea
   const now = use(NowContext);
   const { give, refusal } = useOrder(onClose);
   const [chosenId, setChosenId] = useState<string>();
-  const { shifts, into, request, outage } = useRecords((records) => {
+  const { shifts, into, request, outage, running } = useRecords((records) => {
     const shifts = laterShifts(records, task, now).slice(0, SHIFTS_OFFERED);
     const into = shifts.find(({ id }) => id === chosenId) ?? shifts[0];
     const request = into && carryOverRequest(records, task, into);
-    return { shifts, into, request, outage: outageOf(records, request?.payload.equipmentId) };
+    const running = (records.get('shift', task.shiftId)?.endAt ?? now) > now;
+    return { shifts, into, request, running, outage: outageOf(records, request?.payload.equipmentId) };
   }, from);
   const left = formatQuantity(remainingQty(task), task.unit);
 
@@ -65,6 +66,9 @@ export function CarrySheet({ task, title, from, onClose }: OrderSheetProps): Rea
         </>
       }
     >
+      {running && (
+        <Callout tone="ochre" message="Its shift is still running, so less may be left by the end." />
+      )}
       <Chooser
         label="Shift"
         choices={shifts.map((shift) => shiftChoice(mine, shift, now))}

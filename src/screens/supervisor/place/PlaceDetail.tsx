@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { leftOver } from '../../../../domain/board/moves';
 import { placeStage } from '../../../../domain/board/rows';
 import { tasksAt } from '../../../../domain/board/scope';
@@ -17,6 +17,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { Stack } from '../../../components/Stack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -74,22 +75,22 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
   return (
     <Screen onRefresh={syncNow}>
       <Row align="flex-start">
-        <Row grow wrap spread>
-          <View style={styles.titles}>
+        <Stack gap={0} grow>
+          <Row wrap spread>
             <AppText role="heading" aria-level={2} variant="title">
               {place.name}
             </AppText>
-            <AppText variant="small" soft>
-              {dotted(
-                describePlace(place),
-                place.archived && 'Archived',
-                shiftName(mine, shift),
-                formatDate(shift.date),
-              )}
-            </AppText>
-          </View>
-          {!onClose && !closed && <Freshness />}
-        </Row>
+            {!onClose && !closed && <Freshness />}
+          </Row>
+          <AppText variant="small" soft>
+            {dotted(
+              describePlace(place),
+              place.archived && 'Archived',
+              shiftName(mine, shift),
+              formatDate(shift.date),
+            )}
+          </AppText>
+        </Stack>
         {onClose && <IconButton icon="close" label="Close place" onPress={onClose} />}
       </Row>
 
@@ -149,7 +150,4 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  cycle: { gap: 0 },
-});
+const styles = StyleSheet.create({ cycle: { gap: 0 } });

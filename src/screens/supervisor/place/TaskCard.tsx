@@ -1,5 +1,4 @@
 import { memo, use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { totalWithNotes } from '../../../../domain/board/notes';
 import { taskLine } from '../../../../domain/board/taskLine';
 import { carriedTo } from '../../../../domain/carryOver';
@@ -89,7 +88,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
       {line.orders.length > 0 && (
         <Stack gap={4}>
           {line.orders.map((order) => (
-            <Row key={order.id} wrap spread style={styles.order}>
+            <Row key={order.id} wrap spread gap={4}>
               <AppText variant="small" soft>
                 {ORDER_WORDS[order.kind] ?? 'Order'} for {order.to}
               </AppText>
@@ -115,5 +114,3 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ order: { rowGap: 0 } });

@@ -5,6 +5,7 @@ import type { Task } from '../../../../domain/records';
 import { Callout } from '../../../components/Callout';
 import { useToast } from '../../../components/Toast';
 import { useSend } from '../../../hooks/useSend';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import type { Change } from '../../../services/sync/changes';
 
 interface OrderSender {
@@ -21,6 +22,7 @@ export function onTask(task: Pick<Task, 'id'>, payload: v.InferInput<typeof task
 export function useOrder(onClose: () => void): OrderSender {
   const { sendAll } = useSend();
   const toast = useToast();
+  const { state } = useSyncStatus();
   const [reason, setReason] = useState<string>();
 
   async function give(changes: Change[], done: string): Promise<string | undefined> {
@@ -29,7 +31,8 @@ export function useOrder(onClose: () => void): OrderSender {
       setReason(result.reason);
       return result.reason;
     }
-    toast(done);
+    if (state === 'noSignal') toast(`Queued until there is signal: ${done}`, 'ochre');
+    else toast(done);
     onClose();
     return undefined;
   }
