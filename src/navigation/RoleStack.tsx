@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import type { Records } from '../../domain/RecordStore';
 import type { Role } from '../../domain/vocabulary';
 import { useRecords } from '../hooks/useRecords';
@@ -13,6 +14,9 @@ import { screenFor } from './screens';
 import { Shell } from './Shell';
 
 const Root = createNativeStackNavigator<StackParams>();
+
+// In a browser an opaque screen collapses the one beneath, whose list then measures nothing and draws every row.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 function hasNoPlaces(records: Records): boolean {
   return records.all('place').length === 0;
@@ -39,7 +43,10 @@ export function RoleStack({ role }: { role: Role }): ReactElement {
         )}
       >
         <Root.Screen name="Tabs">{() => <RoleTabs role={role} />}</Root.Screen>
-        <Root.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
+        <Root.Group
+          screenOptions={{ presentation }}
+          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        >
           {openTo(role, PAGES).map((name) => (
             <Root.Screen
               key={name}

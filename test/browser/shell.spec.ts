@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { button, dialog, field } from './support/finders';
@@ -74,8 +75,9 @@ test('the theme is chosen by keyboard and remembered, and a typed name is not dr
   await button(page, /^Profile/).click();
   await field(page, 'Display name').fill('Abena Owusu');
   await tab(page, 'Report').click();
-  await expect(dialog(page, 'Discard what you typed?')).toBeVisible();
+  await expect(button(dialog(page, 'Discard what you typed?'), 'Keep editing')).toBeFocused();
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(field(page, 'Display name')).toHaveValue('Abena Owusu');
   await tab(page, 'Report').click();
   await button(page, 'Discard').click();
@@ -119,4 +121,20 @@ test('a screen whose code could not be fetched says so, and opens on the next tr
   await expect(page.getByText('This screen has not downloaded yet')).toBeVisible();
   await button(page, 'Try again').click();
   await expect(page.getByText('LD-01')).toBeVisible();
+});
+
+test('a long board under another screen does not start drawing all of its rows', async ({ mine, open }) => {
+  const places = Array.from({ length: 150 }, (_, i) => ({
+    name: `Stope ${i + 1}`,
+    level: '9',
+    type: 'stope',
+  }));
+  await mine.manager.push(places.map((place) => mine.manager.item('place', 'create', randomUUID(), place)));
+  const page = await open(mine.supervisor);
+  await expect(page.getByText('Stope 1', { exact: true })).toBeVisible();
+
+  await button(page, /^Sync status:/).click();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Stope 1', { exact: true })).toBeVisible();
+  expect(await page.getByText(/^Stope \d+$/).count()).toBeLessThan(50);
 });
