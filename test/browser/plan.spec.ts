@@ -154,8 +154,8 @@ test('a closed shift is read-only to a supervisor, and a Manager can change it',
 
   const desk = await open(mine.manager, { path, size: 'desk' });
   await button(desk, /38 of 60 holes/).click();
-  await expect(desk.getByLabel('Activity')).toBeDisabled();
   await field(desk, 'Target').fill('40');
+  await expect(desk.getByLabel('Activity')).toBeHidden();
   await button(desk, 'Save').click();
   await onServer(mine.manager, (records) => records.get('task', taskId).targetQty).toBe(40);
 });

@@ -30,6 +30,9 @@ test('a new Manager is asked for a first working place, which shows on the board
   await expect(field(page, 'Name')).toHaveValue('');
   await expect(field(page, 'Name')).toBeFocused();
   await expect(field(page, 'Level')).toHaveValue('4');
+  await page.keyboard.type('L4 Stope 3\n');
+  await expect(page.getByText('L4 Stope 3 added')).toBeVisible();
+  await expect(field(page, 'Name')).toBeFocused();
 
   await field(page, 'Name').fill(' l4 heading 12');
   await button(page, 'Save').click();

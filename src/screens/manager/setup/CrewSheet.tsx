@@ -40,6 +40,7 @@ export function CrewSheet({ record, onClose }: RecordFormProps<'crew'>): ReactEl
               hint="Like Crew A"
               error={saving.duplicate}
               autoFocus={!record}
+              blurOnSubmit={false}
               autoCapitalize="words"
               onSubmitEditing={() => void form.handleSubmit(saving.onEnter)}
             />

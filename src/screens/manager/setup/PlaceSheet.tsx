@@ -54,6 +54,7 @@ export function PlaceSheet({ record, onClose }: RecordFormProps<'place'>): React
               hint="As it is called on the radio, like L4 Heading 12"
               error={saving.duplicate}
               autoFocus={!record}
+              blurOnSubmit={false}
               autoCapitalize="words"
               autoCorrect={false}
               onSubmitEditing={submit}

@@ -22,7 +22,7 @@ export function StepTabs({ value, onChange }: StepTabsProps): ReactElement {
     <View style={styles.bar}>
       <Gutter style={styles.gutter}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
-          <Row role="tablist" aria-label="Parts of the mine" gap={0} style={styles.fill}>
+          <Row role="tablist" aria-label="Parts of the mine" gap={0} align="stretch" style={styles.fill}>
             {STEPS.map(({ id, title, icon }, i) => {
               const tone = id === value ? 'brand' : undefined;
               const count = counts[i] ? formatNumber(counts[i]) : '';
@@ -64,6 +64,7 @@ const useStyles = themedStyles(({ color, tone }) => ({
   tab: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: space[4],
     paddingVertical: space[8],

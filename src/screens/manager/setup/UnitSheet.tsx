@@ -63,6 +63,7 @@ export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): Re
               hint="As it is painted on the unit, like LH-07"
               error={saving.duplicate}
               autoFocus={!record}
+              blurOnSubmit={false}
               autoCapitalize="characters"
               autoCorrect={false}
               onSubmitEditing={submit}

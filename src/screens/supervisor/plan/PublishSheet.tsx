@@ -32,7 +32,7 @@ export function PublishSheet({ warnings, onPublish, onClose }: PublishSheetProps
       {blocking.length > 0 && (
         <SwitchRow
           label={`Confirm ${counted(blocking.length, 'unit')} out of service`}
-          description="Or change the plan first. Your confirmation is logged"
+          description="Your confirmation is logged"
           value={cleared}
           onChange={(confirmed) => setAccepted(new Set(confirmed ? blocking : []))}
         />

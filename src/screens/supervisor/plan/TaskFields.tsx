@@ -29,7 +29,7 @@ export const TaskFields = withForm({
     const { activity, unit, equipmentId } = useStore(form.store, (state) => state.values);
     const { places, operators, units } = useTaskChoices(shift, activity, task);
     const fixed = task && isWorkFixed(shift, task);
-    const outage = outageOf(records, equipmentId);
+    const outage = shift.state !== 'closed' && outageOf(records, equipmentId);
 
     /** Fills in what follows from the place and activity, but never over the planner's own entry. */
     function suggest(): void {
@@ -52,29 +52,36 @@ export const TaskFields = withForm({
 
     return (
       <>
-        <form.AppField name="placeId" listeners={{ onChange: suggest }}>
-          {(field) => <field.Chooser label="Place" choices={places} disabled={fixed} />}
-        </form.AppField>
-        <form.AppField name="activity" listeners={{ onChange: suggest }}>
-          {(field) => (
-            <field.Picker
-              label="Activity"
-              hint={fixed ? 'For other work or another place, cancel this task and add a new one' : undefined}
-              options={ACTIVITY_OPTIONS}
-              disabled={fixed}
-            />
-          )}
-        </form.AppField>
-        <Row wrap gap={12} align="flex-start">
-          <View style={styles.half}>
-            <form.AppField name="targetQty">{(field) => <field.Number label="Target" />}</form.AppField>
-          </View>
-          <View style={styles.half}>
-            <form.AppField name="unit" listeners={{ onChange: suggest }}>
-              {(field) => <field.Picker label="Measured in" options={MEASURE_OPTIONS} disabled={fixed} />}
+        {fixed ? (
+          <form.AppField name="targetQty">
+            {(field) => (
+              <field.Number
+                label="Target"
+                suffix={unit}
+                hint="For other work or another place, cancel this task and add a new one"
+              />
+            )}
+          </form.AppField>
+        ) : (
+          <>
+            <form.AppField name="placeId" listeners={{ onChange: suggest }}>
+              {(field) => <field.Chooser label="Place" choices={places} />}
             </form.AppField>
-          </View>
-        </Row>
+            <form.AppField name="activity" listeners={{ onChange: suggest }}>
+              {(field) => <field.Picker label="Activity" options={ACTIVITY_OPTIONS} />}
+            </form.AppField>
+            <Row wrap gap={12} align="flex-start">
+              <View style={styles.half}>
+                <form.AppField name="targetQty">{(field) => <field.Number label="Target" />}</form.AppField>
+              </View>
+              <View style={styles.half}>
+                <form.AppField name="unit" listeners={{ onChange: suggest }}>
+                  {(field) => <field.Picker label="Measured in" options={MEASURE_OPTIONS} />}
+                </form.AppField>
+              </View>
+            </Row>
+          </>
+        )}
         <form.AppField name="countsAsAdvance">
           {(field) =>
             unit === 'm' && (

@@ -97,6 +97,7 @@ function TaskForm({ shift, onClose, ...given }: TaskSheetProps & { shift: Shift 
     <form.AppForm>
       <form.Sheet
         title={task ? 'Edit task' : 'Add task'}
+        subtitle={task && taskTitle(records, task)}
         scrollRef={scroller}
         onClose={onClose}
         footer={
