@@ -7,7 +7,6 @@ import { idField, noteField } from '../../../domain/fields';
 import { agendaOf } from '../../../domain/operator/agenda';
 import { ownReports } from '../../../domain/operator/ownReports';
 import { delayCreate } from '../../../domain/payloads';
-import type { DelayEvent } from '../../../domain/records';
 import type { DelayCategory } from '../../../domain/vocabulary';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -117,7 +116,7 @@ export function ReportScreen(): ReactElement {
       </Row>
       <form.AppField name="category">
         {({ state, handleChange }) => (
-          <Field label="Kind of delay or fault" error={state.meta.errors[0]?.message}>
+          <Field label="Reason for the delay or fault" error={state.meta.errors[0]?.message}>
             <ReasonTiles value={state.value as DelayCategory | null} onChoose={handleChange} />
           </Field>
         )}

@@ -19,19 +19,21 @@ interface DockProps {
 }
 
 const MOST_OF_SCREEN = 0.25;
+const LARGE_TEXT = 1.4;
 
 /** A message under the list: always in view, and its coming and going moves no button. */
 export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockProps): ReactElement {
   const { solid, tint } = useTheme().tone[tone];
-  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const beside = fontScale < LARGE_TEXT;
   return (
     <View
       role="alert"
       aria-live="assertive"
       style={[styles.dock, { backgroundColor: tint, borderColor: solid }]}
     >
-      <Gutter style={styles.row}>
-        <ScrollView tabIndex={0} style={[styles.words, { maxHeight }]}>
+      <Gutter style={[styles.content, beside && styles.row]}>
+        <ScrollView tabIndex={0} style={[beside && styles.words, { maxHeight: height * MOST_OF_SCREEN }]}>
           <Row gap={4}>
             <Icon name={icon} tone={tone} />
             <AppText variant="strong" tone={tone}>
@@ -40,7 +42,7 @@ export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockPro
           </Row>
           {children}
         </ScrollView>
-        <Stack gap={4} style={styles.answer}>
+        <Stack gap={4} style={beside && styles.answer}>
           {more > 0 && (
             <AppText variant="smallStrong" tone={tone} center>
               {more} more
@@ -55,7 +57,8 @@ export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockPro
 
 const styles = StyleSheet.create({
   dock: { borderTopWidth: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space[12], paddingVertical: space[8] },
+  content: { gap: space[12], paddingVertical: space[8] },
+  row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
   answer: { alignSelf: 'flex-end' },
 });

@@ -64,12 +64,10 @@ export const TaskCard = memo(function TaskCard({
   return (
     <Card label={briefing.title} edge={statusLook(task.status).tone} selected={highlighted}>
       <Stack gap={4}>
-        <Row align="flex-start" spread>
-          <Stack grow>
-            <AppText role="heading" aria-level={inHand ? 2 : 3} variant="heading">
-              {briefing.place}
-            </AppText>
-          </Stack>
+        <Row wrap spread gap={4}>
+          <AppText role="heading" aria-level={inHand ? 2 : 3} variant="heading">
+            {briefing.place}
+          </AppText>
           <TaskBadge briefing={briefing} />
         </Row>
         <AppText soft>

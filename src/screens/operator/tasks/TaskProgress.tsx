@@ -18,10 +18,12 @@ interface TaskProgressProps {
 export function TaskProgress({ briefing: { task }, large, onType }: TaskProgressProps): ReactElement {
   const done = task.actualQty ?? 0;
   const reached = done > 0 && done >= task.targetQty;
+  // Sized by the target, so that a growing total does not wrap and push the buttons down.
+  const largest = task.targetQty < 1000 ? 'display' : 'title';
   return (
     <Row gap={12} style={large && styles.large}>
       <Stack gap={4} grow>
-        <AppText variant={large ? 'display' : 'heading'}>
+        <AppText variant={large ? largest : 'heading'}>
           {formatNumber(done)}
           <AppText variant={large ? 'heading' : 'body'} soft>
             {` of ${formatQuantity(task.targetQty, task.unit)}`}

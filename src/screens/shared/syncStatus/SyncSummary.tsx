@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { useMine } from '../../../hooks/useMine';
@@ -51,11 +50,10 @@ export function SyncSummary(): ReactElement {
           message="After that you must sign in again to go on. Your changes are kept either way."
         />
       )}
-      <Divider />
+      <Button size="glove" icon="sync" label="Sync now" busy={status.busy} onPress={status.syncNow} />
       <Fact name="Last good sync" value={lastSyncAt ? moment(mine, lastSyncAt, now) : 'Not yet'} />
       {!!nextTryAt && <Fact name="Next try" value={countdown(nextTryAt, now)} />}
       {!!lastError && <Fact name="Last error" value={lastError} />}
-      <Button size="glove" icon="sync" label="Sync now" busy={status.busy} onPress={status.syncNow} />
     </Card>
   );
 }
