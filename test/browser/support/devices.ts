@@ -71,8 +71,11 @@ export class Devices {
 
   /** Every clock jumps, and each device wakes as from sleep. */
   advance = async (ms: number) => {
+    // A device that heard the server between the two jumps would correct its clock, and so jump twice.
+    for (const link of this.links.values()) link.hold(true);
     await this.server.clock.advance(ms);
     await Promise.all([...this.links.keys()].map((context) => context.clock.fastForward(ms)));
+    for (const link of this.links.values()) link.hold(false);
   };
 
   async close() {

@@ -8,11 +8,13 @@ export type Signal = 'on' | 'off' | 'silent';
 export async function startRadioLink(serverPort: number) {
   const sockets = new Set<Socket>();
   let signal: Signal = 'on';
+  let held = false;
 
   function carry(from: Socket, to: Socket) {
     sockets.add(from);
     from.setNoDelay();
     from.on('data', (bytes) => signal === 'on' && to.write(bytes));
+    if (held) from.pause();
     from.on('error', () => from.destroy());
     from.on('close', () => {
       sockets.delete(from);
@@ -37,6 +39,11 @@ export async function startRadioLink(serverPort: number) {
   return {
     url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
     set,
+    /** While held, bytes wait in the relay. */
+    hold(holding: boolean) {
+      held = holding;
+      for (const socket of sockets) socket[held ? 'pause' : 'resume']();
+    },
     async close() {
       set('off');
       await once(relay.close(), 'close');
