@@ -15,7 +15,7 @@ it('lists who clocked in with their hours, and who is expected but absent', () =
         `${user.displayName} ${standing} ${minutes}${worked ? ' worked' : ''}`,
     );
 
-  mine.create(cara!, 'attendance', {}, '06:10');
+  mine.create(cara!, 'attendance', {}, '2027-01-07T06:10:40Z');
   mine.send(
     ben,
     'attendance',

@@ -48,7 +48,7 @@ function isInFleet(unit: Equipment, { startAt, endAt }: ShiftSpan): boolean {
 }
 
 /** A unit's minutes in a shift up to now, or null if it was not in the fleet then. */
-export function unitTime(records: Records, unit: Equipment, shift: ShiftSpan, now: Instant): UnitTime | null {
+function unitTime(records: Records, unit: Equipment, shift: ShiftSpan, now: Instant): UnitTime | null {
   if (!isInFleet(unit, shift)) return null;
   const until = earlier(shift.endAt, now);
   const spells = unitTimeline(

@@ -1,5 +1,6 @@
 import { HOUR } from '../../domain/time';
 import { expectAccessible } from './support/accessibility';
+import { onServer } from './support/finders';
 import { expect, test } from './support/test';
 
 test('Crew shows who is on shift, who is absent from the rostered crew, and an automatic clock-out', async ({
@@ -18,10 +19,7 @@ test('Crew shows who is on shift, who is absent from the rostered crew, and an a
   for (const { user } of [mine.a, mine.b]) await mine.manager.send('user', 'update', user.id, { crewId });
   await s.getByLabel('Crew for Thu 7 Jan · Day shift').selectOption({ label: 'Red crew' });
   await expect(s.getByRole('group', { name: 'Thu 7 Jan · Day shift' })).toContainText('2 people');
-  await expect(async () => {
-    await mine.manager.pull();
-    expect(mine.manager.records.get('shift', mine.shiftId)?.crewId).toBe(crewId);
-  }).toPass();
+  await onServer(mine.manager, (records) => records.get('shift', mine.shiftId)?.crewId).toBe(crewId);
   await expectAccessible(s);
 
   await s.getByRole('radio', { name: 'On shift' }).click();
@@ -34,6 +32,6 @@ test('Crew shows who is on shift, who is absent from the rostered crew, and an a
   await advance(11 * HOUR);
   await expect(s.getByRole('button', { name: 'Shift: Night shift · Thu 7 Jan' })).toBeVisible();
   await s.getByRole('button', { name: 'Previous shift' }).click();
-  await expect(abena).toContainText(/In 05:50 · Out 18:00.*Automatic clock-out12 h 10 min/);
+  await expect(abena).toContainText(/In 05:50 · Out 18:0012 h 10 min.*Automatic clock-out/);
   await expectAccessible(s);
 });

@@ -27,7 +27,7 @@ test('acceptance 9: a unit set down for 2 h of a 10 h shift shows 80% availabili
   await s.getByRole('switch', { name: 'It has already ended' }).click();
   await typeTime(s, 'To', '10:30');
   await save(s);
-  await expect(s.getByText('Choose a reason').first()).toBeVisible();
+  await expect(s.getByText('Choose a reason')).toBeVisible();
   await expectAccessible(s);
   await s.getByLabel('Reason').selectOption({ label: 'Hydraulics' });
   await save(s);

@@ -19,7 +19,7 @@ export function CrewScreen(): ReactElement {
         tone="ochre"
         icon="warning"
         title="This is not the mine’s tag board"
-        message="It must not be used for blast clearance. A device with no signal may not have reported yet."
+        message="It must not be used for blast clearance. Clock-ins can arrive late."
       />
       <ChipGroup label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
     </>

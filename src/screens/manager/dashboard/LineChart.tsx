@@ -100,7 +100,7 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
             onStartShouldSetResponder={() => true}
             onResponderRelease={({ nativeEvent }) => markAt(nativeEvent.locationX)}
           >
-            <View style={styles.drawing}>
+            <View aria-hidden style={styles.drawing}>
               <Svg width={width} height={height}>
                 {ticks.map((tick) => (
                   <Line

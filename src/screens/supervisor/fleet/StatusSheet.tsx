@@ -51,8 +51,6 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
       },
     },
     listeners: { onChange: () => setRefusal(undefined) },
-    // On a phone the field at fault may be scrolled out of sight.
-    onSubmitInvalid: ({ value }) => setRefusal(Object.values(problemsOf(value, mine, clock()))[0]?.message),
     async onSubmit({ value }) {
       const result = await sendAll(statusChanges(unit.id, value, mine, clock()));
       if (!result.ok) return setRefusal(result.reason);
