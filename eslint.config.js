@@ -31,7 +31,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{domain,src,server,dev,scripts}/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
+    files: ['{domain,src,server,dev,scripts,bench}/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
