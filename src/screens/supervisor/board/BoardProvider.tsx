@@ -10,7 +10,7 @@ import { useOlderShift, type Read } from '../../../hooks/useHistory';
 import { useNow } from '../../../hooks/useNow';
 import { usePresence } from '../../../hooks/usePresence';
 import { useRecords } from '../../../hooks/useRecords';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useWaitingIds } from '../../../hooks/useWaiting';
 import { CommandSheet } from '../place/CommandSheet';
 import { BoardContext, NowContext, PresenceContext, type Command } from './BoardContext';
@@ -70,7 +70,7 @@ export function BoardProvider({ shiftId, onFollowClock, children }: BoardProvide
 }
 
 function NoShift({ read, onLeave }: { read: Read<Records>; onLeave?: () => void }): ReactElement {
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   if (!onLeave) {
     return (
       <Screen>

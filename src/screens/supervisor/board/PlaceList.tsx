@@ -17,7 +17,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Gutter } from '../../../components/Gutter';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useUser } from '../../../hooks/useUser';
 import type { Navigation } from '../../../navigation/routes';
 import { space } from '../../../theme/theme';
@@ -52,7 +52,7 @@ export function PlaceList({
   onOpen,
   onClearFocus,
 }: PlaceListProps): ReactElement {
-  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const pull = usePullToRefresh(useSyncNow());
   const [typed, setTyped] = useState<Narrowing>(NO_FILTER);
   const { items, filter, units } = useBoardItems(useDeferredValue(typed), focus);
 

@@ -20,7 +20,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Stack } from '../../../components/Stack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useUser } from '../../../hooks/useUser';
 import { NowContext, useBoard } from '../board/BoardContext';
 import { Freshness } from '../board/Freshness';
@@ -42,7 +42,7 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
   const mine = useMine();
   const now = use(NowContext);
   const { role } = useUser();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const [shown, setShown] = useState(PAGE);
   const found = useRecords((records) => {
     const place = records.get('place', placeId);
