@@ -1,4 +1,4 @@
-import type { Entity, RecordTypes } from './records';
+import type { Entity, RecordTypes, Task } from './records';
 import { RecordStore, type Records } from './RecordStore';
 import { sameValue } from './sameValue';
 import type { Instant } from './time';
@@ -9,6 +9,8 @@ export class Draft extends RecordStore {
   readonly unsettled = { tasks: new Set<string>(), units: new Set<string>(), places: new Set<string>() };
   /** The mine's record stays, so that a device keeps working until the server agrees. */
   mineDeleted = false;
+  /** By place, the few tasks that planning another there has to read. Kept for as long as tasks are only added. */
+  readonly lastPlanned = new Map<string, Task[]>();
   private readonly tallies = new Map<string, number>();
 
   constructor(base: Records, now: Instant) {
@@ -39,7 +41,13 @@ export class Draft extends RecordStore {
     return next;
   }
 
+  override put<E extends Entity>(entity: E, record: RecordTypes[E]): void {
+    if (entity === 'task' && record.version > 1 && this.lastPlanned.size > 0) this.lastPlanned.clear();
+    super.put(entity, record);
+  }
+
   override remove(entity: Entity, id: string): void {
+    this.lastPlanned.clear();
     this.tallies.clear();
     super.remove(entity, id);
   }

@@ -1,25 +1,33 @@
 import type { Task, WorkingPlace } from './records';
-import type { Records } from './RecordStore';
 import type { Activity } from './vocabulary';
 
 function makesRound(activity: Activity): boolean {
   return activity === 'drill' || activity === 'blast';
 }
 
-/** Which of drill and blast counted the metres of the round last planned at a place, if either did. */
-export function advanceCountedBy(records: Records, place: WorkingPlace, inShiftId?: string): Activity | null {
+/** The drill or blast that was planned last. */
+export function lastRoundOf(tasks: readonly Task[]): Task | undefined {
   let last: Task | undefined;
-  for (const task of records.where('task', 'placeId', place.id)) {
+  for (const task of tasks) {
     if (!makesRound(task.activity) || task.status === 'cancelled') continue;
-    if (inShiftId && task.shiftId !== inShiftId) continue;
     if (!last || task.createdAt > last.createdAt) last = task;
   }
+  return last;
+}
+
+/** Which of drill and blast counted the metres of the last round among a place's tasks, if either did. */
+export function advanceCountedBy(tasks: readonly Task[], place: WorkingPlace): Activity | null {
+  const last = lastRoundOf(tasks);
   if (!last) return place.advanceCountedBy;
   return last.countsAsAdvance && last.unit === 'm' ? last.activity : null;
 }
 
 /** Whether a new task's metres count unless the planner says otherwise, so that a round counts once. */
-export function countsAsAdvanceByDefault(records: Records, place: WorkingPlace, activity: Activity): boolean {
+export function countsAsAdvanceByDefault(
+  tasks: readonly Task[],
+  place: WorkingPlace,
+  activity: Activity,
+): boolean {
   if (!makesRound(activity) || place.type === 'stope' || place.type === 'drawpoint') return false;
-  return (advanceCountedBy(records, place) ?? activity) === activity;
+  return (advanceCountedBy(tasks, place) ?? activity) === activity;
 }

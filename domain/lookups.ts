@@ -22,7 +22,10 @@ export const LOOKUPS = {
     code: (unit) => nameKey(unit.code),
     statusSetTo: (unit) => (unit.statusEventId ? unit.status : null),
   },
-  equipmentEvent: { equipmentId: (event) => event.equipmentId },
+  equipmentEvent: {
+    equipmentId: (event) => event.equipmentId,
+    equipmentIdAt: (event) => event.equipmentId + event.at,
+  },
   shift: { state: (shift) => shift.state },
   task: {
     shiftId: (task) => task.shiftId,
@@ -41,7 +44,8 @@ export const LOOKUPS = {
     taskId: (entry) => entry.taskId,
     editedTaskId: (entry) => (entry.action === 'assign' ? entry.taskId : null),
     equipmentId: (entry) => entry.equipmentId,
-    startedBy: (entry) => (entry.action === 'start' || entry.action === 'resume' ? entry.operatorId : null),
+    startedByAt: ({ action, operatorId, at }) =>
+      action === 'start' || action === 'resume' ? operatorId + at : null,
     keptAs: (entry) => (entry.keptAsNote ? 'note' : null),
   },
   delay: {

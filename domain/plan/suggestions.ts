@@ -70,7 +70,9 @@ export function usualTarget(
   return {
     unit: last?.unit ?? USUAL_MEASURES[activity],
     targetQty: last?.targetQty ?? null,
-    countsAsAdvance: place !== undefined && countsAsAdvanceByDefault(records, place, activity),
+    countsAsAdvance:
+      place !== undefined &&
+      countsAsAdvanceByDefault(records.where('task', 'placeId', place.id), place, activity),
   };
 }
 

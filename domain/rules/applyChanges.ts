@@ -1,7 +1,9 @@
+import * as v from 'valibot';
 import { Draft } from '../Draft';
 import type { Records, Writes } from '../RecordStore';
 import { resettle } from '../settle/resettle';
 import type { Instant } from '../time';
+import { STEP_ACTIONS } from '../vocabulary';
 import type { PushItem, Verdict } from '../wire';
 import { clockIn, clockOut } from './attendance';
 import { addCrew, deleteCrew, editCrew } from './crews';
@@ -39,6 +41,13 @@ const RULES = new Map<string, Partial<Record<PushItem['op'], Rule>>>([
   ['notice', { update: signForNotice }],
 ]);
 
+const stepPayload = v.object({ action: v.picklist(STEP_ACTIONS) });
+
+/** A radio entry, or a unit's status. */
+function isReport({ entity, op, payload }: PushItem): boolean {
+  return entity === 'equipmentEvent' || (entity === 'task' && op === 'update' && v.is(stepPayload, payload));
+}
+
 /** Applies one change to a draft, which the caller resettles after the last. */
 export function applyChange(draft: Draft, { item, authorId, movedBy = 0 }: Change): Verdict {
   try {
@@ -47,8 +56,8 @@ export function applyChange(draft: Draft, { item, authorId, movedBy = 0 }: Chang
     if (!author.active) refuse('forbidden', 'You are no longer a member of this mine');
     const rule = RULES.get(item.entity)?.[item.op] ?? refuse('invalid', 'That kind of change is not known');
     if (draft.get('taskEntry', item.id)) refuse('duplicate', 'That change is already in the log');
-    // Orders read settled tasks and units. An operator's reports never do, so a run of them settles once.
-    if (author.role !== 'operator') resettle(draft);
+    // Orders read settled tasks and units. Reports never do, so a run of them settles once.
+    if (author.role !== 'operator' && !isReport(item)) resettle(draft);
     return rule({ draft, item, author, movedBy });
   } catch (error) {
     if (error instanceof Refusal) return { status: 'rejected', code: error.code, reason: error.message };

@@ -15,7 +15,8 @@ function close(draft: Draft, shift: Shift): void {
   }
   for (const placeId of new Set(tasks.map((task) => task.placeId))) {
     const place = draft.get('place', placeId);
-    if (place) draft.amend('place', place, { advanceCountedBy: advanceCountedBy(draft, place, shift.id) });
+    const here = draft.where('task', 'placeId', placeId).filter((task) => task.shiftId === shift.id);
+    if (place) draft.amend('place', place, { advanceCountedBy: advanceCountedBy(here, place) });
     draft.unsettled.places.add(placeId);
   }
 }

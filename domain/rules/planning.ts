@@ -1,4 +1,4 @@
-import { countsAsAdvanceByDefault } from '../advance';
+import { countsAsAdvanceByDefault, lastRoundOf } from '../advance';
 import { carriedFrom, carriedTo } from '../carryOver';
 import { LIMITS } from '../limits';
 import { taskCreate } from '../payloads';
@@ -38,8 +38,8 @@ function originalOf(tap: Tap, id: string, into: Shift): Task {
 }
 
 /** Later than every other task at the place, so that "the last one planned" is never a tie. */
-function plannedAt({ draft, item }: Tap, placeId: string): Instant {
-  const last = draft.where('task', 'placeId', placeId).reduce((at, task) => later(at, task.createdAt), '');
+function plannedAt({ item }: Tap, before: readonly Task[]): Instant {
+  const last = before.reduce((at, task) => later(at, task.createdAt), '');
   return last < item.createdAt ? item.createdAt : plus(last, 1);
 }
 
@@ -67,20 +67,22 @@ export function planTask(tap: Tap): Verdict {
     () => draft.where('task', 'shiftId', shift.id).length,
   );
 
+  const before = draft.lastPlanned.get(place.id) ?? draft.where('task', 'placeId', place.id);
   const task = draft.add('task', {
     id,
     ...fields,
     operatorId,
     equipmentId,
-    countsAsAdvance: fields.countsAsAdvance ?? countsAsAdvanceByDefault(draft, place, fields.activity),
+    countsAsAdvance: fields.countsAsAdvance ?? countsAsAdvanceByDefault(before, place, fields.activity),
     ...UNTOUCHED,
     formerOperatorIds: [],
     carriedFromId,
     carried: original && carriedFrom(original),
-    createdAt: plannedAt(tap, place.id),
+    createdAt: plannedAt(tap, before),
     updatedAt: item.createdAt,
     updatedBy: author.id,
   });
+  draft.lastPlanned.set(place.id, [task].concat(lastRoundOf(before) ?? []));
   if (tookConfirming)
     appendEntry(tap, shift, task, { action: 'assign', at: item.createdAt, confirmed: true });
   notify(tap, shift, operatorId, {

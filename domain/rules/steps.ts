@@ -82,9 +82,7 @@ export function recordStep(tap: Tap, shift: Shift, task: Task, step: Step): Verd
   const entry = {
     action: step.action,
     at,
-    turn: isStart(step)
-      ? draft.where('taskEntry', 'startedBy', operatorId).filter((start) => start.at === at).length
-      : 0,
+    turn: isStart(step) ? draft.where('taskEntry', 'startedByAt', operatorId + at).length : 0,
     operatorId,
     ...unit,
     qty: 'qty' in step ? step.qty : null,

@@ -12,9 +12,7 @@ function addEvent(
   { draft, author }: Tap,
   event: Pick<EquipmentEvent, 'id' | 'equipmentId' | 'status' | 'reason' | 'at' | 'reportedBy'>,
 ): void {
-  const turn = draft
-    .where('equipmentEvent', 'equipmentId', event.equipmentId)
-    .filter(({ at }) => at === event.at).length;
+  const turn = draft.where('equipmentEvent', 'equipmentIdAt', event.equipmentId + event.at).length;
   draft.add('equipmentEvent', { ...event, turn, recordedBy: author.id, lapsedAt: null, restartedBy: null });
   draft.unsettled.units.add(event.equipmentId);
 }

@@ -1,22 +1,15 @@
 import { carriedFrom } from '../carryOver';
 import type { Draft } from '../Draft';
 import { derivedId } from '../ids';
-import type { Task, TaskEntry, WorkStart } from '../records';
+import type { Task, TaskEntry } from '../records';
 import { sameValue } from '../sameValue';
 import { logOf, owedTotal } from '../taskLog';
-import { earliest } from '../time';
+import { earliest, later } from '../time';
+import { Rivals, startsOf } from './Rivals';
 import { settlePlace } from './settlePlace';
 import { settleTask } from './settleTask';
 import { settleUnit } from './settleUnit';
 import type { Pause } from './stint';
-
-function startsOf(task: Task, operatorId: string): WorkStart[] {
-  return task.credits.find((credit) => credit.operatorId === operatorId)?.starts ?? [];
-}
-
-function otherTasksOf(draft: Draft, operatorId: string, task: Task): Task[] {
-  return draft.where('task', 'workedBy', operatorId).filter(({ id }) => id !== task.id);
-}
 
 function writePauses(draft: Draft, task: Task, pauses: readonly Pause[]): void {
   const stale = new Map(draft.where('delay', 'taskId', task.id).map((delay) => [delay.entryId, delay]));
@@ -62,37 +55,41 @@ function tellCarriedTasks(draft: Draft, original: Task): void {
 }
 
 /** A start ends the operator's time on their other tasks. Returns whether anyone's starts changed. */
-function unsettleRivals(draft: Draft, before: Task, task: Task): boolean {
+function unsettleRivals(draft: Draft, rivals: Rivals, before: Task, task: Task): boolean {
   let changed = false;
-  for (const { operatorId, starts } of task.credits) {
-    const old = startsOf(before, operatorId);
-    const since = earliest([
-      starts.find((start, i) => !sameValue(start, old[i]))?.at,
-      old.find((start, i) => !sameValue(start, starts[i]))?.at,
-    ]);
+  for (const operatorId of new Set([...before.credits, ...task.credits].map((credit) => credit.operatorId))) {
+    const [old, starts] = [startsOf(before, operatorId), startsOf(task, operatorId)];
+    const moments = [
+      ...starts.filter((start, i) => !sameValue(start, old[i])),
+      ...old.filter((start, i) => !sameValue(start, starts[i])),
+    ].map(({ at }) => at);
+    const since = earliest(moments);
     if (!since) continue;
     changed = true;
-    for (const other of otherTasksOf(draft, operatorId, task)) {
-      if (other.runningSince || (other.stoppedAt && other.stoppedAt >= since))
-        draft.unsettled.tasks.add(other.id);
+    const until = moments.reduce(later, since);
+    rivals.update(task, operatorId, since, until);
+    for (const { taskId } of rivals.around(task, operatorId, since, until)) {
+      const other = draft.get('task', taskId);
+      if (other?.runningSince || (other?.stoppedAt && other.stoppedAt >= since))
+        draft.unsettled.tasks.add(taskId);
     }
   }
   return changed;
 }
 
-function resettleTask(draft: Draft, before: Task): void {
+function resettleTask(draft: Draft, before: Task, rivals: Rivals): void {
   const shift = draft.get('shift', before.shiftId);
   if (!shift) return;
   const log = logOf(draft, before.id);
   const { settlement, pauses } = settleTask(before, log, shift, (operatorId) =>
-    otherTasksOf(draft, operatorId, before).flatMap((other) => startsOf(other, operatorId)),
+    rivals.around(before, operatorId, log[0]?.at ?? draft.now, log.at(-1)?.at ?? draft.now),
   );
   const task = draft.amend('task', before, settlement);
   writePauses(draft, task, pauses);
   writeOwedTotals(draft, task, log);
   tellCarriedTasks(draft, task);
 
-  const restarted = unsettleRivals(draft, before, task);
+  const restarted = unsettleRivals(draft, rivals, before, task);
   const movedOn = task.startedAt !== before.startedAt || task.finishedAt !== before.finishedAt;
   if (movedOn) draft.unsettled.places.add(task.placeId);
   if (!movedOn && !restarted && task.holds === before.holds) return;
@@ -108,6 +105,7 @@ function resettleTask(draft: Draft, before: Task): void {
 /** Settles every task that has new entries, then the units and places that follow from them. */
 export function resettle(draft: Draft): void {
   const { tasks, units, places } = draft.unsettled;
+  const rivals = new Rivals(draft);
   drain(tasks, (id) => draft.get('task', id), resettleTask);
   drain(units, (id) => draft.get('equipment', id), settleUnit);
   drain(places, (id) => draft.get('place', id), settlePlace);
@@ -116,12 +114,12 @@ export function resettle(draft: Draft): void {
   function drain<R>(
     ids: Set<string>,
     find: (id: string) => R | undefined,
-    settle: (draft: Draft, record: R) => void,
+    settle: (draft: Draft, record: R, rivals: Rivals) => void,
   ): void {
     for (const id of ids) {
       ids.delete(id);
       const record = find(id);
-      if (record) settle(draft, record);
+      if (record) settle(draft, record, rivals);
     }
   }
 }

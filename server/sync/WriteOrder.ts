@@ -1,3 +1,5 @@
+import { firstPlaceWhere } from '../../domain/firstPlaceWhere';
+
 /** A record's id and the commit that last wrote it. */
 export interface Stamp {
   seq: number;
@@ -34,14 +36,9 @@ export class WriteOrder {
   }
 
   after(place: Stamp, most: number): Stamp[] {
-    let low = 0;
-    for (let high = this.stamps.length; low < high;) {
-      const middle = (low + high) >> 1;
-      if (compare(this.stamps[middle] as Stamp, place) <= 0) low = middle + 1;
-      else high = middle;
-    }
+    const first = firstPlaceWhere(this.stamps, (stamp) => compare(stamp, place) > 0);
     const found: Stamp[] = [];
-    for (let i = low; i < this.stamps.length && found.length < most; i++) {
+    for (let i = first; i < this.stamps.length && found.length < most; i++) {
       const stamp = this.stamps[i] as Stamp;
       if (this.latest.get(stamp.id) === stamp) found.push(stamp);
     }
