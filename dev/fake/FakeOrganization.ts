@@ -1,5 +1,5 @@
 import { nextDueAt } from '../../domain/authority/nextDue';
-import { receivePushes, type KeptVerdict, type Push } from '../../domain/authority/receivePushes';
+import { readPush, receivePushes, type KeptVerdict, type Push } from '../../domain/authority/receivePushes';
 import { newsOf, outgoingTo, type News } from '../../domain/outgoing';
 import { ENTITIES, type RecordSet } from '../../domain/records';
 import { RecordStore, type Writes } from '../../domain/RecordStore';
@@ -32,7 +32,12 @@ export class FakeOrganization {
   }
 
   receive(pushes: Push[], now: Instant): PushResult[] {
-    const { results, verdicts, writes } = receivePushes(this.records, pushes, this.verdicts, now);
+    const { results, verdicts, writes } = receivePushes(
+      this.records,
+      pushes.map(readPush),
+      this.verdicts,
+      now,
+    );
     verdicts.forEach((verdict, id) => this.verdicts.set(id, verdict));
     this.commit(writes);
     this.dueAt = nextDueAt(this.records, now);

@@ -5,13 +5,21 @@ import { applyChange, type Change } from '../rules/applyChanges';
 import { passTime } from '../rules/passTime';
 import { resettle } from '../settle/resettle';
 import type { Instant } from '../time';
-import { pushItemSchema, type PushResult, type Verdict } from '../wire';
+import { pushItemSchema, type PushItem, type PushResult, type Verdict } from '../wire';
 import { isShortOfShifts, layOutShifts } from './layOutShifts';
 import { boundTapTimes } from './tapTimes';
 
 export interface Push {
   authorId: string;
   items: unknown[];
+}
+
+export interface ReadPush {
+  authorId: string;
+  /** Those that are well formed. */
+  items: PushItem[];
+  /** All of them, each under the id that it came with. */
+  sent: { id: string; item: PushItem | undefined; fault: string }[];
 }
 
 /** Kept for every item, so that one sent again gets the same answer and has no second effect. */
@@ -38,10 +46,24 @@ function idAsSent(item: unknown): string {
   return typeof item === 'object' && item && 'id' in item && typeof item.id === 'string' ? item.id : '';
 }
 
+/** Checks the form of a push's items. */
+export function readPush({ authorId, items }: Push): ReadPush {
+  const parsed = items.map((item) => v.safeParse(pushItemSchema, item, { abortEarly: true }));
+  return {
+    authorId,
+    items: parsed.filter((item) => item.success).map(({ output }) => output),
+    sent: parsed.map(({ success, output, issues }, i) => ({
+      id: idAsSent(items[i]),
+      item: success ? output : undefined,
+      fault: issues?.[0].message ?? '',
+    })),
+  };
+}
+
 /** What a server does with one organization's pushes. With none, it only lets time pass. */
 export function receivePushes(
   records: Records,
-  pushes: readonly Push[],
+  pushes: readonly ReadPush[],
   known: ReadonlyMap<string, KeptVerdict>,
   now: Instant,
 ): Reception {
@@ -65,19 +87,14 @@ export function receivePushes(
     return verdict;
   }
 
-  const results = pushes.map(({ authorId, items }) => {
-    const parsed = items.map((item) => v.safeParse(pushItemSchema, item, { abortEarly: true }));
-    const sound = parsed.flatMap((item) => (item.success ? [item.output] : []));
-    const decided = boundTapTimes(sound, now)
-      .map((change) => decide({ ...change, authorId }))
+  const results = pushes.map(({ authorId, items, sent }) => {
+    const decided = boundTapTimes(items, now)
+      .map(({ item, movedBy }) => decide({ item, movedBy, authorId }))
       .reverse();
-    return parsed.map(({ issues }, i): PushResult => {
-      const verdict = issues ? undefined : decided.pop();
-      return {
-        id: idAsSent(items[i]),
-        ...(verdict ?? { status: 'rejected', code: 'invalid', reason: issues?.[0].message ?? '' }),
-      };
-    });
+    return sent.map(({ id, item, fault }): PushResult => ({
+      id,
+      ...((item && decided.pop()) ?? { status: 'rejected', code: 'invalid', reason: fault }),
+    }));
   });
 
   resettle(draft);

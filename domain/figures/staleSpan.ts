@@ -30,7 +30,13 @@ const REACH: { [E in Entity]?: Reach<RecordTypes[E]> } = {
       to: holds.reduce((at, hold) => later(at, hold.to), plus(endAt, LOOK_BACK)),
     };
   },
-  equipmentEvent: ([event, other]) => ({ from: earlier(event.at, other?.at), to: null }),
+  equipmentEvent: ([event, other], records) => {
+    const times = records.where('equipmentEvent', 'equipmentId', event.equipmentId).map(({ at }) => at);
+    return {
+      from: earlier(event.at, other?.at),
+      to: earliest(times.filter((at) => at > later(event.at, other?.at))),
+    };
+  },
   equipment: ([unit, other]) => {
     if (unit.inFleetFrom !== other?.inFleetFrom) {
       return { from: earlier(unit.inFleetFrom, other?.inFleetFrom), to: null };

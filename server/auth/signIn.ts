@@ -8,7 +8,7 @@ import type { SessionReply } from '../../domain/wire';
 import { spendCode } from '../db/codes';
 import { createHead } from '../db/commits';
 import { isSecondMembership, membershipsOf, type Membership } from '../db/sessions';
-import { writeCommit } from '../db/writeCommit';
+import { commitStatement } from '../db/writeCommit';
 import { parse, Problem } from '../problems';
 import type { Context } from '../services';
 import { consequencesOf } from '../sync/consequences';
@@ -57,12 +57,12 @@ async function found(context: Context, email: string, timeZone: string): Promise
     news: { ...writes, moves: [] },
   };
   await context.db.transaction(async (db) =>
-    writeCommit(db, {
+    commitStatement({
       ...first,
       parent: await createHead(db, orgId, now),
       verdicts: new Map(),
       presumedNew: [],
-    }),
+    }).run(db),
   );
   return memberOf(new RecordStore().absorb(writes), userId);
 }

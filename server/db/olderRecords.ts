@@ -1,17 +1,8 @@
-import type { Entity, RecordSet } from '../../domain/records';
+import type { Entity } from '../../domain/records';
 import { closesAt } from '../../domain/shifts';
 import type { Instant } from '../../domain/time';
 import type { Db } from './database';
-import {
-  among,
-  idsOf,
-  inShifts,
-  readRecords,
-  unitEventsDuring,
-  type Filter,
-  type Filters,
-  type Period,
-} from './records';
+import { among, unitEventsDuring, type Filter, type Filters, type Period } from './records';
 
 /** For each moment, the period of its shift and two neighbours each side, earliest first. */
 export function periodsAround(db: Db, orgId: string, moments: Instant[]): Promise<Period[]> {
@@ -22,19 +13,42 @@ export function periodsAround(db: Db, orgId: string, moments: Instant[]): Promis
        FROM shifts WHERE org_id = $1
        WINDOW near AS (ORDER BY start_at ROWS BETWEEN 2 PRECEDING AND 2 FOLLOWING)
      ) shift
-     WHERE EXISTS (SELECT FROM unnest($2::timestamptz[]) at WHERE at >= previous_end AND at < end_at)
+     WHERE end_at > ($2::timestamptz[])[1] AND previous_end <= ($2::timestamptz[])[cardinality($2)]
+       AND EXISTS (SELECT FROM unnest($2::timestamptz[]) at WHERE at >= previous_end AND at < end_at)
      ORDER BY 1, 2`,
-    [orgId, moments],
+    [orgId, Array.from(new Set(moments)).sort()],
   );
 }
 
-/** A period's shifts, other than those already held, with their records and the unit events of that time. */
-export async function readPeriod(db: Db, orgId: string, period: Period, held: string[]): Promise<RecordSet> {
-  const { shift } = await readRecords(db, orgId, {
-    shift: ['start_at >= $2 AND start_at < $3 AND id <> ALL($4::uuid[])', period.from, period.to, held],
-  });
-  const equipmentEvent = unitEventsDuring({ from: period.from, to: closesAt({ endAt: period.to }) });
-  return { shift, ...(await readRecords(db, orgId, { equipmentEvent, ...inShifts(idsOf(shift)) })) };
+/** A period's shifts, other than those already held, and the unit events of that time. */
+export function shiftsAndEventsIn({ from, to }: Period, held: string[]): Filters {
+  return {
+    shift: ['start_at >= $2 AND start_at < $3 AND id <> ALL($4::uuid[])', from, to, held],
+    equipmentEvent: unitEventsDuring({ from, to: closesAt({ endAt: to }) }),
+  };
+}
+
+const IN_SHIFTS = 'shift_id = ANY($2::uuid[])';
+
+/** The attendance of these people in these shifts, and every task that they had or worked on. */
+export function ofPeople(shiftIds: string[], userIds: string[]): Filters {
+  const theirs = `operator_id = ANY($3::uuid[]) OR former_operator_ids && $3
+    OR jsonb_path_query_array(credits, '$[*].operatorId') ?| $3::text[]`;
+  return {
+    task: [`${IN_SHIFTS} AND (${theirs})`, shiftIds, userIds],
+    attendance: [`${IN_SHIFTS} AND user_id = ANY($3::uuid[])`, shiftIds, userIds],
+  };
+}
+
+/** The free-standing delays of these shifts, and their tasks that had any of these units or places. */
+export function tasksSharing(shiftIds: string[], unitIds: string[], placeIds: string[]): Filters {
+  const shares = `equipment_id = ANY($3::uuid[]) OR place_id = ANY($4::uuid[])
+    OR jsonb_path_query_array(holds, '$[*].equipmentId') ?| $3::text[]
+    OR jsonb_path_query_array(credits, '$[*].starts[*].equipmentId') ?| $3::text[]`;
+  return {
+    task: [`${IN_SHIFTS} AND (${shares})`, shiftIds, unitIds, placeIds],
+    delay: [`${IN_SHIFTS} AND task_id IS NULL`, shiftIds],
+  };
 }
 
 export function attendanceJoinedBy(clockInIds: string[]): Filters {

@@ -60,10 +60,13 @@ function upsertOf(entity: Entity): Part[0] {
   const names = columns.map(({ name }) => name).join();
   const shape = columns.map(({ field, type }) => `"${field}" ${type}`).join();
   const updates = columns.flatMap(({ name }) => (name === 'id' ? [] : `${name} = excluded.${name}`)).join();
+  // A log is only ever added to, and a plain insert costs less.
+  const orUpdate =
+    entity === 'taskEntry' ? '' : `ON CONFLICT (org_id, id) DO UPDATE SET seq = excluded.seq, ${updates}`;
   return (rows) => `
     INSERT INTO ${tableOf(entity)} (org_id, seq, ${names})
     SELECT head.org_id, head.seq, record.* FROM head, json_to_recordset(${rows}) record (${shape})
-    ON CONFLICT (org_id, id) DO UPDATE SET seq = excluded.seq, ${updates}`;
+    ${orUpdate}`;
 }
 
 const UPSERTS = ENTITIES.map((entity) => [entity, upsertOf(entity)] as const);
@@ -116,11 +119,14 @@ function jsonUnlessEmpty(value: object): string | null {
   return Object.keys(value).length > 0 ? JSON.stringify(value) : null;
 }
 
-/**
- * Writes a commit in one statement, which needs no transaction around it. Returns null, having written
- * nothing, if `parent` is no longer the latest commit or one of `presumedNew` already has a verdict.
- */
-export async function writeCommit(db: Db, draft: CommitDraft): Promise<Head | null> {
+export interface CommitStatement {
+  head: Head;
+  /** False, with nothing written, if `parent` is no longer the latest or one of `presumedNew` has a verdict. */
+  run(db: Db): Promise<boolean>;
+}
+
+/** A whole commit as one statement, which needs no transaction around it. */
+export function commitStatement(draft: CommitDraft): CommitStatement {
   const { orgId, parent, news, dueAt } = draft;
   const head = { seq: parent.seq + 1, mark: randomBytes(8).toString('hex'), dueAt };
   const signal: Signal = { orgId, seq: head.seq, mark: head.mark };
@@ -136,7 +142,7 @@ export async function writeCommit(db: Db, draft: CommitDraft): Promise<Head | nu
   const sql = `WITH ${[MOVE_HEAD, ...parts].join()} SELECT pg_notify('${CHANNEL}', ${parameter(signal)}) FROM head`;
   // Planning costs more than writing a tap. Wide commits come in too many shapes to keep a plan for each.
   const name = parts.length <= 6 ? createHash('sha1').update(sql).digest('hex') : undefined;
-  return (await db.query(sql, values, name)).length > 0 ? head : null;
+  return { head, run: async (db) => (await db.query(sql, values, name)).length > 0 };
 }
 
 /** Call with the head locked. */

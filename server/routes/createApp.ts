@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -18,6 +19,8 @@ export interface AppSettings extends Pick<Settings, 'publicUrl' | 'trustProxy'> 
 }
 
 const API_PATHS = ['/sync', '/health', '/auth', '/history', '/presence', '/push-token', '/live'];
+/** Replies are compressed anew each time. Higher levels take twice as long to save a tenth of the bytes. */
+const QUICKLY = { threshold: 4096, level: 3, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 const BUGSNAG = [
   'https://notify.bugsnag.com',
   'https://sessions.bugsnag.com',
@@ -50,8 +53,8 @@ export function createApp(
   const app = express().set('trust proxy', settings.trustProxy).set('etag', false);
 
   if (before) app.use(before);
-  app.use(securityHeaders(publicUrl, isHttps), compression());
-  app.use(API_PATHS, ...jsonBody, (_request, response, next) => {
+  app.use(securityHeaders(publicUrl, isHttps));
+  app.use(API_PATHS, compression(QUICKLY), ...jsonBody, (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
@@ -61,6 +64,6 @@ export function createApp(
     response.status(204).end();
   });
   app.use(API_PATHS, notFound);
-  if (settings.webDir) app.use(webAppRoutes(settings.webDir));
+  if (settings.webDir) app.use(compression(), webAppRoutes(settings.webDir));
   return app.use(notFound, answerFailures(backend.log));
 }

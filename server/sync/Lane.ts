@@ -1,8 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PushResult } from '../../domain/wire';
 import type { CommitId } from '../db/commits';
 import type { Context } from '../services';
 import { Ledger, type Decide, type LedgerWatcher } from './Ledger';
-import { passTime, receive, type Push } from './pushes';
+import { decideOn, passTime, receiveApart, type Push } from './pushes';
 import type { Replica } from './Replica';
 
 /** A commit that was the latest at some moment after `askedAt`, by `performance.now()`. */
@@ -73,7 +74,11 @@ export class Lane {
 
   private async drain(): Promise<void> {
     this.draining = true;
-    while (this.waiting.size > 0) await this.inTurn(() => this.serve(this.takeBatch()));
+    while (this.waiting.size > 0) {
+      await this.dispatch(this.takeBatch());
+      // Lets that statement leave, and new pushes arrive, before the next batch is worked out.
+      await setImmediate();
+    }
     this.draining = false;
   }
 
@@ -91,12 +96,24 @@ export class Lane {
     return queue.filter((push) => chosen.has(push));
   }
 
-  private async serve(batch: WaitingPush[]): Promise<void> {
-    try {
-      const results = await receive(this.ledger, batch, this.context.log);
-      results.forEach((own, i) => batch[i]?.answer(own));
-    } catch (error) {
-      for (const push of batch) push.fail(error);
-    }
+  /** Works a batch out while PostgreSQL writes the one before. Resolves when its own write begins. */
+  private dispatch(batch: WaitingPush[]): Promise<void> {
+    const { ledger, context } = this;
+    const decide = decideOn(batch);
+    // A failure here may come of a wrong presumption. One that does not is met again in the batch's turn.
+    const early = Promise.allSettled([ledger.propose(decide)]);
+    return new Promise((begun) => {
+      const together = async (): Promise<PushResult[][]> => {
+        const [made] = await early;
+        const stands = made.status === 'fulfilled' && (!made.value || ledger.isNext(made.value));
+        const proposal = stands ? made.value : await ledger.propose(decide);
+        if (proposal) begun();
+        return ledger.carryOut(proposal, decide);
+      };
+      this.inTurn(() => together().catch((error: unknown) => receiveApart(ledger, batch, error, context.log)))
+        .then((results) => results.forEach((own, i) => batch[i]?.answer(own)))
+        .catch((error: unknown) => batch.forEach((push) => push.fail(error)))
+        .finally(begun);
+    });
   }
 }

@@ -1,13 +1,13 @@
 import type { KeptVerdict } from '../../domain/authority/receivePushes';
 import { newsOf, type News } from '../../domain/outgoing';
 import { ENTITIES } from '../../domain/records';
-import type { Records, Writes } from '../../domain/RecordStore';
+import { RecordStore, type Records, type Writes } from '../../domain/RecordStore';
 import { heldFrom } from '../../domain/shifts';
 import type { Instant } from '../../domain/time';
 import { commitsAfter, lockHead, readHead, type Head } from '../db/commits';
 import type { Db } from '../db/database';
 import { readStamped, readWindow, withIds } from '../db/records';
-import { deleteOrganization, writeCommit, type Consequences } from '../db/writeCommit';
+import { commitStatement, deleteOrganization, type Consequences } from '../db/writeCommit';
 import { Problem } from '../problems';
 import type { Context } from '../services';
 import { consequencesOf } from './consequences';
@@ -26,10 +26,15 @@ export interface Attempt {
   db: Db;
   orgId: string;
   replica: Replica;
+  /** The replica's records, with those of a commit that is still being written. */
+  held: Records;
   now: Instant;
-  /** False while the replica is only presumed to be the latest. */
+  /** False while `held` is only presumed to be the latest. */
   locked: boolean;
 }
+
+/** Thrown by a decision that cannot be made on presumption. */
+export class NeedsLock extends Error {}
 
 export interface Decision<Outcome> {
   before: Records;
@@ -41,9 +46,21 @@ export interface Decision<Outcome> {
 
 export type Decide<Outcome> = (attempt: Attempt) => Decision<Outcome> | Promise<Decision<Outcome>>;
 
-/** One organization's commits, and the replica that follows them. Its callers take turns. */
+/** A commit that is worked out and not yet written. */
+export interface Proposal<Outcome> {
+  parent: Head;
+  head?: Head;
+  writes: Writes;
+  /** False if it presumed wrongly, and so wrote nothing. */
+  write(db: Db): Promise<boolean>;
+  /** What is left to do once the write is durable. */
+  finish(): Outcome;
+}
+
+/** One organization's commits, and the replica that follows them. Its callers take turns, except to propose. */
 export class Ledger {
   replica: Replica | undefined;
+  private writing: Proposal<unknown> | undefined;
 
   constructor(
     private readonly context: Context,
@@ -57,68 +74,102 @@ export class Ledger {
 
   /** Decides on the latest records, with every other process held off, and commits. */
   async commit<Outcome>(decide: Decide<Outcome>): Promise<Outcome> {
-    const finish = await this.context.db.transaction(async (db) => {
-      const replica = await this.follow(db, await lockHead(db, this.orgId));
-      return this.write(db, replica, true, decide);
+    const proposal = await this.context.db.transaction(async (db) => {
+      const { orgId, context } = this;
+      const replica = await this.follow(db, await lockHead(db, orgId));
+      const attempt = { db, orgId, replica, held: replica.records, now: context.now(), locked: true };
+      const decided = this.proposalOf(attempt, await decide(attempt));
+      if (!(await decided.write(db))) throw new Error('A locked head moved');
+      return decided;
     });
-    if (!finish) throw new Error('A locked head moved');
-    return finish();
+    return proposal.finish();
   }
 
   /**
-   * The same in one round trip, as long as the replica is the latest and no item is a repeat.
-   * The write itself checks both, and does nothing otherwise.
+   * Decides without the lock, presuming that the replica is the latest, that the commit being written will
+   * land, and that no item is a repeat. The write checks all three. Null if it has to wait for the lock.
    */
-  async commitQuickly<Outcome>(decide: Decide<Outcome>): Promise<Outcome> {
-    const { replica, context } = this;
-    const isUsable = replica && !replica.fallsShortAt(context.now());
-    const finish = isUsable && (await this.write(context.db, replica, false, decide));
-    return finish ? finish() : this.commit(decide);
+  async propose<Outcome>(decide: Decide<Outcome>): Promise<Proposal<Outcome> | null> {
+    const { orgId, replica, writing, context } = this;
+    const now = context.now();
+    if (!replica || replica.fallsShortAt(now) || replica.head.dueAt <= now || replica.holdsAgedOut(now))
+      return null;
+    const { head, horizon } = replica;
+    const held = writing ? new RecordStore(replica.records).absorb(writing.writes) : replica.records;
+    const attempt = { db: context.db, orgId, replica, held, now, locked: false };
+    try {
+      const proposal = this.proposalOf(attempt, await decide(attempt), writing?.head ?? head);
+      return replica === this.replica && replica.horizon === horizon ? proposal : null;
+    } catch (error) {
+      if (error instanceof NeedsLock) return null;
+      throw error;
+    }
   }
 
-  /** Returns what is left to do once the write is durable, or null if it has to be tried under the lock. */
-  private async write<Outcome>(
-    db: Db,
-    replica: Replica,
-    locked: boolean,
-    decide: Decide<Outcome>,
-  ): Promise<(() => Outcome) | null> {
-    const { orgId, watcher } = this;
-    const now = this.context.now();
-    const decision = await decide({ db, orgId, replica, now, locked });
-    const { before, writes, verdicts = new Map(), presumedNew = [], outcome } = decision;
+  /** Whether a proposal follows the latest commit that this process knows of. */
+  isNext({ parent }: Proposal<unknown>): boolean {
+    return this.replica?.head === parent;
+  }
 
+  /** Commits a proposal in one round trip or, if there is none that holds, decides again under the lock. */
+  async carryOut<Outcome>(proposal: Proposal<Outcome> | null, decide: Decide<Outcome>): Promise<Outcome> {
+    if (proposal && this.isNext(proposal)) {
+      this.writing = proposal;
+      try {
+        if (await proposal.write(this.context.db)) return proposal.finish();
+      } finally {
+        this.writing = undefined;
+      }
+    }
+    return this.commit(decide);
+  }
+
+  private proposalOf<Outcome>(
+    { replica, now, locked }: Attempt,
+    { before, writes, verdicts = new Map(), presumedNew = [], outcome }: Decision<Outcome>,
+    parent = replica.head,
+  ): Proposal<Outcome> {
+    const { orgId, watcher } = this;
+    const wroteRecords = ENTITIES.some((entity) => writes.changes[entity] ?? writes.removed[entity]);
+    const isEmpty = !wroteRecords && verdicts.size === 0 && parent.dueAt > now;
+    // Neither of these moves the head, so neither would find out that it had presumed wrongly.
+    if (!locked && (isEmpty || writes.removed.mine)) throw new NeedsLock();
+    if (isEmpty) return { parent, writes, write: async () => true, finish: () => outcome };
     if (writes.removed.mine) {
-      if (!locked) return null;
-      await deleteOrganization(db, orgId, replica.head);
-      return () => {
-        this.discard();
-        return outcome;
+      return {
+        parent,
+        writes,
+        write: (db) => deleteOrganization(db, orgId, parent).then(() => true),
+        finish: () => {
+          this.discard();
+          return outcome;
+        },
       };
     }
 
     const consequences = consequencesOf(before, writes, now);
     if (!this.context.pushSender) consequences.noticeIds = [];
-    const wroteRecords = ENTITIES.some((entity) => writes.changes[entity] ?? writes.removed[entity]);
-    if (!wroteRecords && verdicts.size === 0 && replica.head.dueAt > now)
-      return locked ? () => outcome : null;
-
     const news = newsOf(before, writes);
-    const head = await writeCommit(db, {
+    const { head, run } = commitStatement({
       ...consequences,
       orgId,
-      parent: replica.head,
+      parent,
       now,
       news,
       verdicts,
       presumedNew,
     });
-    if (!head) return null;
-    return () => {
-      watcher.onNews(orgId, replica.advance(head, news), replica.records);
-      replica.dropAgedOut(now);
-      watcher.onCommit(orgId, consequences);
-      return outcome;
+    return {
+      parent,
+      head,
+      writes,
+      write: run,
+      finish: () => {
+        watcher.onNews(orgId, replica.advance(head, news), replica.records);
+        replica.dropAgedOut(now);
+        watcher.onCommit(orgId, consequences);
+        return outcome;
+      },
     };
   }
 

@@ -1,23 +1,20 @@
 import * as v from 'valibot';
+import type { ReadPush } from '../../domain/authority/receivePushes';
 import { boundTapTimes } from '../../domain/authority/tapTimes';
 import { idField, instantField } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { isEntity, type Entity, type IdSet } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { DAY, instant, later, plus, type Instant } from '../../domain/time';
-import type { PushItem } from '../../domain/wire';
 
 /** What an item can name that leaves the replica in time. The set-up is always there whole. */
 export const AGEING: readonly Entity[] = ['equipmentEvent', 'shift', 'task', 'delay', 'attendance', 'notice'];
 
-export interface SoundPush {
-  authorId: string;
-  items: PushItem[];
-}
-
 interface Mentions {
   /** Ids that are not held, and that may be those of older records. */
   missing: IdSet;
+  /** Every id that is named, held or not. */
+  named: IdSet;
   deleted: IdSet;
   moments: Instant[];
   /** Reports that set a unit down, naming either it or the task that had it. */
@@ -29,25 +26,31 @@ const pointers = v.object({
   shiftId: reference,
   carriedFromId: reference,
   equipmentId: reference,
+  operatorId: reference,
+  placeId: reference,
   unitDown: v.optional(v.unknown()),
   at: v.fallback(v.nullish(instantField), null),
 });
 
 /** The records and times that items refer to, read before the rules have judged them. */
-export function mentionsOf(pushes: SoundPush[], held: Records, now: Instant): Mentions {
-  const { missing, deleted, moments, faults }: Mentions = {
+export function mentionsOf(pushes: ReadPush[], held: Records, now: Instant): Mentions {
+  const { missing, named, deleted, moments, faults }: Mentions = {
     missing: {},
+    named: {},
     deleted: {},
     moments: [],
     faults: [],
   };
   const mention = (entity: Entity, id: string | null): void => {
-    if (id && !held.get(entity, id)) (missing[entity] ??= []).push(id);
+    if (!id) return;
+    (named[entity] ??= []).push(id);
+    if (AGEING.includes(entity) && !held.get(entity, id)) (missing[entity] ??= []).push(id);
   };
   // Far enough back for the rules to find a shift that is past taking late changes.
   const tooLate = plus(now, -(LIMITS.lateDays + 2) * DAY);
 
   for (const { authorId, items } of pushes) {
+    mention('user', authorId);
     const floor = held.get('user', authorId)?.role === 'manager' ? instant(0) : tooLate;
     for (const { item, movedBy } of boundTapTimes(items, now)) {
       const { entity, recordId } = item;
@@ -62,12 +65,15 @@ export function mentionsOf(pushes: SoundPush[], held: Records, now: Instant): Me
       const payload = v.safeParse(pointers, item.payload);
       if (!payload.success) continue;
 
-      const { shiftId, carriedFromId, equipmentId, unitDown, at } = payload.output;
+      const { shiftId, carriedFromId, equipmentId, operatorId, placeId, unitDown, at } = payload.output;
       mention('shift', shiftId);
       mention('task', carriedFromId);
+      mention('equipment', equipmentId);
+      mention('user', operatorId);
+      mention('place', placeId);
       if (at) moments.push(later(at > now ? plus(at, Math.min(0, movedBy)) : at, floor));
       if (unitDown) faults.push({ recordId, equipmentId });
     }
   }
-  return { missing, deleted, moments, faults };
+  return { missing, named, deleted, moments, faults };
 }

@@ -1,11 +1,9 @@
 import type { Logger } from 'pino';
-import * as v from 'valibot';
-import { receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
-
+import { readPush, receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
 import { isEntity } from '../../domain/records';
 import { RecordStore, type Records } from '../../domain/RecordStore';
 import { visibleTo } from '../../domain/visibility';
-import { pushItemSchema, type PushItem, type PushResult, type Verdict } from '../../domain/wire';
+import type { PushItem, PushResult, Verdict } from '../../domain/wire';
 import { readVerdicts } from '../db/commits';
 import { DatabaseUnavailable } from '../db/database';
 import { idsOf } from '../db/records';
@@ -18,11 +16,6 @@ export interface Push {
   authorId: string;
   items: unknown[];
   verdictsOnly: boolean;
-}
-
-function wellFormed(item: unknown): PushItem | undefined {
-  const { success, output } = v.safeParse(pushItemSchema, item);
-  return success ? output : undefined;
 }
 
 function withRecord(
@@ -40,29 +33,33 @@ function withRecord(
   return { ...result, record: record ? visibleTo(author, item.entity, record, records) : null };
 }
 
-function decideOn(pushes: Push[]): Decide<PushResult[][]> {
-  const parsed = pushes.map((push) => ({ ...push, items: push.items.map(wellFormed) }));
-  const sound = parsed.map(({ authorId, items }) => ({ authorId, items: items.filter((item) => !!item) }));
-  const itemIds = sound.flatMap(({ items }) => idsOf(items));
+export function decideOn(pushes: Push[]): Decide<PushResult[][]> {
+  const read = pushes.map(readPush);
+  const itemIds = read.flatMap(({ items }) => idsOf(items));
   return async (attempt) => {
     const { db, orgId, now, locked } = attempt;
     const known = locked ? await readVerdicts(db, orgId, itemIds) : new Map<string, KeptVerdict>();
-    const before = await withinReach(attempt, sound);
-    const { results, verdicts, writes } = receivePushes(before, pushes, known, now);
-    const after = new RecordStore(before).absorb(writes);
-    const outcome = parsed.map(({ authorId, items, verdictsOnly }, i) =>
-      (results[i] ?? []).map((result, j) =>
-        verdictsOnly ? result : withRecord(result, items[j], authorId, after),
-      ),
+    const before = await withinReach(attempt, read);
+    const { results, verdicts, writes } = receivePushes(before, read, known, now);
+    let after: Records | undefined;
+    const outcome = read.map(({ authorId, sent }, i) =>
+      (results[i] ?? []).map((result, j) => {
+        if (pushes[i]?.verdictsOnly) return result;
+        return withRecord(
+          result,
+          sent[j]?.item,
+          authorId,
+          (after ??= new RecordStore(before).absorb(writes)),
+        );
+      }),
     );
     return { before, writes, verdicts, presumedNew: locked ? [] : itemIds, outcome };
   };
 }
 
 /** The shift clock's tick: lays out, activates and closes shifts. */
-export function passTime({ replica, now }: Attempt): Decision<Replica> {
-  const { writes } = receivePushes(replica.records, [], new Map(), now);
-  return { before: replica.records, writes, outcome: replica };
+export function passTime({ replica, held, now }: Attempt): Decision<Replica> {
+  return { before: held, writes: receivePushes(held, [], new Map(), now).writes, outcome: replica };
 }
 
 const UNSTORABLE: Verdict = {
@@ -72,10 +69,10 @@ const UNSTORABLE: Verdict = {
 };
 
 function refuse({ id }: PushItem, authorId: string): Decide<PushResult[]> {
-  return async ({ db, orgId, replica }) => {
+  return async ({ db, orgId, held }) => {
     const kept = (await readVerdicts(db, orgId, [id])).get(id);
     return {
-      before: replica.records,
+      before: held,
       writes: { changes: {}, removed: {} },
       verdicts: new Map(kept ? [] : [[id, { authorId, verdict: UNSTORABLE }]]),
       outcome: [{ id, ...(kept?.authorId === authorId ? kept.verdict : UNSTORABLE) }],
@@ -92,7 +89,7 @@ async function receiveAlone(ledger: Ledger, push: Push, log: Logger): Promise<Pu
   try {
     return (await ledger.commit(decideOn([push]))).flat();
   } catch (err) {
-    const [suspect] = push.items.flatMap((item) => wellFormed(item) ?? []);
+    const [suspect] = readPush(push).items;
     if (!mayBeAnItemsFault(err) || !suspect) throw err;
     if (push.items.length === 1) {
       log.error({ err, itemId: suspect.id }, 'Rejected a change that could not be stored');
@@ -104,14 +101,15 @@ async function receiveAlone(ledger: Ledger, push: Push, log: Logger): Promise<Pu
   }
 }
 
-/** Commits pushes together or, if that fails, apart: one item never fails another or blocks its Outbox. */
-export async function receive(ledger: Ledger, pushes: Push[], log: Logger): Promise<PushResult[][]> {
-  try {
-    return await ledger.commitQuickly(decideOn(pushes));
-  } catch (err) {
-    if (!mayBeAnItemsFault(err)) throw err;
-    log.warn({ err }, 'Pushes could not be committed together');
-  }
+/** Commits pushes that failed together: one item never fails another or blocks its Outbox. */
+export async function receiveApart(
+  ledger: Ledger,
+  pushes: Push[],
+  err: unknown,
+  log: Logger,
+): Promise<PushResult[][]> {
+  if (!mayBeAnItemsFault(err)) throw err;
+  log.warn({ err }, 'Pushes could not be committed together');
   // If a commit fails even with no items, none is to blame, and they all stay in their Outboxes.
   await ledger.commit(passTime);
   const results: PushResult[][] = [];

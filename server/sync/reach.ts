@@ -1,3 +1,4 @@
+import type { ReadPush } from '../../domain/authority/receivePushes';
 import { ENTITIES, type Entity } from '../../domain/records';
 import { RecordStore, type Records } from '../../domain/RecordStore';
 import { closesAt } from '../../domain/shifts';
@@ -8,13 +9,14 @@ import {
   firstUses,
   ofTasks,
   periodsAround,
-  readPeriod,
   referringTo,
   shiftBefore,
+  shiftsAndEventsIn,
 } from '../db/olderRecords';
 import { idsOf, readRecords, withIds, type Filters, type Period } from '../db/records';
-import type { Attempt } from './Ledger';
-import { AGEING, mentionsOf, type SoundPush } from './mentions';
+import { NeedsLock, type Attempt } from './Ledger';
+import { AGEING, mentionsOf } from './mentions';
+import { loadNeighbours } from './neighbours';
 
 /** Items that need more history than this in memory fail together, and so are committed in parts. */
 const MOST_PERIODS = 16;
@@ -31,11 +33,10 @@ function joined(periods: Period[]): Period[] {
 
 /** The rules see only what they are given: the replica, with the older records that these items reach. */
 export async function withinReach(
-  { db, orgId, replica, now }: Attempt,
-  pushes: SoundPush[],
+  { db, orgId, held, now, locked }: Attempt,
+  pushes: ReadPush[],
 ): Promise<Records> {
-  const held = replica.records;
-  const { missing, deleted, moments, faults } = mentionsOf(pushes, held, now);
+  const { missing, named, deleted, moments, faults } = mentionsOf(pushes, held, now);
   const heldSince = earliest(held.all('shift').map(({ startAt }) => startAt)) ?? now;
   // Work on the shift before the first one held may have run on until it closed.
   const wholeSince = closesAt({ endAt: heldSince });
@@ -58,6 +59,10 @@ export async function withinReach(
 
   await load(withIds(missing));
   await load(attendanceJoinedBy(lacking('attendance', missing.attendance ?? [])));
+  const allAreNew = AGEING.every((entity) => older.all(entity).length === 0);
+  if (allAreNew && oldMoments.length + Object.keys(deleted).length === 0) return held;
+  // A commit that is still being written may be changing the older records.
+  if (!locked) throw new NeedsLock();
   await loadTheirShifts();
 
   const anchors = oldMoments.concat(older.all('shift').map(({ startAt }) => startAt));
@@ -67,12 +72,12 @@ export async function withinReach(
     (fault) => fault.equipmentId ?? older.get('task', fault.recordId)?.equipmentId ?? [],
   );
   for (const period of joined(periods)) {
-    older.absorb({ changes: await readPeriod(db, orgId, period, idsOf(held.all('shift'))) });
+    await load(shiftsAndEventsIn(period, idsOf(held.all('shift'))));
     // Reported down time ends when someone else starts the unit, however many shifts later that was.
     await load(firstUses(downIds, { from: period.to, to: heldSince }));
   }
 
-  const whole = new Set(idsOf(older.all('task')));
+  await loadNeighbours(named, held, older, load);
   for (let known = 0; known < older.all('task').length;) {
     known = older.all('task').length;
     await load(carriedFrom(idsOf(older.all('task'))));
@@ -88,7 +93,7 @@ export async function withinReach(
       ),
     }),
   );
-  await load(ofTasks(idsOf(older.all('task')).filter((id) => !whole.has(id) && !held.get('task', id))));
+  await load(ofTasks(idsOf(older.all('task')).filter((id) => !held.get('task', id))));
   await loadTheirShifts();
   // Otherwise a new pattern would take the time between the older shifts and the held ones to be empty.
   if (older.all('shift').length > 0) await load(shiftBefore(heldSince));

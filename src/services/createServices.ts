@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 import { createHttpTransport } from './api/httpTransport';
 import { Bugsnag } from './device/bugsnag';
 import { createCrashReporter } from './device/crashReporter';
@@ -30,7 +30,8 @@ export function createServices(apiUrl?: string): Services {
     lifecycle,
     push: createPushChannel(),
     // A page on plain HTTP has no `randomUUID`.
-    newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+    // Ids in time order land together in the server's indexes, however long the mine's history.
+    newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
     shareFile,
     vibrate,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { foundOrganization, joinOrganization } from '../../domain/authority/founding';
-import { receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
+import { readPush, receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
 import { instantAt, mineDate, minuteOfDay } from '../../domain/mineTime';
 import type { Entity } from '../../domain/records';
 import { RecordStore } from '../../domain/RecordStore';
@@ -73,7 +73,7 @@ export class TestMine {
   push(authorId: string, items: unknown[]) {
     const { results, verdicts, writes } = receivePushes(
       this.records,
-      [{ authorId, items }],
+      [readPush({ authorId, items })],
       this.verdicts,
       this.now,
     );
