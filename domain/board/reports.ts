@@ -1,6 +1,6 @@
 import type { DelayEvent, Task, TaskEntry } from '../records';
 import type { Records } from '../RecordStore';
-import { isRadio, isStep, logOf } from '../taskLog';
+import { isRadio, isStep, isSuperseded, logOf } from '../taskLog';
 import { describeChanges, personName } from '../taskWords';
 import { compareInstants, minutesBetween, type Instant } from '../time';
 import type { TaskAction } from '../vocabulary';
@@ -64,18 +64,6 @@ function delayLength({ startAt, endAt }: DelayEvent): string {
 
 function remarksOf(...remarks: (string | false | null | undefined)[]): string[] {
   return remarks.filter((remark) => typeof remark === 'string');
-}
-
-/** Forty taps of "+1 load" are one line: the running total that the last of them gave. */
-function isSuperseded(entry: TaskEntry, next: TaskEntry | undefined): boolean {
-  return (
-    entry.action === 'progress' &&
-    next?.action === 'progress' &&
-    !entry.note &&
-    next.operatorId === entry.operatorId &&
-    next.recordedBy === entry.recordedBy &&
-    next.keptAsNote === entry.keptAsNote
-  );
 }
 
 function taskReports(records: Records, task: Task, queued: Queued): PlaceReport[] {

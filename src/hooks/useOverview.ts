@@ -1,32 +1,54 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import type { Records } from '../../domain/RecordStore';
+import type { Observable } from '../services/Observable';
 import { Timer } from '../services/scheduling';
+import type { Clock } from '../services/Services';
 import { useDevice, useWorkspace } from './useDevice';
 import { useSelection } from './useSelection';
 
+type Source<T> = Pick<Observable<T>, 'subscribe' | 'get'>;
+
 const REST_MS = 700;
 
-/** `useRecords` for a selection that reads a whole shift: it runs in a task of its own, and rests between runs. */
-export function useOverview<T>(select: (records: Records) => T, from?: Records): T {
-  const { clock } = useDevice().context;
-  const { records } = useWorkspace().view;
-  const subscribe = useCallback(
-    (onChange: () => void) => {
+function resting<T>(clock: Clock, records: Source<Records>, select: (records: Records) => T): Source<T> {
+  let seen = records.get();
+  let selected = select(seen);
+  let restedAt = 0;
+  return {
+    get: () => selected,
+    subscribe(onChange) {
       const timer = new Timer(clock);
-      let restedAt = 0;
-      const unsubscribe = records.subscribe(() => {
-        if (timer.isSet) return;
+      function catchUp(): void {
+        if (timer.isSet || seen === records.get()) return;
         timer.set(Math.max(0, restedAt - clock.uptime()), () => {
           restedAt = clock.uptime() + REST_MS;
+          seen = records.get();
+          selected = select(seen);
           onChange();
         });
-      });
+      }
+      catchUp();
+      const unsubscribe = records.subscribe(catchUp);
       return () => {
         unsubscribe();
         timer.clear();
       };
     },
-    [clock, records],
+  };
+}
+
+const whole = <T>(selected: T): T => selected;
+
+/**
+ * `useRecords` for a selection that reads a whole shift: it runs in a task of its own, and rests between runs.
+ * A new `select` runs at once, so wrap it in `useCallback`.
+ */
+export function useOverview<T>(select: (records: Records) => T, from?: Records): T {
+  const { clock } = useDevice().context;
+  const { records } = useWorkspace().view;
+  const overview = useMemo(
+    () => resting(clock, records, (latest) => select(from ?? latest)),
+    [clock, records, select, from],
   );
-  return useSelection({ subscribe, get: () => from ?? records.get() }, select);
+  return useSelection<T, T>(overview, whole);
 }

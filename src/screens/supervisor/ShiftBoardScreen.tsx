@@ -54,7 +54,9 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
   const chooseShift = (id: string | undefined): void => navigation.setParams({ shiftId: id });
   const clearFocus = (): void => navigation.setParams({ focus: undefined, from: undefined, to: undefined });
   const hero = <BoardHero range={range} wall={wall} onChooseShift={chooseShift} />;
-  const attention = <Attention atFirst={wall ? 8 : 3} large={attentionWidth > 400} onOpenPlace={openPlace} />;
+  const attention = (
+    <Attention atFirst={wall ? 8 : focus ? 0 : 3} large={attentionWidth > 400} onOpenPlace={openPlace} />
+  );
 
   return (
     <BoardProvider shiftId={shiftId} onFollowClock={() => chooseShift(undefined)}>
@@ -71,6 +73,8 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
           )}
           <Stack grow>
             <PlaceList
+              // A Dashboard figure opens at the top, free of any earlier search.
+              key={focus}
               header={
                 !wall && (
                   <>

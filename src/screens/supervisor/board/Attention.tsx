@@ -79,7 +79,7 @@ export const Attention = memo(function Attention({
                 grow
                 kind="plain"
                 icon="chevron-down"
-                label={`${formatNumber(unseen)} more`}
+                label={unseen === flags.length ? 'Show' : `${formatNumber(unseen)} more`}
                 onPress={() => setMore(more + PAGE)}
               />
             )}

@@ -49,6 +49,8 @@ export const FlagRow = memo(function FlagRow({
   const urgent = tone === 'brick';
   const { tint } = useTheme().tone[tone];
 
+  // Two buttons go under the words sooner than one does.
+  const wordsStyle = [styles.words, { flexBasis: remedy && waveOff ? 280 : 150 }];
   const words = (
     <Row align="flex-start">
       <Icon name={icon} size={22} tone={tone} />
@@ -71,11 +73,11 @@ export const FlagRow = memo(function FlagRow({
   return (
     <Row role="group" aria-label={text} wrap style={[styles.row, urgent && { backgroundColor: tint }]}>
       {placeId ? (
-        <Tappable onPress={() => onOpenPlace(placeId)} style={styles.words}>
+        <Tappable onPress={() => onOpenPlace(placeId)} style={wordsStyle}>
           {words}
         </Tappable>
       ) : (
-        <View style={styles.words}>{words}</View>
+        <View style={wordsStyle}>{words}</View>
       )}
       <Row wrap gap={4}>
         {!!waveOff && (
@@ -105,5 +107,5 @@ export const FlagRow = memo(function FlagRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: space[12], paddingVertical: space[8] },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
 });

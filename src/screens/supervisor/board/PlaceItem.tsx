@@ -145,6 +145,7 @@ const useStyles = themedStyles(({ color, tone }) => ({
     paddingLeft: space[20],
     paddingRight: space[12],
     paddingVertical: 2,
+    minHeight: 52,
     borderBottomWidth: 1,
     borderColor: color.rule,
     backgroundColor: color.surface,
