@@ -5,7 +5,6 @@ import { button, dialog, field } from './support/finders';
 import {
   addDrilling,
   addLoad,
-  card,
   complete,
   DRILL,
   expectBanner,
