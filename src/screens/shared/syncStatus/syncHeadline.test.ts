@@ -7,7 +7,7 @@ it.each([
   ['Syncing · 2 unsynced changes', 'syncing', 2, 0],
   ['No signal', 'noSignal', 0, 0],
   ['No signal · 1 unsynced change', 'noSignal', 1, 0],
-  ['No signal · 1,000 unsynced changes · 1 refused', 'noSignal', 1000, 1],
+  ['No signal · 1 refused · 1,000 unsynced changes', 'noSignal', 1000, 1],
   ['Sync failed · 3 unsynced changes', 'serverError', 3, 0],
   ['Sign-in needed · 3 unsynced changes', 'signInNeeded', 3, 0],
   ['2 changes refused', 'refused', 0, 2],
