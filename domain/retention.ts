@@ -1,6 +1,7 @@
-import type { IdSet, RecordSet } from './records';
+import type { IdSet, RecordSet, TaskEntry } from './records';
 import type { Records } from './RecordStore';
 import { heldFrom } from './shifts';
+import { isSuperseded, logOf } from './taskLog';
 import { earlier, type Instant } from './time';
 import { inEventOrder } from './unitTimeline';
 
@@ -47,4 +48,25 @@ export function agedOut(records: Records, now: Instant): IdSet {
     notice: idsOf('notice'),
     equipmentEvent: superseded.map(({ id }) => id),
   };
+}
+
+function risesTo(entry: TaskEntry | undefined, next: TaskEntry | undefined): boolean {
+  if (!entry || !next || !isSuperseded(entry, next)) return false;
+  const sameUnit =
+    next.equipmentId === entry.equipmentId &&
+    next.equipmentKind === entry.equipmentKind &&
+    next.capacityT === entry.capacityT;
+  return sameUnit && next.totalOnly === entry.totalOnly && Number(next.qty) >= Number(entry.qty);
+}
+
+/**
+ * Other people's running totals from the middle of a rising run. The run's two ends give the same figures and the
+ * same story, so a device need not hold these. A task that changed hands keeps all: they show who worked on after.
+ */
+export function passedTotals(records: Records, taskId: string, viewerId: string): TaskEntry[] {
+  if (records.get('task', taskId)?.formerOperatorIds.length !== 0) return [];
+  return logOf(records, taskId).filter(
+    (entry, i, log) =>
+      entry.recordedBy !== viewerId && risesTo(log[i - 1], entry) && risesTo(entry, log[i + 1]),
+  );
 }

@@ -17,6 +17,18 @@ export function isRadio(step: TaskEntry): boolean {
   return step.recordedBy !== step.operatorId;
 }
 
+/** Forty taps of "+1 load" are one line: the running total that the last of them gave. */
+export function isSuperseded(entry: TaskEntry, next: TaskEntry | undefined): boolean {
+  return (
+    entry.action === 'progress' &&
+    next?.action === 'progress' &&
+    !entry.note &&
+    next.operatorId === entry.operatorId &&
+    next.recordedBy === entry.recordedBy &&
+    next.keptAsNote === entry.keptAsNote
+  );
+}
+
 function inLogOrder(entries: TaskEntry[]): TaskEntry[] {
   return entries.sort((a, b) => compareInstants(a.at, b.at) || a.taskVersion - b.taskVersion);
 }

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Role } from '../../domain/vocabulary';
 import { useNotificationTap } from '../hooks/useNotificationTap';
+import { MissingRecordsBanner } from '../screens/shared/MissingRecordsBanner';
 import { NotificationBanner } from '../screens/shared/NotificationBanner';
 import { OnBand, themedStyles, useWide } from '../theme/theme';
 import { homeOf, openTo, TABS, type TabName } from './destinations';
@@ -62,6 +63,7 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
         </OnBand>
         <View role="main" style={styles.column}>
           {children}
+          <MissingRecordsBanner />
           <NotificationBanner />
         </View>
         {!wide && tabBar}

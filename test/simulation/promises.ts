@@ -98,10 +98,15 @@ function devicesHoldTheirView({ devices, truth, now }) {
       if (sees[entity] === false) return [];
       return [[key, entity === 'user' && record.id !== id ? { ...record, email: null } : record]];
     };
-    assert.deepEqual(
-      contents(device.records),
-      Object.fromEntries(role === 'operator' ? held.flatMap(asOperator) : held),
-    );
+    const isPassedTotal = ([, entry]) =>
+      entry.action === 'progress' &&
+      entry.recordedBy !== id &&
+      !device.records.get('taskEntry', entry.id) &&
+      device.records
+        .where('taskEntry', 'taskId', entry.taskId)
+        .some((next) => next.recordedBy === entry.recordedBy && next.at >= entry.at && next.qty >= entry.qty);
+    const view = role === 'operator' ? held.flatMap(asOperator) : held;
+    assert.deepEqual(contents(device.records), Object.fromEntries(view.filter((row) => !isPassedTotal(row))));
   }
 }
 

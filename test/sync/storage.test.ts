@@ -1,6 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 import { shiftAt } from '../../domain/shifts';
-import { HOUR, MINUTE } from '../../domain/time';
+import { logOf } from '../../domain/taskLog';
+import { HOUR, MINUTE, plus } from '../../domain/time';
 import { expectInStep, onServer, test } from './shift';
 
 test('when storage is full the oldest shift gives way to a change, and comes back with room', async ({
@@ -178,4 +179,50 @@ test('a mine too large for the storage still works in full while the app is open
 
   await desk.restart();
   await expectInStep(desk, mine.supervisor);
+});
+
+test('a restart with no signal says that records are missing only if some did not fit', async ({
+  deviceOf,
+  mine,
+  server,
+  taskId,
+}) => {
+  const desk = await deviceOf(mine.supervisor);
+  async function restartOffline() {
+    await desk.setSignal(false);
+    await desk.restart();
+    const link = desk.workspace.sync.link.get();
+    const taskIds = desk.records.where('task', 'shiftId', mine.shiftId).map(({ id }) => id);
+    await desk.setSignal(true);
+    return { ...link, taskIds };
+  }
+  expect(await restartOffline()).toMatchObject({ partial: false, taskIds: [taskId] });
+
+  desk.storage.capacity = desk.storage.size() + 2000;
+  const shiftId = shiftAt(desk.records, plus(server.clock.iso(), 12 * HOUR))!.id;
+  for (let n = 0; n < 30; n++) await mine.addTask({ shiftId });
+  await desk.syncNow();
+  const { asOf } = desk.workspace.sync.link.get();
+  expect(await restartOffline()).toMatchObject({ partial: true, taskIds: [taskId], asOf });
+  expect(desk.workspace.sync.link.get().partial).toBe(false);
+  await expectInStep(desk, mine.supervisor);
+});
+
+test('a board holds the ends of a run of totals, and still reassigns the task rightly offline', async ({
+  deviceOf,
+  mine,
+  taskId,
+}) => {
+  const desk = await deviceOf(mine.supervisor);
+  await mine.a.act(taskId, { action: 'start' });
+  for (const qty of [10, 20, 30, 40, 50]) {
+    await mine.a.act(taskId, { action: 'progress', qty });
+    await desk.syncNow();
+  }
+  await desk.setSignal(false);
+  await desk.restart();
+  expect(logOf(desk.records, taskId).map(({ qty }) => qty)).toEqual([null, 10, 50]);
+
+  await desk.act(taskId, { action: 'assign', operatorId: mine.b.user.id });
+  expect(desk.records.get('task', taskId)).toMatchObject({ pausedBy: 'handover', actualQty: 50 });
 });

@@ -1,10 +1,11 @@
+import type { RecordSet } from '../../../domain/records';
 import { RecordStore, type Records } from '../../../domain/RecordStore';
 import type { Instant } from '../../../domain/time';
 import type { Context } from '../Context';
 import { chunksFor, leastNeededFirst, SET_UP } from '../device/storageKeys';
 import { encode } from '../device/Store';
 import { pacer } from '../scheduling';
-import { CACHE_FORMAT, fingerprint, partsOf, rowsOf, type Row } from './chunks';
+import { CACHE_FORMAT, fingerprint, partsOf, rowsOf } from './chunks';
 import { unpack, type Pack } from './packing';
 
 /** The records as of one pull. With no cursor, the next pull starts afresh. */
@@ -12,10 +13,12 @@ export interface Pulled {
   records: RecordStore;
   cursor: string | null;
   at: Instant | null;
+  /** They were read from storage, which did not have them all. */
+  partial: boolean;
 }
 
 /** Written last. Its cursor holds only while the stored parts are exactly those that it lists. */
-interface Index extends Pick<Pulled, 'cursor' | 'at'> {
+interface Index extends Omit<Pulled, 'records'> {
   fingerprints: Record<string, string>;
 }
 
@@ -45,17 +48,17 @@ export class RecordCache {
     const index = await store.read<Index>(this.indexKey, CACHE_FORMAT);
     const parts = await this.storedParts();
     const texts = await Promise.all(parts.map((part) => storage.getItem(this.prefix + part)));
-    let whole = parts.length === Object.keys(index?.fingerprints ?? {}).length;
+    let whole = !index?.partial && parts.length === Object.keys(index?.fingerprints ?? {}).length;
     parts.forEach((part, i) => {
       const text = texts[i] ?? null;
       const packed = store.decode<Pack>(text, CACHE_FORMAT);
-      for (const [entity, record] of packed ? (unpack(packed) as Row[]) : []) records.put(entity, record);
+      if (packed) records.absorb({ changes: unpack(packed) as RecordSet });
       const print = fingerprint(text ?? '');
       whole &&= print === index?.fingerprints[part];
       this.fingerprints.set(chunkName(part), [...(this.fingerprints.get(chunkName(part)) ?? []), print]);
     });
     this.ownIndexAt = index?.at ?? null;
-    return { records, cursor: whole ? (index?.cursor ?? null) : null, at: this.ownIndexAt };
+    return { records, cursor: whole ? (index?.cursor ?? null) : null, at: this.ownIndexAt, partial: !whole };
   }
 
   touch(chunk: string): void {
@@ -88,17 +91,27 @@ export class RecordCache {
       this.touchedWhileSaving.clear();
       await this.remove([...stored].filter((part) => !this.fingerprints.has(chunkName(part))));
       const rest = pacer(this.context.clock);
-      for (const chunk of this.mostNeededFirst(stale)) {
-        const prints = await this.write(chunk, records, rest);
-        prints.forEach((print, i) => (fingerprints[partName(chunk, i)] = print));
+      let partial = true;
+      try {
+        for (const chunk of this.mostNeededFirst(stale)) {
+          const prints = await this.write(chunk, records, rest);
+          prints.forEach((print, i) => (fingerprints[partName(chunk, i)] = print));
+        }
+        partial = false;
+      } finally {
+        // What could not be brought up to date goes too, so that all that is stored is as of one time.
+        await this.remove((await this.storedParts()).filter((part) => !fingerprints[part]));
+        // A pull that landed meanwhile is in some chunks and not others. Its own save follows.
+        const saved: Index = {
+          cursor: this.touchedWhileSaving.size > 0 ? null : cursor,
+          at,
+          partial,
+          fingerprints,
+        };
+        const text = encode(saved, CACHE_FORMAT);
+        if (text !== encode(index, CACHE_FORMAT)) await store.write([[this.indexKey, text]]);
+        this.ownIndexAt = at;
       }
-      await this.remove((await this.storedParts()).filter((part) => !fingerprints[part]));
-
-      // A pull that landed meanwhile is in some chunks and not others. Its own save follows.
-      const saved: Index = { cursor: this.touchedWhileSaving.size > 0 ? null : cursor, at, fingerprints };
-      const text = encode(saved, CACHE_FORMAT);
-      if (text !== encode(index, CACHE_FORMAT)) await store.write([[this.indexKey, text]]);
-      this.ownIndexAt = at;
     });
   }
 

@@ -1,6 +1,6 @@
 import { ENTITIES, type AnyRecord, type Entity, type IdSet } from '../../../domain/records';
 import { RecordStore, type Records, type Writes } from '../../../domain/RecordStore';
-import { agedOut } from '../../../domain/retention';
+import { agedOut, passedTotals } from '../../../domain/retention';
 import { sameValue } from '../../../domain/sameValue';
 import type { PullReply } from '../../../domain/wire';
 import type { Context } from '../Context';
@@ -22,7 +22,7 @@ interface StoredNews {
 
 /** What the server has confirmed to one user: the records as last pulled, and the live events since. */
 export class Replica {
-  pulled: Pulled = { records: new RecordStore(), cursor: null, at: null };
+  pulled: Pulled = { records: new RecordStore(), cursor: null, at: null, partial: false };
   private readonly heard: Heard;
   private readonly cache: RecordCache;
   private readonly heardKey: string;
@@ -30,7 +30,7 @@ export class Replica {
 
   constructor(
     private readonly context: Context,
-    userId: string,
+    private readonly userId: string,
   ) {
     this.heard = new Heard(context.clock);
     this.cache = new RecordCache(context, userId);
@@ -75,13 +75,14 @@ export class Replica {
     for (const page of pages) {
       if (page.reset) this.cache.touchAll();
       const records = page.reset ? new RecordStore() : this.pulled.records;
-      this.pulled = { records, cursor: page.cursor, at: page.serverTime };
+      this.pulled = { records, cursor: page.cursor, at: page.serverTime, partial: false };
       this.remove(page.removed);
       this.put(page, shown);
       this.heard.settle(turn, page, records);
     }
     // Only now is it known whose shift is here: a record can come a page before its shift or task.
     for (const page of pages) this.file(page);
+    this.dropPassedTotals(pages);
     if (this.pulled.at) this.remove(agedOut(this.pulled.records, this.pulled.at));
   }
 
@@ -113,6 +114,14 @@ export class Replica {
         if (!this.touch(records.get(entity, id))) records.remove(entity, id);
       }
     }
+  }
+
+  private dropPassedTotals(pages: PullReply[]): void {
+    const entries = pages.flatMap(({ changes }) => changes.taskEntry ?? []);
+    const passed = Array.from(new Set(entries.map(({ taskId }) => taskId))).flatMap((taskId) =>
+      passedTotals(this.pulled.records, taskId, this.userId),
+    );
+    this.remove({ taskEntry: passed.map(({ id }) => id) });
   }
 
   private remove(removed: IdSet): void {

@@ -26,6 +26,8 @@ export interface Link {
   live: boolean;
   /** When the records were last known to be current. */
   asOf: Instant | null;
+  /** Storage had only some of the records, and no pull has brought the rest. */
+  partial: boolean;
   lastSyncAt: Instant | null;
   nextTryAt: Instant | null;
   lastError: string | null;
@@ -35,6 +37,7 @@ export const NO_LINK: Link = {
   health: 'untried',
   live: false,
   asOf: null,
+  partial: false,
   lastSyncAt: null,
   nextTryAt: null,
   lastError: null,
@@ -77,8 +80,8 @@ export class SyncLoop {
   }
 
   start(): void {
-    const { at } = this.parts.replica.pulled;
-    this.update({ asOf: at, lastSyncAt: at });
+    const { at, partial } = this.parts.replica.pulled;
+    this.update({ asOf: at, partial, lastSyncAt: at });
     void this.syncNow();
   }
 
@@ -157,6 +160,7 @@ export class SyncLoop {
     const answered = await exchange.pull();
     this.update({
       asOf: replica.pulled.at,
+      partial: false,
       live: listening !== null && listening === this.socket.readySince,
     });
     this.storing = exchange

@@ -8,7 +8,7 @@ import { pack } from './packing';
 export const CACHE_FORMAT = 1;
 /** In characters, each of at most three bytes. Android cannot read a value of 2 MB. */
 export const LONGEST_VALUE = 400_000;
-const MOST_ROWS = 500;
+const MOST_ROWS = 1000;
 
 export type Row = [Entity, AnyRecord];
 
@@ -45,10 +45,16 @@ export function rowsOf(chunk: string, records: Records): Row[] {
   );
 }
 
+function setOf(rows: Row[]): Partial<Record<Entity, AnyRecord[]>> {
+  const set: ReturnType<typeof setOf> = {};
+  for (const [entity, record] of rows) (set[entity] ??= []).push(record);
+  return set;
+}
+
 /** The values that store these rows, each quick to make and within the limit. */
 export function* partsOf(rows: Row[]): Generator<string> {
   if (rows.length === 0) return;
-  const text = rows.length <= MOST_ROWS ? encode(pack(rows), CACHE_FORMAT) : null;
+  const text = rows.length <= MOST_ROWS ? encode(pack(setOf(rows)), CACHE_FORMAT) : null;
   if (text && (text.length <= LONGEST_VALUE || rows.length === 1)) {
     yield text;
   } else {
