@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { Instant } from '../domain/time';
 import type { Database } from './db/database';
+import type { Bearer } from './db/sessions';
 
 export interface Mail {
   to: string;
@@ -39,5 +40,6 @@ export interface Services {
 /** What the server's parts work with. */
 export interface Context extends Pick<Services, 'mailer' | 'pushSender' | 'log'> {
   db: Database;
+  findBearer(token: string): Promise<Bearer | undefined>;
   now: () => Instant;
 }

@@ -3,8 +3,9 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { User } from '../domain/records';
-import { instant } from '../domain/time';
+import { instant, type Instant } from '../domain/time';
 import type { PushResult } from '../domain/wire';
+import { bearerFinder } from './auth/sessions';
 import { createSignIn, type SignIn } from './auth/signIn';
 import { startBackground, type Background } from './background';
 import { openDatabase } from './db/database';
@@ -56,7 +57,8 @@ export async function startServer(settings: ServerSettings, services: Services):
   await migrate(settings.databaseUrl, settings.migrationsDir, instant(clock.now()), log);
 
   const db = openDatabase(settings.databaseUrl, log);
-  const context: Context = { db, now: () => instant(clock.now()), mailer, pushSender, log };
+  const now = (): Instant => instant(clock.now());
+  const context: Context = { db, now, findBearer: bearerFinder({ db, now }), mailer, pushSender, log };
   const audience = new Audience();
   const presence = new Presence(context);
   const lanes = new Lanes(context, {

@@ -1,6 +1,7 @@
 import type { Entity, RecordTypes, Shift, Span } from '../records';
 import type { Records } from '../RecordStore';
 import { sameValue } from '../sameValue';
+import { shiftAt } from '../shifts';
 import { earlier, earliest, later, plus } from '../time';
 import { LOOK_BACK } from './stageTimes';
 
@@ -31,11 +32,11 @@ const REACH: { [E in Entity]?: Reach<RecordTypes[E]> } = {
     };
   },
   equipmentEvent: ([event, other], records) => {
+    const [from, last] = [earlier(event.at, other?.at), later(event.at, other?.at)];
+    // A status holds until the unit's next one. That is worth finding only if closed shifts may follow.
+    if (shiftAt(records, last)?.state !== 'closed') return { from, to: null };
     const times = records.where('equipmentEvent', 'equipmentId', event.equipmentId).map(({ at }) => at);
-    return {
-      from: earlier(event.at, other?.at),
-      to: earliest(times.filter((at) => at > later(event.at, other?.at))),
-    };
+    return { from, to: earliest(times.filter((at) => at > last)) };
   },
   equipment: ([unit, other]) => {
     if (unit.inFleetFrom !== other?.inFleetFrom) {

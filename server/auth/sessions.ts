@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import type { User } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { DAY, HOUR, plus, type Instant } from '../../domain/time';
@@ -6,7 +7,14 @@ import type { Role } from '../../domain/vocabulary';
 import type { SessionReply } from '../../domain/wire';
 import type { Db } from '../db/database';
 import { readRecords, withIds } from '../db/records';
-import { addSession, addTokens, findBearer, redeemRefreshToken, type Session } from '../db/sessions';
+import {
+  addSession,
+  addTokens,
+  findBearers,
+  redeemRefreshToken,
+  type Bearer,
+  type Session,
+} from '../db/sessions';
 import { Problem } from '../problems';
 import type { Context } from '../services';
 import type { SeenHead } from '../sync/Lane';
@@ -63,10 +71,19 @@ export function renewSession(
   });
 }
 
+/** Tokens that arrive together share one query, so that a surge does not queue everyone for the pool. */
+export function bearerFinder({ db, now }: Pick<Context, 'db' | 'now'>): Context['findBearer'] {
+  const loader = new DataLoader<Buffer, Bearer | undefined>((hashes) => findBearers(db, hashes, now()), {
+    cache: false,
+    batchScheduleFn: (send) => setImmediate(send),
+  });
+  return (token) => loader.load(hashToken(token));
+}
+
 /** Asks PostgreSQL every time, so a sign-out, deactivation or new role holds at once in every process. */
-export async function authenticate({ db, now }: Context, token: string | undefined): Promise<Caller> {
+export async function authenticate({ findBearer }: Context, token: string | undefined): Promise<Caller> {
   const askedAt = performance.now();
-  const bearer = token ? await findBearer(db, hashToken(token), now()) : undefined;
+  const bearer = token ? await findBearer(token) : undefined;
   if (!bearer) throw new Problem('unauthorized');
   const { seq, mark, ...caller } = bearer;
   return { ...caller, head: { seq, mark, askedAt } };

@@ -30,10 +30,18 @@ export function violates(error: unknown, constraint: string): boolean {
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+
+/** Going through a Date is most of the cost of reading a row, and a time in UTC needs only punctuation. */
+function instantOf(text: string): string {
+  if (!text.endsWith('+00')) return parseTimestamp(text).toISOString();
+  const ms = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return [text.slice(0, 10), 'T', text.slice(11, 19), '.', ms, 'Z'].join('');
+}
+
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, instantOf);
 
 export function connectionTo(url: string): pg.ClientConfig {
   return { connectionString: url, application_name: 'caplamp', connectionTimeoutMillis: 10_000 };
@@ -52,7 +60,7 @@ export function openDatabase(url: string, log: Logger): Database {
     types,
     max: 10,
     idleTimeoutMillis: 60_000,
-    options: '-c jit=off -c DateStyle=ISO',
+    options: '-c jit=off -c timezone=UTC -c DateStyle=ISO',
     // Neither a connection that died silently nor a process that froze may hold an organization for long.
     query_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,

@@ -62,15 +62,30 @@ export async function readFigureInputs(db: Db, orgId: string, period: Period): P
 export interface ClosedShift extends Period {
   shiftId: string;
   figures: ShiftFigures | null;
+  asOf: number | null;
 }
 
 const CLOSED_SHIFTS = `
-  SELECT id AS "shiftId", start_at AS "from", end_at AS "to", figures
+  SELECT id AS "shiftId", start_at AS "from", end_at AS "to", figures,
+    CASE WHEN figures IS NOT NULL THEN stored.seq END AS "asOf"
   FROM shifts shift LEFT JOIN shift_figures stored ON stored.org_id = $1 AND stored.shift_id = shift.id
   WHERE shift.org_id = $1 AND state = 'closed'`;
 
-export function closedShiftsIn(db: Db, orgId: string, { from, to }: DateRange): Promise<ClosedShift[]> {
-  return db.query(`${CLOSED_SHIFTS} AND date BETWEEN $2 AND $3 ORDER BY start_at`, [orgId, from, to]);
+/** For each closed shift in a range, the commit that its figures are stored as of, or null if they are not. */
+export async function storedAsOf(
+  db: Db,
+  orgId: string,
+  { from, to }: DateRange,
+): Promise<[shiftId: string, seq: number | null][]> {
+  const [row] = await db.query<{ stamps: [string, number | null][] | null }>(
+    `SELECT json_agg(json_build_array("shiftId", "asOf")) AS stamps FROM (${CLOSED_SHIFTS} AND date BETWEEN $2 AND $3) closed`,
+    [orgId, from, to],
+  );
+  return row?.stamps ?? [];
+}
+
+export function closedShiftsAmong(db: Db, orgId: string, shiftIds: string[]): Promise<ClosedShift[]> {
+  return db.query(`${CLOSED_SHIFTS} AND id = ANY($2::uuid[]) ORDER BY start_at`, [orgId, shiftIds]);
 }
 
 export function closedShiftsWithoutFigures(db: Db, orgId: string): Promise<ClosedShift[]> {

@@ -64,19 +64,26 @@ export async function addTokens(db: Db, sessionId: string, hashes: TokenHashes):
 }
 
 /** Who holds a token, with their organization's latest commit: all that an empty pull needs. */
-export async function findBearer(
+export interface Bearer extends Session, CommitId {
+  role: Role;
+}
+
+export async function findBearers(
   db: Db,
-  hash: Buffer,
+  hashes: readonly Buffer[],
   now: Instant,
-): Promise<(Session & CommitId & { role: Role }) | undefined> {
-  const [bearer] = await db.query<Session & CommitId & { role: Role }>(
-    `SELECT ${SESSION}, member.role, head.seq, head.mark
-     FROM ${MEMBER_TOKENS} JOIN sync_heads head ON head.org_id = session.org_id
-     WHERE token_hash = $1 AND expires_at > $2`,
-    [hash, now],
-    'findBearer',
+): Promise<(Bearer | undefined)[]> {
+  // As JSON the list's length is hidden from the planner, which therefore keeps one plan for all lengths.
+  const rows = await db.query<Bearer & { place: number }>(
+    `SELECT place, bearer.* FROM json_array_elements_text($1) WITH ORDINALITY asked (hash, place), LATERAL (
+       SELECT ${SESSION}, member.role, head.seq, head.mark
+       FROM ${MEMBER_TOKENS} JOIN sync_heads head ON head.org_id = session.org_id
+       WHERE token_hash = decode(hash, 'hex') AND expires_at > $2 LIMIT 1) bearer`,
+    [JSON.stringify(hashes.map((hash) => hash.toString('hex'))), now],
+    'findBearers',
   );
-  return bearer;
+  const byPlace = new Map(rows.map(({ place, ...bearer }) => [place, bearer]));
+  return hashes.map((_, i) => byPlace.get(i + 1));
 }
 
 /** Which of these tokens still hold, in hex. */

@@ -5,9 +5,9 @@ import { mineDate } from '../../domain/mineTime';
 import type { Shift } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { unclosedShifts } from '../../domain/shifts';
-import { closedShiftsIn, latestShiftThatMayCount } from '../db/history';
+import { latestShiftThatMayCount } from '../db/history';
 import type { Context } from '../services';
-import { figuresOfClosed, storeMissingFigures } from './storedFigures';
+import { closedFiguresIn, storeMissingFigures } from './storedFigures';
 
 async function latestClosedDate(context: Context, orgId: string): Promise<string | undefined> {
   const shift = await latestShiftThatMayCount(context.db, orgId);
@@ -38,8 +38,8 @@ export async function readDashboard(
     .filter(({ date }) => date >= range.from && date <= range.to)
     .map((shift) => shiftFigures(held, shift, now));
   // A shift that closes while the rest are read must not count twice.
-  const closed = (await closedShiftsIn(context.db, orgId, range)).filter(
+  const closed = (await closedFiguresIn(context, orgId, held, range)).filter(
     ({ shiftId }) => !running.some((figures) => figures.shiftId === shiftId),
   );
-  return dashboardOf(running.concat(await figuresOfClosed(context, orgId, closed)), range, now);
+  return dashboardOf(running.concat(closed), range, now);
 }

@@ -1,9 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
+import type { DateRange } from '../../domain/figures/dateRange';
 import { shiftFigures, type ShiftFigures } from '../../domain/figures/shiftFigures';
-import { RecordStore } from '../../domain/RecordStore';
+import { RecordStore, type Records } from '../../domain/RecordStore';
 import { DAY, plus } from '../../domain/time';
 import { readHead } from '../db/commits';
-import { closedShiftsWithoutFigures, readFigureInputs, storeFigures, type ClosedShift } from '../db/history';
+import {
+  closedShiftsAmong,
+  closedShiftsWithoutFigures,
+  readFigureInputs,
+  storedAsOf,
+  storeFigures,
+  type ClosedShift,
+} from '../db/history';
 import type { Period } from '../db/records';
 import type { Context } from '../services';
 
@@ -45,7 +53,7 @@ async function workOut(context: Context, orgId: string, stride: Stride): Promise
  * The figures of closed shifts, given oldest first. A commit makes void the stored figures that it feeds, in
  * the same statement, so those that are there can be trusted; the rest are worked out and stored here.
  */
-export async function figuresOfClosed(
+async function figuresOfClosed(
   context: Context,
   orgId: string,
   shifts: ClosedShift[],
@@ -55,6 +63,31 @@ export async function figuresOfClosed(
     figures.push(...(await workOut(context, orgId, stride)));
   }
   return figures;
+}
+
+/** Stored figures that were read before, by shift. They go with the replica, which a restore replaces. */
+const readBefore = new WeakMap<Records, Map<string, ClosedShift>>();
+
+/** The figures of a range's closed shifts. PostgreSQL says each time which of those in memory still stand. */
+export async function closedFiguresIn(
+  context: Context,
+  orgId: string,
+  held: Records,
+  range: DateRange,
+): Promise<ShiftFigures[]> {
+  const known = readBefore.get(held) ?? new Map<string, ClosedShift>();
+  readBefore.set(held, known);
+  const standing: ShiftFigures[] = [];
+  const otherIds: string[] = [];
+  for (const [shiftId, asOf] of await storedAsOf(context.db, orgId, range)) {
+    const shift = known.get(shiftId);
+    if (shift?.figures && shift.asOf === asOf) standing.push(shift.figures);
+    else otherIds.push(shiftId);
+  }
+  if (otherIds.length === 0) return standing;
+  const others = await closedShiftsAmong(context.db, orgId, otherIds);
+  for (const shift of others) known.set(shift.shiftId, shift);
+  return standing.concat(await figuresOfClosed(context, orgId, others));
 }
 
 export async function storeMissingFigures(context: Context, orgId: string): Promise<void> {
