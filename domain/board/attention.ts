@@ -31,7 +31,7 @@ const WATCHERS: readonly ((watch: Watch) => Flag[])[] = [
 ];
 
 /** The board's tasks that can still be worked on. */
-export function remainingTasks(records: Records, scope: BoardScope, now: Instant): Task[] {
+function remainingTasks(records: Records, scope: BoardScope, now: Instant): Task[] {
   return boardTasks(records, scope).filter(
     (task) => !isFinished(task.status) && !isClosed(records, task.shiftId, now),
   );

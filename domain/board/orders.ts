@@ -21,7 +21,7 @@ export interface Order {
   since: Instant;
 }
 
-export function orderOf(records: Records, notice: Notice, queued: Queued): Order {
+function orderOf(records: Records, notice: Notice, queued: Queued): Order {
   const { id, kind, userId, createdAt, deliveredAt, acknowledgedAt } = notice;
   const sent = queued.has(notice.orderId) ? 'queued' : 'not_delivered';
   return {

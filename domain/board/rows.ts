@@ -9,7 +9,7 @@ import type { Queued } from './orders';
 import { boardTasks, tasksAt, type BoardScope } from './scope';
 import { taskLine, type TaskLine } from './taskLine';
 
-export interface LevelRows {
+interface LevelRows {
   level: string;
   placeIds: string[];
 }
