@@ -1,5 +1,10 @@
 import type { Logger } from 'pino';
-import { readPush, receivePushes, type KeptVerdict } from '../../domain/authority/receivePushes';
+import {
+  readPush,
+  receivePushes,
+  type KeptVerdict,
+  type ReadPush,
+} from '../../domain/authority/receivePushes';
 import { isEntity } from '../../domain/records';
 import { RecordStore, type Records } from '../../domain/RecordStore';
 import { visibleTo } from '../../domain/visibility';
@@ -34,25 +39,21 @@ function withRecord(
 }
 
 export function decideOn(pushes: Push[]): Decide<PushResult[][]> {
-  const read = pushes.map(readPush);
-  const itemIds = read.flatMap(({ items }) => idsOf(items));
+  let read: ReadPush[] | undefined;
   return async (attempt) => {
+    read ??= pushes.map(readPush);
+    const itemIds = read.flatMap(({ items }) => idsOf(items));
     const { db, orgId, now, locked } = attempt;
     const known = locked ? await readVerdicts(db, orgId, itemIds) : new Map<string, KeptVerdict>();
     const before = await withinReach(attempt, read);
     const { results, verdicts, writes } = receivePushes(before, read, known, now);
     let after: Records | undefined;
-    const outcome = read.map(({ authorId, sent }, i) =>
-      (results[i] ?? []).map((result, j) => {
-        if (pushes[i]?.verdictsOnly) return result;
-        return withRecord(
-          result,
-          sent[j]?.item,
-          authorId,
-          (after ??= new RecordStore(before).absorb(writes)),
-        );
-      }),
-    );
+    const outcome = read.map(({ authorId, sent }, i) => {
+      const own = results[i] ?? [];
+      if (pushes[i]?.verdictsOnly) return own;
+      const records = (after ??= new RecordStore(before).absorb(writes));
+      return own.map((result, j) => withRecord(result, sent[j]?.item, authorId, records));
+    });
     return { before, writes, verdicts, presumedNew: locked ? [] : itemIds, outcome };
   };
 }

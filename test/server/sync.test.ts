@@ -94,6 +94,24 @@ describe('push', () => {
     expect(await manager.push(items)).toEqual(results);
   });
 
+  it('decides a push again when the commit that it was worked out behind fails', async () => {
+    const { manager } = await setUpMine(server);
+    await server.sql("ALTER TABLE places ADD CHECK (name <> 'DOOMED' OR pg_sleep(0.3) IS NULL)");
+    const sleeping =
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'";
+    let answered = false;
+
+    const first = manager
+      .send('place', 'create', randomUUID(), place('DOOMED'))
+      .finally(() => (answered = true));
+    await expect
+      .poll(async () => answered || (await server.sql(sleeping)).length > 0, { interval: 5 })
+      .toBe(true);
+    const sameName = await manager.send('place', 'create', randomUUID(), place('Doomed'));
+
+    expect([(await first).status, sameName.status]).toEqual(['rejected', 'applied']);
+  });
+
   it('refuses too many items and too large a body, naming the limit', async () => {
     const { a } = await setUpMine(server);
     const many = await a.request('POST', '/sync/push', { items: Array(501).fill({}) });
