@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useMine } from '../../hooks/useMine';
 import { useNow } from '../../hooks/useNow';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { Dock } from './tasks/Dock';
 import { NewsDock } from './tasks/NewsDock';
@@ -36,7 +36,7 @@ export function MyTasksScreen({ route }: ScreenProps<'MyTasks'>): ReactElement {
   const taskId = route.params?.taskId;
   const mine = useMine();
   const now = useNow();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const { inHand, owed, toDo, finished, stats } = useMyTasks(now);
   const { actions, question, failure } = useTaskActions();
   const roomy = useWindowDimensions().height >= ROOM_FOR_STATS;

@@ -11,7 +11,7 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { space } from '../../../theme/theme';
 import { LISTINGS, type Listed } from './listings';
 import { PasteSheet } from './PasteSheet';
@@ -29,7 +29,7 @@ function inListOrder(listed: readonly Listed[]): Listed[] {
 
 export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
   const { plural, addLabel, empty, select } = LISTINGS[entity];
-  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const pull = usePullToRefresh(useSyncNow());
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const [pasting, setPasting] = useState(false);
   const [typed, setTyped] = useState('');

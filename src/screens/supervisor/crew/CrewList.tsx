@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gutter } from '../../../components/Gutter';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { space } from '../../../theme/theme';
 
 interface CrewListProps<Item> {
@@ -18,7 +18,7 @@ export function CrewList<Item extends { id: string }>({
   renderItem,
   children,
 }: CrewListProps<Item>): ReactElement {
-  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const pull = usePullToRefresh(useSyncNow());
   return (
     <FlashList
       {...pull}

@@ -17,7 +17,7 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useOverview } from '../../../hooks/useOverview';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useUser } from '../../../hooks/useUser';
 import type { Navigation } from '../../../navigation/routes';
 import { space } from '../../../theme/theme';
@@ -65,7 +65,7 @@ function NoUnits(): ReactElement {
 }
 
 export function UnitList({ chosen, now, closed, editable, openId, onOpen }: UnitListProps): ReactElement {
-  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const pull = usePullToRefresh(useSyncNow());
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const [query, setQuery] = useState('');

@@ -13,7 +13,7 @@ import { Gutter } from '../../../components/Gutter';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Navigation } from '../../../navigation/routes';
 import { space } from '../../../theme/theme';
 import { TaskRow } from './TaskRow';
@@ -31,7 +31,7 @@ const SEARCH_ABOVE = 8;
 
 export function TaskList({ rows, onEdit, hero, children }: TaskListProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const pull = usePullToRefresh(useSyncStatus().syncNow);
+  const pull = usePullToRefresh(useSyncNow());
   const [typed, setTyped] = useState('');
   const [warnedOnly, setWarnedOnly] = useState(false);
   const query = useDeferredValue(typed);
