@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },
+    // A file can hold over twenty connections, and PostgreSQL allows a hundred by default.
+    maxWorkers: Math.min(4, Math.max(1, availableParallelism() - 1)),
     projects: [
       { extends: true, test: { name: 'unit', include: ['{domain,src,server,dev,scripts}/**/*.test.ts'] } },
       { extends: true, test: { name: 'server', include: ['test/**/*.test.ts'], exclude: ['test/build/**'] } },

@@ -36,13 +36,12 @@ export class Surge {
   static async gather(site: Site) {
     const server = await startTestServer({ databaseUrl: site.databaseUrl });
     const mine = await setUpMine(server);
-    const devices = await Promise.all(
-      Array.from({ length: OPERATORS }, async (_, i) => {
-        const operator = await mine.join(`Op${i}`, 'operator');
-        const taskId = await mine.addTask({ operatorId: operator.user.id, equipmentId: null });
-        return { token: operator.token, outbox: shiftOfWork(operator, taskId) };
-      }),
-    );
+    const devices = [];
+    for (let i = 0; i < OPERATORS; i++) {
+      const operator = await mine.join(`Op${i}`, 'operator');
+      const taskId = await mine.addTask({ operatorId: operator.user.id, equipmentId: null });
+      devices.push({ token: operator.token, outbox: shiftOfWork(operator, taskId) });
+    }
     await mine.publish();
     await mine.supervisor.pull();
     await server.stop();
