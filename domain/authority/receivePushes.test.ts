@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { workingShift } from '../../test/support/workingShift';
 import { mineTime } from '../mineTime';
+import { shiftAt } from '../shifts';
 
 function timesAfterPushing(...stamps) {
   const { mine, ama, task } = workingShift();
@@ -57,5 +59,19 @@ it('rejects each bad item with its reason, and applies the rest', () => {
     'Quantity must be at least 0',
     'qty is required',
     'applied',
+  ]);
+});
+
+it('keeps a task that was queued behind a change of pattern, with its shift', () => {
+  const { mine, task } = workingShift();
+  const shiftId = shiftAt(mine.records, mine.at('19:00')).id;
+  const results = mine.push(mine.manager, [
+    mine.item('mine', 'update', mine.mineId, { shiftStarts: ['07:00', '19:00'] }),
+    mine.item('task', 'create', randomUUID(), { ...mine.get('task', task), shiftId }),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['applied', 'applied']);
+  expect(['19:00', '32:00'].map((time) => shiftAt(mine.records, mine.at(time)).startAt)).toEqual([
+    mine.at('18:00'),
+    mine.at('31:00'),
   ]);
 });

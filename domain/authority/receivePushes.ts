@@ -71,6 +71,7 @@ export function receivePushes(
   const verdicts = new Map<string, KeptVerdict>();
   passTime(draft);
   if (pushes.length === 0 || isShortOfShifts(draft)) followPattern();
+  const [mine] = draft.all('mine');
 
   function followPattern(): void {
     layOutShifts(draft);
@@ -83,7 +84,6 @@ export function receivePushes(
     if (kept) return kept.authorId === authorId ? kept.verdict : TAKEN_ID;
     const verdict = applyChange(draft, change);
     verdicts.set(item.id, { authorId, verdict });
-    if (item.entity === 'mine' && verdict.status === 'applied') followPattern();
     return verdict;
   }
 
@@ -97,6 +97,8 @@ export function receivePushes(
     }));
   });
 
+  // Last, because the other items were made for the shifts that their devices showed.
+  if (draft.all('mine')[0] !== mine) followPattern();
   resettle(draft);
   if (draft.mineDeleted) for (const { id } of draft.all('mine')) draft.remove('mine', id);
   return { results, verdicts, writes: draft.writes() };
