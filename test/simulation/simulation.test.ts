@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { simulate } from './simulate';
 
 it('keeps every promise through shifts of lost, repeated and late messages, power cuts and wrong clocks', async () => {
-  const counts = await simulate({ seed: 1, numRuns: 15 });
+  const counts = await simulate({ seed: 1, numRuns: 20 });
   expect(counts.changes).toBeGreaterThan(300);
   expect(counts.restarts).toBeGreaterThan(15);
 }, 240_000);
