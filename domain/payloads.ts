@@ -25,8 +25,14 @@ import {
 
 // `v.object` drops keys that it does not list, so no payload can set `orgId`, `version` or a settled field.
 
-const flag = v.optional(v.boolean('A switch must be true or false'));
 const option = v.nullish(v.boolean('A switch must be true or false'));
+/** A switch that a record stores. Null is the wire's word for absent, so it must not be stored. */
+const flag = v.optional(
+  v.pipe(
+    option,
+    v.transform((on) => on ?? undefined),
+  ),
+);
 const reference = v.nullish(idField);
 const note = v.nullish(noteField);
 const at = v.nullish(instantField);

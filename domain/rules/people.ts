@@ -8,7 +8,10 @@ import type { Verdict } from '../wire';
 import { APPLIED, existing, payloadOf, refuse, requireManager, takeRoom, unusedId, type Tap } from './tap';
 import { requireUnique } from './unique';
 
-const invitation = v.partial(userFields, ['displayName']);
+const invitation = v.object({
+  ...userFields.entries,
+  displayName: v.nullish(userFields.entries.displayName),
+});
 const personEdit = v.partial(userFields);
 
 /** A Manager who has not signed in may never do so, and would leave the mine with nobody to run it. */
@@ -32,13 +35,7 @@ function amendPerson({ draft }: Tap, user: User, fields: v.InferOutput<typeof pe
 
 export function invitePerson(tap: Tap): Verdict {
   requireManager(tap);
-  const {
-    email,
-    displayName = nameFromEmail(email),
-    role,
-    crewId = null,
-    active = true,
-  } = payloadOf(tap, invitation);
+  const { email, displayName, role, crewId = null, active = true } = payloadOf(tap, invitation);
   const id = unusedId(tap, 'user');
   if (crewId) existing(tap, 'crew', crewId);
   requireUnique(tap, 'user', 'email', email);
@@ -47,7 +44,7 @@ export function invitePerson(tap: Tap): Verdict {
     id,
     orgId: tap.author.orgId,
     email,
-    displayName,
+    displayName: displayName ?? nameFromEmail(email),
     role,
     crewId,
     active,

@@ -13,6 +13,18 @@ describe('setting up', () => {
     );
   });
 
+  it('takes null for an optional field as absent', () => {
+    const mine = new TestMine();
+    const placeId = mine.place('Face', { archived: null });
+    const task = mine.task({ placeId, activity: 'drill', unit: 'm', countsAsAdvance: null });
+    mine.act(mine.supervisor, task, '07:00', 'assign', { priority: 1, countsAsAdvance: null });
+    const invitation = { email: 'ama@mine.example', role: 'operator', displayName: null, active: null };
+    const ama = mine.create(mine.manager, 'user', invitation);
+    expect(mine.get('place', placeId).archived).toBe(false);
+    expect(mine.get('task', task)).toMatchObject({ priority: 1, countsAsAdvance: true });
+    expect(mine.get('user', ama)).toMatchObject({ displayName: 'Ama', active: true });
+  });
+
   it('blocks deleting what has tasks, and gives no new task to what is archived', () => {
     const { mine, ama, place, loader } = workingShift();
     for (const [entity, id] of Object.entries({ place, equipment: loader, user: ama, mine: mine.mineId })) {
