@@ -5,19 +5,20 @@ import { later } from '../time';
 import type { Verdict } from '../wire';
 import { APPLIED, existing, payloadOf, refuse, type Tap } from './tap';
 
-/** Tells an operator of an order, unless the shift is still a draft or already over. */
+/** Tells an operator of an order, unless the shift is still a draft. */
 export function notify(
   { draft, item }: Tap,
   shift: Shift,
   userId: string | null,
   notice: Pick<Notice, 'kind' | 'text' | 'taskId'>,
 ): void {
-  if (!userId || !shift.publishedAt || shift.state === 'closed') return;
+  if (!userId || !shift.publishedAt) return;
   draft.add('notice', {
     id: derivedId('notice', item.id, userId),
     userId,
     shiftId: shift.id,
     ...notice,
+    text: shift.state === 'closed' ? `${notice.text} (that shift has closed)` : notice.text,
     orderId: item.id,
     createdAt: item.createdAt,
     deliveredAt: null,

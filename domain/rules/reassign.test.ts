@@ -121,6 +121,26 @@ describe('an order that meets a report', () => {
     });
   });
 
+  it('keeps the times of work done before a hand-back, though the device pulled before it pushed', () => {
+    const { mine, ama, ben, task, credits } = workingShift();
+    mine.act(mine.supervisor, task, '09:00', 'assign', { operatorId: ben });
+    mine.act(mine.supervisor, task, '10:00', 'assign', { operatorId: ama });
+    mine.act(ama, task, '08:00', 'start');
+    mine.act(ama, task, '09:30', 'progress', { qty: 40 });
+    expect(mine.get('task', task)).toMatchObject({ status: 'paused', startedAt: mine.at('08:00') });
+    expect(credits()).toEqual({ Ama: [40, 90] });
+  });
+
+  it('tells both of a move that arrives after the close, and says that the shift is over', () => {
+    const { mine, ama, ben, task, toldTo } = workingShift();
+    mine.act(ama, task, '08:00', 'start');
+    mine.clock('21:00').act(mine.supervisor, task, '17:00', 'assign', { operatorId: ben });
+    expect(toldTo(ama)).toEqual(['published', 'moved']);
+    expect(mine.records.where('notice', 'userId', ben).map(({ text }) => text)).toEqual([
+      'New task: Muck at L4 Heading 12 (that shift has closed)',
+    ]);
+  });
+
   it('never lets a queued order take effect before work that the server already holds', () => {
     const { mine, ama, task } = workingShift();
     mine.act(ama, task, '08:00', 'start');

@@ -2,7 +2,7 @@ import type { Step } from '../payloads';
 import type { Shift, Task } from '../records';
 import { assignedAt, editsOf, isStart } from '../taskLog';
 import { personName, taskTitle } from '../taskWords';
-import { DAY, earlier, later, plus, type Instant } from '../time';
+import { DAY, earlier, later, MINUTE, plus, type Instant } from '../time';
 import type { Verdict } from '../wire';
 import { CANCELLED_MESSAGE } from '../words';
 import { appendEntry, unitThen } from './entries';
@@ -10,6 +10,9 @@ import { notify } from './notices';
 import { APPLIED, conflict, existing, refuse, type Tap } from './tap';
 import { happenedAt, requireOpen, requireRecent, tappedAfterClose } from './tapTime';
 import { reportFault } from './unitStatus';
+
+/** The most that a clock can be out by once it has been corrected from the server's. */
+const CLOCK_ERROR = 3 * MINUTE;
 
 /** Whose work the step is, provided that the author may report it. */
 function workerOf(tap: Tap, shift: Shift, task: Task, step: Step): string {
@@ -39,11 +42,10 @@ function timeOf(tap: Tap, shift: Shift, task: Task, step: Step, operatorId: stri
   if (task.formerOperatorIds.includes(operatorId)) {
     const seen = editsOf(draft, task.id).filter((edit) => edit.taskVersion <= item.baseVersion);
     const lost = seen.findIndex((edit) => edit.changes?.operatorId?.from === operatorId);
-    at = later(
-      at,
-      seen.filter((edit, i) => lost >= 0 && i > lost && edit.changes?.operatorId?.to === operatorId).at(-1)
-        ?.at,
-    );
+    const back = seen
+      .filter((edit, i) => lost >= 0 && i > lost && edit.changes?.operatorId?.to === operatorId)
+      .at(-1);
+    if (back && back.at <= plus(at, CLOCK_ERROR)) at = later(at, back.at);
   }
   // Nor may moving a fast clock's times back put them before the author's earlier push.
   if (tap.movedBy !== 0) {
