@@ -5,11 +5,12 @@ function makesRound(activity: Activity): boolean {
   return activity === 'drill' || activity === 'blast';
 }
 
-/** The drill or blast that was planned last. */
+/** The drill or blast in metres that was planned last. A cancelled one keeps the metres that it had reported. */
 export function lastRoundOf(tasks: readonly Task[]): Task | undefined {
   let last: Task | undefined;
   for (const task of tasks) {
-    if (!makesRound(task.activity) || task.status === 'cancelled') continue;
+    if (!makesRound(task.activity) || task.unit !== 'm') continue;
+    if (task.status === 'cancelled' && !task.actualQty) continue;
     if (!last || task.createdAt > last.createdAt) last = task;
   }
   return last;
@@ -19,7 +20,7 @@ export function lastRoundOf(tasks: readonly Task[]): Task | undefined {
 export function advanceCountedBy(tasks: readonly Task[], place: WorkingPlace): Activity | null {
   const last = lastRoundOf(tasks);
   if (!last) return place.advanceCountedBy;
-  return last.countsAsAdvance && last.unit === 'm' ? last.activity : null;
+  return last.countsAsAdvance ? last.activity : null;
 }
 
 /** Whether a new task's metres count unless the planner says otherwise, so that a round counts once. */

@@ -201,6 +201,25 @@ describe('a place’s stage', () => {
     });
   });
 
+  it.each([
+    ['muck', 'complete', '10:00', 'idle', '11:00'],
+    ['muck', 'cancel', '10:00', 'idle', '11:00'],
+    ['muck', 'cancel', '12:00', 'idle', '11:00'],
+    ['scale', 'complete', '10:00', 'idle', '11:00'],
+    ['scale', 'complete', '12:00', 'scale', '09:00'],
+  ])(
+    'is mucked out at 11:00 beside a later %s task, whose %s is at %s: %s since %s',
+    (activity, action, time, cycleStage, since) => {
+      const { mine, ama, ben, task, place } = workingShift();
+      const other = mine.task({ placeId: place, activity, operatorId: ben });
+      mine.act(ama, task, '08:00', 'start');
+      mine.act(ben, other, '09:00', 'start');
+      mine.act(action === 'cancel' ? mine.supervisor : ben, other, time, action, { qty: 1 });
+      mine.act(ama, task, '11:00', 'complete', { qty: 100 });
+      expect(mine.get('place', place)).toMatchObject({ cycleStage, stageSince: mine.at(since) });
+    },
+  );
+
   it('stays muck while a successor is planned, until that is cancelled', () => {
     const { mine, ama, task, place } = workingShift();
     const successor = mine.task({ placeId: place, activity: 'scale' });
@@ -216,6 +235,7 @@ describe('metres that count as advance', () => {
   it.each([
     ['heading', 'drill:m blast:m drill:m blast:m', [true, false, true, false]],
     ['heading', 'drill:holes blast:m muck:m', [true, true, false]],
+    ['heading', 'drill:m drill:holes blast:m', [true, true, false]],
     ['ramp', 'drill:m drill:m', [true, true]],
     ['stope', 'drill:m blast:m', [false, false]],
   ])('at a %s, for %s', (type, plan, expected) => {
@@ -225,6 +245,18 @@ describe('metres that count as advance', () => {
       .split(' ')
       .map((task) => mine.task({ placeId, activity: task.split(':')[0], unit: task.split(':')[1] }));
     expect(tasks.map((id) => mine.get('task', id).countsAsAdvance)).toEqual(expected);
+  });
+
+  it.each([
+    [0, true],
+    [3.5, false],
+  ])('after a drill that was cancelled at %d m, a blast counts: %s', (qty, counts) => {
+    const { mine, ama, place: placeId } = workingShift();
+    const drill = mine.task({ placeId, activity: 'drill', unit: 'm', operatorId: ama });
+    mine.act(ama, drill, '08:00', 'progress', { qty });
+    mine.act(mine.supervisor, drill, '09:00', 'cancel');
+    const blast = mine.task({ placeId, activity: 'blast', unit: 'm' });
+    expect(mine.get('task', blast).countsAsAdvance).toBe(counts);
   });
 
   it('remembers a counted drill after its shift has left the device', () => {
