@@ -56,6 +56,18 @@ it('replaces empty drafts on a change of pattern, and lays none over a shift tha
   expect(timesOn(mine, '2027-01-08')).toEqual(['07:00–15:00', '15:00–23:00', '23:00–07:00']);
 });
 
+it('lays a new mine’s own pattern over the whole of the last 24 hours', () => {
+  const mine = new TestMine({ now: '2027-01-07T06:30:00.000Z', shiftStarts: ['04:00', '16:00'] });
+  expect(timesOn(mine, '2027-01-06')).toEqual(['04:00–16:00', '16:00–04:00']);
+});
+
+it('keeps a closed shift in which a unit was down, and so its availability, on a change of pattern', () => {
+  const mine = new TestMine();
+  mine.setStatus(mine.unit('LH-03'), '08:00', 'down');
+  change(mine.clock('21:00'), { shiftStarts: ['20:00'], shiftHours: 8 });
+  expect(timesOn(mine, '2027-01-07')).toEqual(['06:00–18:00', '20:00–04:00']);
+});
+
 it('gives an unclosed shift the new length, and moves its automatic clock-outs with it', () => {
   const mine = new TestMine({ shiftHours: 10 });
   const attendance = mine.create(mine.supervisor, 'attendance');

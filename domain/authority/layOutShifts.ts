@@ -1,4 +1,5 @@
 import type { Draft } from '../Draft';
+import { shiftCounts } from '../figures/shiftFigures';
 import { derivedId } from '../ids';
 import { addDays, instantAt, mineDate, minuteOfDay } from '../mineTime';
 import type { Mine, Shift } from '../records';
@@ -31,6 +32,8 @@ function slotsOf(mine: Mine, now: Instant): Map<Instant, Slot> {
 
 function isEmpty(draft: Draft, shift: Shift): boolean {
   if (shift.publishedAt || shift.crewId) return false;
+  // A unit's down time may be all that a closed shift holds, and its availability is history by now.
+  if (shift.state === 'closed' && shiftCounts(draft, shift, draft.now)) return false;
   return (['task', 'delay', 'attendance'] as const).every(
     (entity) => draft.where(entity, 'shiftId', shift.id).length === 0,
   );
@@ -74,8 +77,9 @@ export function layOutShifts(draft: Draft): void {
       used.reduce((at, next) => (next.startAt > shift.startAt ? earlier(at, next.startAt) : at), slot.endAt),
     );
   });
-  // Before the oldest shift at hand there may be one that has aged out, and none is laid over it.
-  const floor = shifts.reduce((at, shift) => earlier(at, shift.startAt), shifts.length > 0 ? from : '');
+  // Unless the oldest shift at hand is the mine's first, one before it may have aged out. None is laid over that.
+  const oldest = shifts.reduce((at, shift) => earlier(at, shift.startAt), from);
+  const floor = oldest > heldFrom(organization.createdAt) && shifts.length > 0 ? oldest : '';
 
   for (const slot of slots.values()) {
     if (
