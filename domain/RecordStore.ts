@@ -26,8 +26,8 @@ export interface Writes {
  * Records are replaced, never edited, so an unchanged one keeps its identity.
  */
 export class RecordStore implements Records {
-  private readonly tables: Partial<Record<Entity, RecordTable<AnyRecord>>> = {};
-  private readonly hidden: Partial<Record<Entity, Set<string>>> = {};
+  private readonly tables = new Map<Entity, RecordTable<AnyRecord>>();
+  private readonly hidden = new Map<Entity, Set<string>>();
   private readonly base: Records | undefined;
 
   constructor(base?: Records) {
@@ -35,7 +35,7 @@ export class RecordStore implements Records {
   }
 
   get<E extends Entity>(entity: E, id: string | null | undefined): RecordTypes[E] | undefined {
-    if (!id || this.hidden[entity]?.has(id)) return undefined;
+    if (!id || this.hidden.get(entity)?.has(id)) return undefined;
     return this.table(entity).rows.get(id) ?? this.base?.get(entity, id);
   }
 
@@ -49,13 +49,14 @@ export class RecordStore implements Records {
   }
 
   put<E extends Entity>(entity: E, record: RecordTypes[E]): void {
-    this.hidden[entity]?.delete(record.id);
+    this.hidden.get(entity)?.delete(record.id);
     this.table(entity).write(record.id, record);
   }
 
   remove(entity: Entity, id: string): void {
     this.table(entity).write(id, undefined);
-    if (this.base?.get(entity, id)) (this.hidden[entity] ??= new Set()).add(id);
+    if (this.base?.get(entity, id))
+      this.hidden.set(entity, (this.hidden.get(entity) ?? new Set<string>()).add(id));
   }
 
   /** Takes in a pull, or another layer's writes. Entities that this release does not know are passed over. */
@@ -72,8 +73,8 @@ export class RecordStore implements Records {
     const changes: Partial<Record<Entity, AnyRecord[]>> = {};
     const removed: IdSet = {};
     for (const entity of ENTITIES) {
-      const rows = this.tables[entity]?.rows;
-      const hidden = this.hidden[entity];
+      const rows = this.tables.get(entity)?.rows;
+      const hidden = this.hidden.get(entity);
       if (rows?.size) changes[entity] = Array.from(rows.values());
       if (hidden?.size) removed[entity] = Array.from(hidden);
     }
@@ -81,13 +82,15 @@ export class RecordStore implements Records {
   }
 
   private table<E extends Entity>(entity: E): RecordTable<RecordTypes[E]> {
-    return (this.tables[entity] ??= new RecordTable()) as unknown as RecordTable<RecordTypes[E]>;
+    let table = this.tables.get(entity);
+    if (!table) this.tables.set(entity, (table = new RecordTable()));
+    return table as unknown as RecordTable<RecordTypes[E]>;
   }
 
   private over<R extends AnyRecord>(entity: Entity, below: R[] | undefined, own: R[]): R[] {
     if (!below) return own;
     const { rows } = this.table(entity);
-    const hidden = this.hidden[entity];
+    const hidden = this.hidden.get(entity);
     if (rows.size === 0 && !hidden) return below;
     return below.filter(({ id }) => !rows.has(id) && !hidden?.has(id)).concat(own);
   }

@@ -91,20 +91,20 @@ export function settleTask(
 
   let status: Settlement['status'] = runningSince ? 'in_progress' : begun ? 'paused' : 'planned';
   if (finish) status = doneAt ? 'done' : 'cancelled';
-  const releasedAt = endedAt ? later(endedAt, stoppedAt) : begun ? null : stoppedAt;
+  const releasedAt = endedAt ?? (begun ? null : stoppedAt);
 
   return {
     pauses: stints.flatMap((stint) => stint.pauses),
     settlement: {
-      ...totals,
       status,
+      ...totals,
       startedAt,
       finishedAt,
       runningSince,
       stoppedAt,
       activeMinutes: minutesCovered(spells, runningSince),
       pausedBy: status === 'paused' ? whyPaused(shift, holder) : null,
-      holds: startedAt ? holdsOf(task, log, { from: startedAt, to: releasedAt }) : [],
+      holds: startedAt ? holdsOf(task, log, { from: startedAt, to: releasedAt }, spells) : [],
       credits: stints.map((stint) => ({
         operatorId: stint.operatorId,
         qty: byOperator.get(stint.operatorId)?.total ?? 0,

@@ -50,7 +50,7 @@ const HELD: Column[] = [
 function withHeldBounds(task: Task): object {
   const heldFrom = earliest(task.holds.map(({ from }) => from));
   const heldUntil = heldFrom && task.holds.reduce((at, { to }) => later(at, to ?? 'infinity'), heldFrom);
-  return { ...task, heldFrom, heldUntil };
+  return { heldFrom, heldUntil, ...task };
 }
 
 function upsertOf(entity: Entity): Part[0] {
@@ -105,7 +105,7 @@ function partsOf({ news: { changes, removed }, ...draft }: CommitDraft): Part[] 
     ...ENTITIES.map((entity): Part => [deleteFrom(tableOf(entity), 'id'), removed[entity] ?? []]),
     [
       keepVerdicts,
-      Array.from(draft.verdicts, ([id, { authorId, verdict }]) => ({ ...verdict, id, authorId })),
+      Array.from(draft.verdicts, ([id, { authorId, verdict }]) => ({ id, authorId, ...verdict })),
     ],
     [queueInvitations, draft.invited],
     [deleteFrom('sessions', 'user_id'), draft.signedOutIds],
