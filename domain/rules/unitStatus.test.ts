@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { dashboard } from '../../test/support/figures';
 import { workingShift } from '../../test/support/workingShift';
 import { RecordStore } from '../RecordStore';
 import { agedOut } from '../retention';
@@ -13,6 +14,16 @@ it('keeps a unit down when a Complete from before the breakdown arrives after it
   mine.setStatus(loader, '12:00', 'down');
   mine.clock('14:00').act(ama, task, '11:00', 'complete', { qty: 100 });
   expect(mine.get('equipment', loader)).toMatchObject({ status: 'down', statusSince: mine.at('12:00') });
+});
+
+it('leaves a unit free between a Complete and the work of someone who did not know of it', () => {
+  const { mine, ama, ben, task } = workingShift();
+  mine.act(mine.supervisor, task, '14:00', 'assign', { operatorId: ben });
+  mine.act(ben, task, '15:00', 'start');
+  mine.act(ben, task, '16:00', 'progress', { qty: 20 });
+  mine.act(ama, task, '08:00', 'start');
+  mine.act(ama, task, '09:00', 'complete', { qty: 80 });
+  expect(dashboard(mine).totals.utilisationPct).toBe(20);
 });
 
 it('keeps a unit down on an operator’s device, which holds no unit events', () => {
