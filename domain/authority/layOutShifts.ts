@@ -51,8 +51,8 @@ function moveEnd(draft: Draft, shift: Shift, endAt: Instant): Shift {
   return draft.amend('shift', shift, { endAt });
 }
 
-/** Brings the shifts into line with the mine's pattern and zone. A shift with anything in it stays. */
-export function layOutShifts(draft: Draft): void {
+/** Brings the shifts into line with the mine's pattern and zone. A shift with anything in it stays, as do those spoken for. */
+export function layOutShifts(draft: Draft, spokenFor: readonly string[] = []): void {
   const [stored] = draft.all('mine');
   const [organization] = draft.all('organization');
   if (!stored || !organization) return;
@@ -64,7 +64,7 @@ export function layOutShifts(draft: Draft): void {
   const shifts = draft.all('shift');
   const spare = new Map(
     shifts
-      .filter((shift) => shift.endAt > from && isEmpty(draft, shift))
+      .filter((shift) => shift.endAt > from && !spokenFor.includes(shift.id) && isEmpty(draft, shift))
       .map((shift) => [shift.startAt, shift]),
   );
   const used = shifts.filter((shift) => !spare.has(shift.startAt));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { TestMine } from '../../test/support/TestMine';
 import { workingShift } from '../../test/support/workingShift';
 import { mineTime } from '../mineTime';
 import { shiftAt } from '../shifts';
@@ -74,4 +75,16 @@ it('keeps a task that was queued behind a change of pattern, with its shift', ()
     mine.at('18:00'),
     mine.at('31:00'),
   ]);
+});
+
+it('puts a clock-in that was queued behind a change of pattern in a shift of the new pattern', () => {
+  const mine = new TestMine({ now: '2027-01-07T08:00:00.000Z' });
+  const tomorrow = shiftAt(mine.records, mine.at('32:00'));
+  const results = mine.push(mine.manager, [
+    mine.item('mine', 'update', mine.mineId, { shiftStarts: ['07:00', '19:00'] }),
+    mine.item('attendance', 'create', randomUUID()),
+    mine.item('shift', 'update', tomorrow.id, { action: 'publish' }),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['applied', 'applied', 'applied']);
+  expect(mine.get('shift', mine.records.all('attendance')[0].shiftId).startAt).toBe(mine.at('07:00'));
 });

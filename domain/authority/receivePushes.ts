@@ -42,6 +42,19 @@ const TAKEN_ID: Verdict = {
   reason: 'Someone else has used that item id',
 };
 
+/** These name no shift, so they belong to whichever the pattern has at their time. */
+const PLACED_BY_TIME = ['attendance', 'delay', 'equipmentEvent'];
+const inShift = v.object({ shiftId: v.string() });
+
+function shiftsNamedBy(pushes: readonly ReadPush[]): string[] {
+  return pushes
+    .flatMap(({ items }) => items)
+    .flatMap(({ entity, recordId, payload }) => {
+      if (entity === 'shift') return recordId;
+      return v.is(inShift, payload) ? payload.shiftId : [];
+    });
+}
+
 function idAsSent(item: unknown): string {
   return typeof item === 'object' && item && 'id' in item && typeof item.id === 'string' ? item.id : '';
 }
@@ -69,21 +82,24 @@ export function receivePushes(
 ): Reception {
   const draft = new Draft(records, now);
   const verdicts = new Map<string, KeptVerdict>();
+  let mineChanged = false;
   passTime(draft);
   if (pushes.length === 0 || isShortOfShifts(draft)) followPattern();
-  const [mine] = draft.all('mine');
 
-  function followPattern(): void {
-    layOutShifts(draft);
+  function followPattern(spokenFor?: string[]): void {
+    layOutShifts(draft, spokenFor);
     passTime(draft);
+    mineChanged = false;
   }
 
   function decide(change: Change): Verdict {
     const { item, authorId } = change;
     const kept = verdicts.get(item.id) ?? known.get(item.id);
     if (kept) return kept.authorId === authorId ? kept.verdict : TAKEN_ID;
+    if (mineChanged && PLACED_BY_TIME.includes(item.entity)) followPattern(shiftsNamedBy(pushes));
     const verdict = applyChange(draft, change);
     verdicts.set(item.id, { authorId, verdict });
+    mineChanged ||= item.entity === 'mine' && verdict.status === 'applied';
     return verdict;
   }
 
@@ -98,7 +114,7 @@ export function receivePushes(
   });
 
   // Last, because the other items were made for the shifts that their devices showed.
-  if (draft.all('mine')[0] !== mine) followPattern();
+  if (mineChanged) followPattern();
   resettle(draft);
   if (draft.mineDeleted) for (const { id } of draft.all('mine')) draft.remove('mine', id);
   return { results, verdicts, writes: draft.writes() };
