@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnPage, radius, space, themedStyles } from '../theme/theme';
+import { ModalLayer } from './ModalLayer';
 import { GuardedArea, useGuardedPress } from './PressGuard';
 
 interface OverlayProps {
@@ -16,21 +17,13 @@ interface OverlayProps {
 /** The modal panel under sheets and dialogs. */
 export function Overlay(props: OverlayProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.label}
-      onRequestClose={props.onDismiss}
-    >
+    <ModalLayer label={props.label} onDismiss={props.onDismiss}>
       <OnPage>
         <GuardedArea>
           <Panel {...props} />
         </GuardedArea>
       </OnPage>
-    </Modal>
+    </ModalLayer>
   );
 }
 

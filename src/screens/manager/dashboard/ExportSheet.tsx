@@ -17,8 +17,16 @@ const FILES: Record<ExportKind, { icon: IconName; title: string; description: st
   attendance: { icon: 'people', title: 'Attendance', description: 'Clock-in, clock-out and hours' },
 };
 
-export function ExportSheet({ range, onClose }: { range: DateRange; onClose: () => void }): ReactElement {
+export function ExportSheet({
+  range,
+  onClose,
+}: {
+  range: DateRange;
+  onClose: () => void;
+}): ReactElement | null {
   const { progress, start } = useCsvExport(range);
+  // On iOS this sheet would cover the system's.
+  if (progress?.step === 'sharing') return null;
   const reading = progress?.step === 'reading' ? progress : undefined;
   const news = progress && (
     <>

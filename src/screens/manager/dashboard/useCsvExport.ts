@@ -10,6 +10,7 @@ import { useShareFile } from '../../../hooks/useShareFile';
 
 type Progress =
   | { step: 'reading'; kind: ExportKind; shifts: number }
+  | { step: 'sharing' }
   | { step: 'saved'; name: string }
   | { step: 'failed'; reason: string };
 
@@ -41,6 +42,7 @@ export function useCsvExport(range: DateRange): CsvExport {
         parts.push(...inShiftOrder(shifts).map((shift) => csvRows(kind, records, mine, shift, now)));
         setProgress({ step: 'reading', kind, shifts: parts.length });
       });
+      setProgress({ step: 'sharing' });
       await shareFile({ name, mimeType: 'text/csv', text: csvHeader(kind) + parts.join('') });
       setProgress({ step: 'saved', name });
     } catch (error) {
