@@ -3,6 +3,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useSpoken } from './useSpoken';
 
 export interface FieldFrame {
   label: string;
@@ -18,6 +19,7 @@ interface FieldProps extends FieldFrame {
 }
 
 export function Field({ label, hint, error, hideLabel, messageId, children }: FieldProps): ReactElement {
+  useSpoken(error);
   return (
     <Stack gap={8}>
       {!hideLabel && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View, type ScrollView } from 'react-native';
 import { space, themedStyles, useTheme } from '../theme/theme';
+import { FormScroll } from './FormScroll';
 import { Gutter, PageWidthContext, type PageWidth } from './Gutter';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -33,15 +34,14 @@ export function Screen({
     <PageWidthContext value={width}>
       <KeyboardSafe>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...pull} tintColor={spinner} colors={[spinner]} />}
             style={styles.page}
           >
             {hero}
             <Gutter style={styles.content}>{children}</Gutter>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.page}>
             {hero}

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { space, useWide } from '../theme/theme';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
 import { Divider } from './Divider';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -23,7 +24,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open while mounted. A sheet or dialog opened from it belongs among its children, which is how iOS stacks them. */
+/** Open while mounted. */
 export function Sheet({
   title,
   subtitle,
@@ -49,9 +50,9 @@ export function Sheet({
         </Stack>
         <IconButton icon="close" label="Close" onPress={close} />
       </Row>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <FormScroll ref={scrollRef} contentContainerStyle={styles.body}>
         {children}
-      </ScrollView>
+      </FormScroll>
       {!!footer && (
         <>
           <Divider />

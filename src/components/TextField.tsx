@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { lettering, space, touch, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Field, type FieldFrame } from './Field';
+import { useAboveKeyboard } from './FormScroll';
 import { useInputStyles } from './useInputStyles';
 
 interface TextFieldProps extends FieldFrame, TextInputProps {
@@ -27,9 +28,10 @@ export function TextField({
   const shared = useInputStyles();
   const messageId = useId();
   const [focused, setFocused] = useState(false);
+  const box = useAboveKeyboard(focused);
   return (
     <Field label={label} hint={hint} error={error} messageId={messageId}>
-      <View style={[shared.box, focused && shared.focused, !!error && shared.invalid]}>
+      <View ref={box} style={[shared.box, focused && shared.focused, !!error && shared.invalid]}>
         <TextInput
           aria-label={label}
           aria-invalid={!!error}

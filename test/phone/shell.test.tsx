@@ -1,12 +1,13 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, ScrollView, View } from 'react-native';
 import { FAKE_CODE } from '../../dev/fake/FakeSignIn';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
 import { KitProvider } from '../../src/components/KitProvider';
 import { Sheet } from '../../src/components/Sheet';
+import { TextField } from '../../src/components/TextField';
 import { MyTasksScreen } from '../../src/screens/operator/MyTasksScreen';
 import { press, renderApp } from './support/renderApp';
 
@@ -102,21 +103,48 @@ describe('the shared controls', () => {
     expect(count).toHaveBeenCalledTimes(3);
   });
 
-  test('the back button asks before it closes a sheet with something typed', async () => {
+  test('the back button, or VoiceOver’s escape, asks before it closes a sheet with something typed', async () => {
     const close = jest.fn();
     renderInKit(
       <Sheet title="Complete task" dirty onClose={close}>
         <AppText>140</AppText>
       </Sheet>,
     );
-    const goBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    const goBack = () =>
+      Platform.OS === 'ios'
+        ? fireEvent(screen.getByText('140'), 'accessibilityEscape')
+        : fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
     goBack();
     await press('Keep editing');
     expect(close).not.toHaveBeenCalled();
     goBack();
+    // iOS cannot close two Modals at once.
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 2);
     await press('Discard');
     expect(close).toHaveBeenCalledTimes(1);
+  });
+
+  test('a field that the keyboard hides is scrolled into view, with room for its error', async () => {
+    const at = (top, height) => (measured) => measured(0, top, 360, height);
+    renderInKit(
+      <Sheet title="Complete task" onClose={jest.fn()}>
+        <TextField multiline label="Notes" />
+      </Sheet>,
+    );
+    const field = screen.getByLabelText('Notes');
+    fireEvent.scroll(field, { nativeEvent: { contentOffset: { y: 50 } } });
+    fireEvent(field, 'focus');
+    ScrollView.prototype.getNativeScrollRef.mockReturnValueOnce({ measureInWindow: at(100, 300) });
+    View.prototype.measureInWindow.mockImplementationOnce(at(380, 88));
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 480 } }));
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 150 });
+  });
+
+  test('a field’s error is announced on iOS, which has no live regions', () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    renderInKit(<TextField label="Quantity" error="Quantity must be at least 0" />);
+    expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Quantity must be at least 0']] : []);
   });
 
   test('a crash is reported, and the screen can be drawn again', async () => {

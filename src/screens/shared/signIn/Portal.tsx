@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { FormScroll } from '../../../components/FormScroll';
 import { KeyboardSafe } from '../../../components/KeyboardSafe';
 import { Mark } from '../../../components/Mark';
 import { Stack } from '../../../components/Stack';
@@ -16,7 +17,7 @@ export function Portal({ footnote, children }: { footnote?: string; children: Re
   return (
     <LinearGradient role="main" colors={DRIVE_GRADIENT} style={styles.fill}>
       <KeyboardSafe>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <FormScroll contentContainerStyle={styles.page}>
           <SafeAreaView style={[styles.layout, wide && styles.sideBySide]}>
             <OnBand>
               <Stack gap={4} style={styles.half}>
@@ -47,7 +48,7 @@ export function Portal({ footnote, children }: { footnote?: string; children: Re
               </Stack>
             </OnBand>
           </SafeAreaView>
-        </ScrollView>
+        </FormScroll>
       </KeyboardSafe>
     </LinearGradient>
   );
