@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { toneIcon } from './icons';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useSpoken } from './useSpoken';
 
 interface CalloutProps {
   title?: string;
@@ -32,6 +33,7 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const { solid, tint } = useTheme().tone[tone];
+  useSpoken(tone === 'brick' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Stack
       role={tone === 'brick' ? 'alert' : 'status'}
@@ -68,7 +70,7 @@ const styles = StyleSheet.create({
   callout: { padding: space[12], borderRadius: radius.card, borderWidth: 1 },
   flush: { paddingLeft: space[16], borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   main: { justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  words: { flexGrow: 1, flexBasis: 190 },
   besideAction: { flexBasis: 130 },
   dismiss: { margin: -space[12], marginLeft: 0 },
 });

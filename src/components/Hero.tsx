@@ -57,6 +57,6 @@ const useStyles = themedStyles(({ color }) => ({
   rounded: { borderBottomLeftRadius: radius.chip, borderBottomRightRadius: radius.chip },
   overlapped: { paddingBottom: OVERLAP + space[12] },
   content: { gap: space[12] },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  titles: { flexGrow: 1, flexBasis: 130 },
   stats: { marginTop: -OVERLAP },
 }));

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     // The card around the rows would clip a focus ring drawn outside them.
     outlineOffset: -3,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  words: { flexGrow: 1, flexBasis: 104, gap: 2 },
 });

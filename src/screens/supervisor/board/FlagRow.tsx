@@ -49,8 +49,8 @@ export const FlagRow = memo(function FlagRow({
   const urgent = tone === 'brick';
   const { tint } = useTheme().tone[tone];
 
-  // Two buttons go under the words sooner than one does.
-  const wordsStyle = [styles.words, { flexBasis: remedy && waveOff ? 280 : 150 }];
+  // The wider the buttons, the sooner they go under the words.
+  const wordsStyle = [styles.words, { flexBasis: remedy && waveOff ? 260 : 150 }];
   const words = (
     <Row align="flex-start">
       <Icon name={icon} size={22} tone={tone} />
@@ -107,5 +107,5 @@ export const FlagRow = memo(function FlagRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: space[12], paddingVertical: space[8] },
-  words: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  words: { flexGrow: 1, justifyContent: 'center' },
 });

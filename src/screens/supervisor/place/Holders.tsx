@@ -77,4 +77,4 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 84 } });

@@ -71,5 +71,5 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  who: { flexGrow: 1, flexBasis: 160 },
 });
