@@ -26,6 +26,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -105,6 +106,19 @@ test('permission is asked for after Android has its channel, and in Settings onc
   notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
   await push.requestPermission();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a phone that has never been asked for permission has not refused it', async () => {
+  const { push } = services();
+  const isAndroid = Platform.OS === 'android';
+  const status = isAndroid ? 'denied' : 'undetermined';
+  notifications.getPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
+  notifications.getNotificationChannelAsync.mockResolvedValue(null);
+  expect(await push.permission()).toBe('undetermined');
+
+  notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: isAndroid });
+  notifications.getNotificationChannelAsync.mockResolvedValue({ id: 'orders' });
+  expect(await push.permission()).toBe('denied');
 });
 
 test('a notice is raised at once, unless the gateway has already shown it', async () => {

@@ -30,7 +30,12 @@ async function ensureChannel(): Promise<void> {
 }
 
 async function permission(): Promise<PushPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 says "denied" before it has ever asked. The channel is made only on asking, so it tells the two apart.
+  const mayBeUnasked = Platform.OS === 'android' && !granted && canAskAgain;
+  return mayBeUnasked && !(await Notifications.getNotificationChannelAsync(CHANNEL_ID))
+    ? 'undetermined'
+    : status;
 }
 
 export function createPushChannel(): PushChannel {
