@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT, SetupError } from './environment';
 
-/** Without these, Expo asks its own hosts for versions and reports usage. */
+/** Without these, Expo asks its own hosts for versions and reports usage. A variable that is already set wins. */
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const PACKAGE_OF: Record<string, string> = {
@@ -29,11 +29,11 @@ export function startTool(tool: string, args: string[], options: ToolOptions = {
   return spawn(process.execPath, [scriptOf(tool), ...args], {
     cwd: ROOT,
     stdio: options.stdio ?? 'inherit',
-    env: { ...process.env, ...OFFLINE, ...options.env },
+    env: { ...OFFLINE, ...process.env, ...options.env },
   });
 }
 
-export async function runTool(tool: string, args: string[]): Promise<void> {
-  const [code] = await once(startTool(tool, args), 'close');
+export async function runTool(tool: string, args: string[], options?: ToolOptions): Promise<void> {
+  const [code] = await once(startTool(tool, args, options), 'close');
   if (code !== 0) throw new SetupError(`"${tool} ${args.join(' ')}" failed; its own message is above.`);
 }

@@ -6,7 +6,9 @@ import { runTool } from '../dev/tools';
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 const platforms = ['--platform', 'android', '--platform', 'ios'];
+// These bundles are never installed, so any address will do.
+const env = { EXPO_PUBLIC_API_URL: 'https://caplamp.mine.example' };
 
 runCommand(() =>
-  runTool('expo', ['export', ...platforms, ...bytecode, '--output-dir', path.join(CACHE, 'phone')]),
+  runTool('expo', ['export', ...platforms, ...bytecode, '--output-dir', path.join(CACHE, 'phone')], { env }),
 );
