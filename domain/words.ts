@@ -41,7 +41,10 @@ export function formatNumber(value: number, mostDecimals = 2): string {
   const format =
     numberFormats.get(mostDecimals) ?? new Intl.NumberFormat('en', { maximumFractionDigits: mostDecimals });
   numberFormats.set(mostDecimals, format);
-  return format.format(value);
+  // Left to itself, iOS rounds a half to the even digit, and would show 2.2 m where the control room shows 2.3.
+  const scale = 10 ** mostDecimals;
+  const steps = Math.round(Number((Math.abs(value) * scale).toPrecision(15)));
+  return format.format((Math.sign(value) * steps) / scale);
 }
 
 /** "1 task", "3 tasks". */
