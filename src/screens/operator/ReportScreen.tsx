@@ -74,6 +74,8 @@ export function ReportScreen(): ReactElement {
     useCallback(() => {
       const { category, note } = form.state.values;
       if (!category && !note) form.reset();
+      // A tapped notification can leave the tab, and Android does not bring an open sheet back.
+      return () => setBreakdown(undefined);
     }, [form]),
   );
 
