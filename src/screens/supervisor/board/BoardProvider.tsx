@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import * as v from 'valibot';
 import { scopeOf } from '../../../../domain/board/scope';
+import { idField } from '../../../../domain/fields';
 import type { Records } from '../../../../domain/RecordStore';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -31,7 +33,7 @@ export function BoardProvider({ shiftId, onFollowClock, children }: BoardProvide
   const queued = useWaitingIds();
   const scope = useRecords((records) => scopeOf(records, shiftId, now));
   const held = useRecords((records) => records.get('shift', scope?.shiftId));
-  const older = useOlderShift(held ? null : (shiftId ?? null));
+  const older = useOlderShift(!held && v.is(idField, shiftId) ? shiftId : null);
   const { data: from, unitTimes: olderUnitTimes } = older;
   const shift = held ?? from?.get('shift', shiftId);
   const [sheet, setSheet] = useState<{ command: Command; shiftId: string }>();
