@@ -20,7 +20,7 @@ export const CHROMIUM_ADVICE =
 function findChromium(): string {
   loadEnvironment();
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  const folders: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = [...onPath, ...USUAL_PLACES].find((file) => existsSync(file));
   if (!found) throw new SetupError(`Chromium was not found. ${CHROMIUM_ADVICE}`);
