@@ -3,7 +3,8 @@ import type { Records } from '../../domain/RecordStore';
 import type { Observable } from '../services/Observable';
 import { Timer } from '../services/scheduling';
 import type { Clock } from '../services/Services';
-import { useDevice, useWorkspace } from './useDevice';
+import { useShownRecords } from './RecordsInView';
+import { useDevice } from './useDevice';
 import { useSelection } from './useSelection';
 
 type Source<T> = Pick<Observable<T>, 'subscribe' | 'get'>;
@@ -45,7 +46,7 @@ const whole = <T>(selected: T): T => selected;
  */
 export function useOverview<T>(select: (records: Records) => T, from?: Records): T {
   const { clock } = useDevice().context;
-  const { records } = useWorkspace().view;
+  const records = useShownRecords();
   const overview = useMemo(
     () => resting(clock, records, (latest) => select(from ?? latest)),
     [clock, records, select, from],

@@ -1,5 +1,5 @@
 import type { Records } from '../../domain/RecordStore';
-import { useWorkspace } from './useDevice';
+import { useShownRecords } from './RecordsInView';
 import { useSelection } from './useSelection';
 
 /**
@@ -7,6 +7,6 @@ import { useSelection } from './useSelection';
  * Parts of the result that have not changed keep their identity, so a memoised row redraws only for its own.
  */
 export function useRecords<T>(select: (records: Records) => T, from?: Records): T {
-  const { subscribe, get } = useWorkspace().view.records;
+  const { subscribe, get } = useShownRecords();
   return useSelection({ subscribe, get: () => from ?? get() }, select);
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { RecordsInView } from '../hooks/RecordsInView';
 import { CrashGuard } from '../screens/shared/CrashGuard';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -10,7 +11,9 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={[styles.frame, !focused && styles.behind]}>
       <CrashGuard>
-        <LeaveGuard>{children}</LeaveGuard>
+        <RecordsInView inView={focused}>
+          <LeaveGuard>{children}</LeaveGuard>
+        </RecordsInView>
       </CrashGuard>
     </View>
   );
