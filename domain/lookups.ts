@@ -32,6 +32,7 @@ export const LOOKUPS = {
     placeId: (task) => task.placeId,
     operatorId: (task) => task.operatorId,
     formerOperatorId: (task) => task.formerOperatorIds,
+    heldBy: (task) => (task.formerOperatorIds.length > 0 ? 'several' : null),
     equipmentId: (task) => task.equipmentId,
     carriedFromId: (task) => task.carriedFromId,
     workedBy: (task) => task.credits.map((credit) => credit.operatorId),

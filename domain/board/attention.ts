@@ -2,7 +2,7 @@ import type { Task } from '../records';
 import type { Records } from '../RecordStore';
 import { compareInstants, type Instant } from '../time';
 import { isFinished } from '../vocabulary';
-import { FLAG_KINDS, type Flag, type Watch } from './flag';
+import { FLAG_KINDS, type Flag, type FlagKind, type Watch } from './flag';
 import { absentOperators, idleOperators, undeliveredOrders } from './peopleFlags';
 import { boardTasks, isClosed, type BoardScope } from './scope';
 import {
@@ -15,20 +15,20 @@ import {
 } from './taskFlags';
 import { openReports, unitsDown, unitsRestarted } from './unitFlags';
 
-const WATCHERS: readonly ((watch: Watch) => Flag[])[] = [
-  unitsDown,
-  undeliveredOrders,
-  unpublishedPlan,
-  unitsRestarted,
-  twoPeople,
-  longPauses,
-  tasksWithNoOperator,
-  absentOperators,
-  carriedButDone,
-  uncountedReports,
-  openReports,
-  idleOperators,
-];
+const WATCHERS: Record<FlagKind, (watch: Watch) => Flag[]> = {
+  unit_down: unitsDown,
+  undelivered: undeliveredOrders,
+  unpublished: unpublishedPlan,
+  unit_restarted: unitsRestarted,
+  two_people: twoPeople,
+  long_pause: longPauses,
+  no_operator: tasksWithNoOperator,
+  absent_operator: absentOperators,
+  carried_done: carriedButDone,
+  uncounted_note: uncountedReports,
+  open_report: openReports,
+  idle_operator: idleOperators,
+};
 
 /** The board's tasks that can still be worked on. */
 function remainingTasks(records: Records, scope: BoardScope, now: Instant): Task[] {
@@ -40,10 +40,9 @@ function remainingTasks(records: Records, scope: BoardScope, now: Instant): Task
 /** What needs a supervisor, the most pressing kind first and, within a kind, what has waited longest. */
 export function needsAttention(board: Omit<Watch, 'remaining'>): Flag[] {
   const watch = { ...board, remaining: remainingTasks(board.records, board.scope, board.now) };
-  return WATCHERS.flatMap((watcher) => watcher(watch)).sort(
-    (a, b) =>
-      FLAG_KINDS.indexOf(a.kind) - FLAG_KINDS.indexOf(b.kind) ||
-      compareInstants(a.since ?? '', b.since ?? '') ||
-      (a.key < b.key ? -1 : 1),
+  return FLAG_KINDS.flatMap((kind) =>
+    WATCHERS[kind](watch).sort(
+      (a, b) => compareInstants(a.since ?? '', b.since ?? '') || (a.key < b.key ? -1 : 1),
+    ),
   );
 }

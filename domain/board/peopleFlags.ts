@@ -1,7 +1,8 @@
 import type { Notice, Shift } from '../records';
+import type { Records } from '../RecordStore';
 import { unclosedShifts } from '../shifts';
 import { personName } from '../taskWords';
-import { compareInstants, earliest, later, MINUTE, plus } from '../time';
+import { compareInstants, earliest, later, MINUTE, plus, type Instant } from '../time';
 import { counted } from '../words';
 import { flag, type Flag, type Watch } from './flag';
 import { groupBy } from './groupBy';
@@ -44,18 +45,29 @@ export function undeliveredOrders({ records, scope, queued, now }: Watch): Flag[
   );
 }
 
+/** When each operator last stopped work. One pass, since late in a shift most of a crew is idle. */
+function lastStops(records: Records): Map<string, Instant> {
+  const stops = new Map<string, Instant>();
+  for (const shift of unclosedShifts(records)) {
+    for (const { credits, stoppedAt } of records.where('task', 'shiftId', shift.id)) {
+      if (stoppedAt)
+        for (const { operatorId } of credits) stops.set(operatorId, later(stoppedAt, stops.get(operatorId)));
+    }
+  }
+  return stops;
+}
+
 export function idleOperators({ records, scope, now, remaining }: Watch): Flag[] {
   const shift = records.get('shift', scope.shiftId);
   if (!shift?.publishedAt || shift.endAt <= now) return [];
   const occupied = new Set(remaining.map((task) => task.operatorId));
+  const stops = lastStops(records);
   return records.where('attendance', 'openIn', shift.id).flatMap(({ userId, clockIn }) => {
     const person = records.get('user', userId);
     if (occupied.has(userId) || person?.role !== 'operator' || !person.active) return [];
     return flag('idle_operator', userId, {
       text: `${person.displayName} is clocked in with nothing left to do`,
-      since: records
-        .where('task', 'workedBy', userId)
-        .reduce((at, task) => later(at, task.stoppedAt), clockIn),
+      since: later(clockIn, stops.get(userId)),
       remedy: { label: 'Give work', action: 'giveWork', operatorId: userId },
     });
   });

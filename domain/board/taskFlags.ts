@@ -77,8 +77,8 @@ export function carriedButDone({ records, remaining }: Watch): Flag[] {
 }
 
 export function twoPeople({ records, scope, role, now }: Watch): Flag[] {
-  return records.all('task').flatMap((task) => {
-    if (task.formerOperatorIds.length === 0 || !task.operatorId) return [];
+  return records.where('task', 'heldBy', 'several').flatMap((task) => {
+    if (!task.operatorId) return [];
     if (scope.when !== 'current' && !isOnBoard(records, scope, task)) return [];
     const [first] = workAfterHandover(task, logOf(records, task.id));
     if (!first) return [];

@@ -58,7 +58,8 @@ export class Exchange {
   /** Answered items are replayed until the records are stored, so not even a restart shows the old state. */
   async store(answered: Entry[]): Promise<PushItem[]> {
     const { outbox, replica, view } = this.parts;
-    await replica.save();
+    // In a flood, other people's changes wait for the save that comes each minute.
+    if (answered.length > 0 || !replica.isFlooded) await replica.save();
     const items = answered.map(({ item }) => item);
     if (items.length > 0) {
       await outbox.remove(answered);

@@ -10,9 +10,9 @@ import { CACHE_FORMAT, chunkOf } from './chunks';
 import { Heard, type News } from './Heard';
 import { RecordCache, type Pulled } from './RecordCache';
 
-/** With more than this heard, a pull folds it into the stored records. */
-const MOST_HEARD = 1000;
-/** More than this is left for that pull to store. */
+/** With more than this heard, a pull folds it into the records. A larger pull would stall the screen. */
+const MOST_HEARD = 300;
+/** More than this is left to be stored with the records. */
 const MOST_HEARD_STORED = 200;
 
 interface StoredNews {
@@ -23,6 +23,8 @@ interface StoredNews {
 /** What the server has confirmed to one user: the records as last pulled, and the live events since. */
 export class Replica {
   pulled: Pulled = { records: new RecordStore(), cursor: null, at: null, partial: false };
+  /** The last pull only folded in a flood of live events, and another is likely within seconds. */
+  isFlooded = false;
   private readonly heard: Heard;
   private readonly cache: RecordCache;
   private readonly heardKey: string;
@@ -72,6 +74,7 @@ export class Replica {
 
   /** Takes in every page of a pull at once. A record equal to the one `shown` keeps that identity. */
   take(pages: PullReply[], turn: number, shown: Records): void {
+    this.isFlooded = this.heard.size > MOST_HEARD && !pages.some(({ reset }) => reset);
     for (const page of pages) {
       if (page.reset) this.cache.touchAll();
       const records = page.reset ? new RecordStore() : this.pulled.records;
@@ -138,7 +141,7 @@ export class Replica {
   }
 
   private saveHeard(): void {
-    if (this.heard.size > MOST_HEARD_STORED) return;
+    if (this.isFlooded || this.heard.size > MOST_HEARD_STORED) return;
     const stored: StoredNews = { cursor: this.pulled.cursor, news: this.heard.all() };
     void this.context.store.remember(this.heardKey, stored, CACHE_FORMAT);
   }

@@ -36,13 +36,17 @@ export const Attention = memo(function Attention({
   const now = useDeferredValue(use(NowContext));
   const [wavedOff, setWavedOff] = useRememberedIds('wavedOffFlags');
   const [more, setMore] = useState(0);
-  const flags = useOverview(
+  const shown = atFirst + more;
+  const { flags, count } = useOverview(
     useCallback(
       (records: Records) => {
         const hidden = new Set(wavedOff);
-        return needsAttention({ records, scope, role, queued, now }).filter(({ key }) => !hidden.has(key));
+        const all = needsAttention({ records, scope, role, queued, now }).filter(
+          ({ key }) => !hidden.has(key),
+        );
+        return { flags: all.slice(0, shown), count: all.length };
       },
-      [scope, role, queued, now, wavedOff],
+      [scope, role, queued, now, wavedOff, shown],
     ),
     from,
   );
@@ -50,18 +54,18 @@ export const Attention = memo(function Attention({
     (key: string) => setWavedOff([...wavedOff, key].slice(-MOST_REMEMBERED)),
     [wavedOff, setWavedOff],
   );
-  const unseen = flags.length - atFirst - more;
+  const unseen = count - shown;
 
   return (
     <Stack role="region" aria-label="Needs attention" gap={8}>
       <SectionHeading
         title="Needs attention"
-        count={flags.length || undefined}
-        tone={flags.length > 0 ? 'brick' : 'moss'}
+        count={count || undefined}
+        tone={count > 0 ? 'brick' : 'moss'}
       />
       <LostChanges />
       <RowGroup>
-        {flags.length === 0 && (
+        {count === 0 && (
           <ListRow
             icon="checkmark-circle"
             tone="moss"
@@ -69,17 +73,17 @@ export const Attention = memo(function Attention({
             description="Breakdowns, long pauses and undelivered orders show here."
           />
         )}
-        {flags.slice(0, atFirst + more).map((flag) => (
+        {flags.map((flag) => (
           <FlagRow key={flag.key} flag={flag} large={large} onOpenPlace={onOpenPlace} onWaveOff={waveOff} />
         ))}
-        {(unseen > 0 || (more > 0 && flags.length > atFirst)) && (
+        {(unseen > 0 || (more > 0 && count > atFirst)) && (
           <Row>
             {unseen > 0 && (
               <Button
                 grow
                 kind="plain"
                 icon="chevron-down"
-                label={unseen === flags.length ? 'Show' : `${formatNumber(unseen)} more`}
+                label={unseen === count ? 'Show' : `${formatNumber(unseen)} more`}
                 onPress={() => setMore(more + PAGE)}
               />
             )}
