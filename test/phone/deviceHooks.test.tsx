@@ -71,10 +71,11 @@ test('the Dashboard’s last figures outlast failed reads and restarts', async (
   const useFigures = () => useDashboard(null);
   const online = await mount(useFigures);
   await waitFor(() => expect(stored()).toContain('tonnes'));
-  const { data } = online.result.current;
   server.offline.set(true);
   await act(() => online.result.current.refetch());
   await waitFor(() => expect(stored()).toContain('"status":"error"'));
+  const { data } = online.result.current;
+  expect(data).toHaveProperty('totals.tonnes');
   online.unmount();
 
   const { result } = await mount(useFigures);
