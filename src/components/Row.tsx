@@ -5,7 +5,7 @@ import type { Gap } from '../theme/theme';
 interface RowProps extends ViewProps {
   gap?: Gap;
   align?: FlexAlignType;
-  /** Give its children no `flexShrink`: a phone drops the basis of a lone one that grows and shrinks, and never wraps. */
+  /** If only one child grows, give it no `flexShrink`: a phone would drop its basis and squeeze it instead. */
   wrap?: boolean;
   spread?: boolean;
   grow?: boolean;
