@@ -1,6 +1,6 @@
 import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../theme/theme';
+import { space, useTextScale } from '../theme/theme';
 
 const GAP = space[12];
 
@@ -9,7 +9,7 @@ export function Grid({ narrowest, children }: { narrowest: number; children: Rea
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const count = Children.count(children);
-  const fitting = Math.max(1, Math.floor(width / (narrowest * window.fontScale + GAP)));
+  const fitting = Math.max(1, Math.floor(width / (narrowest * useTextScale() + GAP)));
   const columns = Math.ceil(count / Math.ceil(count / fitting));
   const inFirstRow = count % columns;
   return (

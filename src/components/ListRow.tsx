@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, touch, type Tone } from '../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import { space, touch, useTextScale, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -31,7 +31,7 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   // Large text needs the tile's room to keep its words whole.
-  const roomForTile = useWindowDimensions().fontScale < 1.5;
+  const roomForTile = useTextScale() < 1.5;
   const content = (
     <>
       {icon ? roomForTile && <IconTile icon={icon} tone={tone} /> : leading}

@@ -92,6 +92,7 @@ const useStyles = themedStyles(({ color }) => ({
   dropdown: Platform.select({
     web: {
       appearance: 'none',
+      fontFamily: 'System',
       textOverflow: 'ellipsis',
       paddingRight: 40,
       borderWidth: 0,

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { radius, space, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { radius, space, themedStyles, useTextScale, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -18,7 +17,7 @@ const NARROWEST = 100;
 export function Tile({ icon, label, onPress, tone = 'brand', selected }: TileProps): ReactElement {
   const styles = useStyles();
   const { solid, onSolid } = useTheme().tone[tone];
-  const minWidth = NARROWEST * useWindowDimensions().fontScale;
+  const minWidth = NARROWEST * useTextScale();
   const isChoice = selected !== undefined;
   return (
     <Tappable

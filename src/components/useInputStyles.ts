@@ -1,3 +1,4 @@
+import { BROWSER_TEXT_SCALE } from '../theme/browserTextScale';
 import { lettering, radius, space, themedStyles, touch } from '../theme/theme';
 
 /** The filled box that every kind of field shares. */
@@ -19,7 +20,7 @@ export const useInputStyles = themedStyles(({ color, tone }) => ({
     minWidth: 0,
     minHeight: touch.normal,
     paddingHorizontal: space[12],
-    fontSize: lettering.body.fontSize,
+    fontSize: lettering.body.fontSize * BROWSER_TEXT_SCALE,
     color: color.ink,
     // The box shows the focus.
     outlineStyle: 'solid',

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { applyToPlatform } from './applyToPlatform';
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { PALETTES, type Theme } from './palettes';
 
 export { DRIVE_GLOW, DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
@@ -52,6 +53,11 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return stylesFor(useTheme());
   };
+}
+
+/** How much larger than usual the reader has asked for text to be. */
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;
 }
 
 /** True where there is room for a side rail, and for a list beside its detail. */

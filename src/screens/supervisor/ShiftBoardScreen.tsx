@@ -9,7 +9,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
-import { space, themedStyles, useWide } from '../../theme/theme';
+import { space, themedStyles, useTextScale, useWide } from '../../theme/theme';
 import { Attention } from './board/Attention';
 import { BoardHero } from './board/BoardHero';
 import { BoardProvider } from './board/BoardProvider';
@@ -25,13 +25,14 @@ const DETAIL_WIDTH = 440;
 export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'>): ReactElement {
   const styles = useStyles();
   const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { shiftId, placeId, from, to } = route.params ?? {};
   // These can come from a typed address.
   const focus = FOCUSES.find((each) => each === route.params?.focus) ?? null;
   const range = from && to && v.is(dateRangeSchema, { from, to }) ? { from, to } : undefined;
 
-  const wall = width >= WALL_FROM * fontScale;
+  const wall = width >= WALL_FROM * textScale;
   const besideId = wide ? placeId : undefined;
   const attentionWidth = wall ? Math.max(350, Math.round(width * 0.23)) : 0;
   const listWidth = width - (wide ? RAIL_WIDTH : 0) - attentionWidth - (besideId ? DETAIL_WIDTH : 0);
@@ -83,7 +84,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
                   </>
                 )
               }
-              grid={listWidth >= GRID_FROM * fontScale}
+              grid={listWidth >= GRID_FROM * textScale}
               focus={focus}
               range={range}
               selectedId={besideId}

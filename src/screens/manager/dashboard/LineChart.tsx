@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import type { ShiftKpis } from '../../../../domain/figures/dashboard';
 import { formatNumber } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { lettering, useTheme } from '../../../theme/theme';
+import { lettering, useTextScale, useTheme } from '../../../theme/theme';
 import type { Kpi } from './kpis';
 import { axisTop, bandPath, dotsPath, linePath, runsOf, type Scale } from './plot';
 import { shortDate } from './ranges';
@@ -62,10 +62,10 @@ function draw(kpi: Kpi, shifts: readonly ShiftKpis[], ended: number, width: numb
 
 export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: LineChartProps): ReactElement {
   const { color, tone } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   // Half a line of text, so that the outer rules run through the middle of their labels.
-  const margin = (lettering.small.lineHeight * fontScale) / 2;
+  const margin = (lettering.small.lineHeight * textScale) / 2;
   const height = PLOT_HEIGHT + 2 * margin;
   const { x, y, ticks, binSize, paths } = useMemo(
     () => draw(kpi, shifts, ended, width, margin),
@@ -77,7 +77,7 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
   const shiftAtShare = (share: number): ShiftKpis | undefined =>
     shifts[Math.round(Math.min(1, Math.max(0, share)) * (shifts.length - 1))];
   const markAt = (left: number): void => onMark(shiftAtShare((left - SIDE) / (width - 2 * SIDE))?.shiftId);
-  const roomForMiddle = shifts.length > 4 && width > (withYear ? 300 : 190) * fontScale;
+  const roomForMiddle = shifts.length > 4 && width > (withYear ? 300 : 190) * textScale;
   const dated = shifts.length === 1 ? [0.5] : roomForMiddle ? [0, 0.5, 1] : [0, 1];
 
   return (

@@ -6,7 +6,7 @@ import { Gutter } from '../../../components/Gutter';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { space, useTheme, type Tone } from '../../../theme/theme';
+import { space, useTextScale, useTheme, type Tone } from '../../../theme/theme';
 
 interface DockProps {
   title: string;
@@ -24,8 +24,8 @@ const LARGE_TEXT = 1.4;
 /** A message under the list: always in view, and its coming and going moves no button. */
 export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockProps): ReactElement {
   const { solid, tint } = useTheme().tone[tone];
-  const { height, fontScale } = useWindowDimensions();
-  const beside = fontScale < LARGE_TEXT;
+  const { height } = useWindowDimensions();
+  const beside = useTextScale() < LARGE_TEXT;
   return (
     <View
       role="alert"

@@ -20,7 +20,7 @@ import { useOverview } from '../../../hooks/useOverview';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useUser } from '../../../hooks/useUser';
 import type { Navigation } from '../../../navigation/routes';
-import { space } from '../../../theme/theme';
+import { space, useTextScale } from '../../../theme/theme';
 import { Refusals } from '../Refusals';
 import { ShiftPending } from '../ShiftPending';
 import type { ChosenShift } from '../useChosenShift';
@@ -66,8 +66,8 @@ function NoUnits(): ReactElement {
 
 export function UnitList({ chosen, now, closed, editable, openId, onOpen }: UnitListProps): ReactElement {
   const pull = usePullToRefresh(useSyncNow());
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<EquipmentStatus | 'all'>('all');
   const times = useUnitTimes(chosen.shift, now);
@@ -138,7 +138,7 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
     <FlashList
       {...pull}
       data={found}
-      numColumns={Math.max(1, Math.floor(width / (CARD_WIDTH * window.fontScale)))}
+      numColumns={Math.max(1, Math.floor(width / (CARD_WIDTH * textScale)))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
