@@ -3,7 +3,7 @@ import type { Records } from '../../domain/RecordStore';
 import type { Observable } from '../services/Observable';
 import { Timer } from '../services/scheduling';
 import type { Clock } from '../services/Services';
-import { useShownRecords } from './RecordsInView';
+import { useShownRecords } from './ScreenActivity';
 import { useDevice } from './useDevice';
 import { useSelection } from './useSelection';
 

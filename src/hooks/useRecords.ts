@@ -1,5 +1,5 @@
 import type { Records } from '../../domain/RecordStore';
-import { useShownRecords } from './RecordsInView';
+import { useShownRecords } from './ScreenActivity';
 import { useSelection } from './useSelection';
 
 /**

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { RecordsInView } from '../hooks/RecordsInView';
+import { ScreenActivity } from '../hooks/ScreenActivity';
 import { CrashGuard } from '../screens/shared/CrashGuard';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -11,9 +11,9 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={[styles.frame, !focused && styles.behind]}>
       <CrashGuard>
-        <RecordsInView inView={focused}>
+        <ScreenActivity focused={focused}>
           <LeaveGuard>{children}</LeaveGuard>
-        </RecordsInView>
+        </ScreenActivity>
       </CrashGuard>
     </View>
   );

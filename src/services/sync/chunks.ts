@@ -8,7 +8,7 @@ import { pack } from './packing';
 export const CACHE_FORMAT = 1;
 /** In characters, each of at most three bytes. Android cannot read a value of 2 MB. */
 export const LONGEST_VALUE = 400_000;
-const MOST_ROWS = 1000;
+const MOST_ROWS = 500;
 
 export type Row = [Entity, AnyRecord];
 
