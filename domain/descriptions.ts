@@ -18,3 +18,9 @@ export function describePlace({ level, type }: Pick<WorkingPlace, 'level' | 'typ
 export function describeUnit({ kind, capacityT }: Pick<Equipment, 'kind' | 'capacityT'>): string {
   return dotted(label(kind), capacityT !== null && formatQuantity(capacityT, 't'));
 }
+
+/** What a place, crew, unit or person goes by. */
+export function recordName(record: { name: string } | { code: string } | { displayName: string }): string {
+  if ('code' in record) return record.code;
+  return 'name' in record ? record.name : record.displayName;
+}

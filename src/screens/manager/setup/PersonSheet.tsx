@@ -1,6 +1,4 @@
-import { revalidateLogic } from '@tanstack/react-form';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { idField } from '../../../../domain/fields';
 import { userFields } from '../../../../domain/payloads';
@@ -8,10 +6,8 @@ import type { Role } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { useAppForm } from '../../../components/useAppForm';
-import { useCrewOptions } from '../../../hooks/useCrewOptions';
-import { useUser } from '../../../hooks/useUser';
 import { RemoveButtons } from './RemoveButtons';
-import { useSaving, type RecordFormProps } from './useSaving';
+import { useRecordForm, type RecordFormProps } from './useRecordForm';
 
 const schema = v.object({
   ...v.pick(userFields, ['displayName', 'email', 'role']).entries,
@@ -29,39 +25,28 @@ const ROLES = (['operator', 'supervisor', 'manager'] as const).map((value) => ({
 }));
 
 export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): ReactElement {
-  const saving = useSaving({ record, onClose });
-  const isMe = useUser().id === record?.id;
-  const crews = useCrewOptions();
-  const firstField = useRef<TextInput>(null);
-  const [defaultValues, setDefaults] = useState({
-    displayName: record?.displayName ?? '',
-    email: record?.email ?? '',
-    role: record?.role ?? 'operator',
-    crewId: record?.crewId ?? null,
-  });
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    listeners: { onChange: saving.clearRefusal },
-    onSubmitMeta: { another: false },
-    async onSubmit({ value, meta, formApi }) {
-      const payload = v.parse(schema, value);
-      if (!(await saving.save({ entity: 'user', op: 'create', payload }, payload.displayName, meta.another)))
-        return;
-      const next = { ...value, displayName: '', email: '' };
-      setDefaults(next);
-      formApi.reset(next);
-      firstField.current?.focus();
+  const { options, firstField, duplicate, onEnter, footer } = useRecordForm(
+    { record, onClose },
+    {
+      entity: 'user',
+      schema,
+      values: {
+        displayName: record?.displayName ?? '',
+        email: record?.email ?? '',
+        role: record?.role ?? 'operator',
+        crewId: record?.crewId ?? null,
+      },
+      emptied: { displayName: '', email: '' },
     },
-  });
+  );
+  const form = useAppForm(options);
 
   return (
     <form.AppForm>
       <form.Sheet
         title={record ? 'Edit person' : 'Invite person'}
         onClose={onClose}
-        footer={<SaveButtons {...saving.footer} onSave={(next) => form.handleSubmit(next)} />}
+        footer={<SaveButtons {...footer} onSave={(next) => form.handleSubmit(next)} />}
       >
         <form.AppField name="displayName">
           {(field) => (
@@ -83,12 +68,12 @@ export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): React
                   ? 'Changing it signs them out and invites the new address'
                   : 'Their invitation and sign-in codes go here'
               }
-              error={saving.duplicate}
+              error={duplicate}
               inputMode="email"
               autoCapitalize="none"
               autoComplete="off"
               autoCorrect={false}
-              onSubmitEditing={() => void form.handleSubmit(saving.onEnter)}
+              onSubmitEditing={() => void form.handleSubmit(onEnter)}
             />
           )}
         </form.AppField>
@@ -100,7 +85,7 @@ export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): React
             {(field) => <field.Picker label="Crew" options={crews} placeholder="No crew" />}
           </form.AppField>
         )}
-        {record && !isMe && <RemoveButtons record={record} name={record.displayName} onDone={onClose} />}
+        {record && !isMe && <RemoveButtons record={record} onDone={onClose} />}
       </form.Sheet>
     </form.AppForm>
   );

@@ -5,7 +5,7 @@ import { PersonSheet } from './PersonSheet';
 import { PlaceSheet } from './PlaceSheet';
 import type { ListedEntity } from './steps';
 import { UnitSheet } from './UnitSheet';
-import type { RecordFormProps } from './useSaving';
+import type { RecordFormProps } from './useRecordForm';
 
 interface RecordSheetProps<E> {
   entity: E;

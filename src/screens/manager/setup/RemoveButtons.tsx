@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { recordName } from '../../../../domain/descriptions';
 import type { RecordTypes } from '../../../../domain/records';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -12,14 +13,14 @@ import type { ListedEntity } from './steps';
 
 interface RemoveButtonsProps {
   record: RecordTypes[ListedEntity];
-  name: string;
   onDone: () => void;
 }
 
-export function RemoveButtons({ record, name, onDone }: RemoveButtonsProps): ReactElement {
+export function RemoveButtons({ record, onDone }: RemoveButtonsProps): ReactElement {
   const { send, check } = useSend();
   const toast = useToast();
   const [asked, setAsked] = useState<Removal & { title: string; refusal?: string }>();
+  const name = recordName(record);
   const { deletion, setAside } = removalsOf(record);
 
   function ask(removal: Removal): void {

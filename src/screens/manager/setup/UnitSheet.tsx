@@ -1,6 +1,4 @@
-import { revalidateLogic } from '@tanstack/react-form';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { capacityField } from '../../../../domain/fields';
 import { equipmentFields } from '../../../../domain/payloads';
@@ -10,7 +8,7 @@ import { label } from '../../../../domain/words';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { useAppForm } from '../../../components/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
-import { useSaving, type RecordFormProps } from './useSaving';
+import { useRecordForm, type RecordFormProps } from './useRecordForm';
 
 const noCapacity = v.pipe(
   v.string(),
@@ -23,37 +21,28 @@ const schema = v.object({
 const KINDS = EQUIPMENT_KINDS.map((value) => ({ value, label: label(value) }));
 
 export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): ReactElement {
-  const saving = useSaving({ record, onClose });
-  const firstField = useRef<TextInput>(null);
-  const [defaultValues, setDefaults] = useState({
-    code: record?.code ?? '',
-    kind: record?.kind ?? 'loader',
-    capacityT: record?.capacityT ? asTyped(record.capacityT) : '',
-  });
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    listeners: { onChange: saving.clearRefusal },
-    onSubmitMeta: { another: false },
-    async onSubmit({ value, meta, formApi }) {
-      const payload = v.parse(schema, value);
-      if (!(await saving.save({ entity: 'equipment', op: 'create', payload }, payload.code, meta.another)))
-        return;
-      const next = { ...value, code: '' };
-      setDefaults(next);
-      formApi.reset(next);
-      firstField.current?.focus();
+  const { options, firstField, duplicate, onEnter, footer } = useRecordForm(
+    { record, onClose },
+    {
+      entity: 'equipment',
+      schema,
+      values: {
+        code: record?.code ?? '',
+        kind: record?.kind ?? 'loader',
+        capacityT: record?.capacityT ? asTyped(record.capacityT) : '',
+      },
+      emptied: { code: '' },
     },
-  });
-  const submit = (): void => void form.handleSubmit(saving.onEnter);
+  );
+  const form = useAppForm(options);
+  const submit = (): void => void form.handleSubmit(onEnter);
 
   return (
     <form.AppForm>
       <form.Sheet
         title={record ? 'Edit unit' : 'Add unit'}
         onClose={onClose}
-        footer={<SaveButtons {...saving.footer} onSave={(next) => form.handleSubmit(next)} />}
+        footer={<SaveButtons {...footer} onSave={(next) => form.handleSubmit(next)} />}
       >
         <form.AppField name="code">
           {(field) => (
@@ -61,7 +50,7 @@ export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): Re
               ref={firstField}
               label="Code"
               hint="As it is painted on the unit, like LH-07"
-              error={saving.duplicate}
+              error={duplicate}
               autoFocus={!record}
               blurOnSubmit={false}
               autoCapitalize="characters"
@@ -81,7 +70,7 @@ export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): Re
             />
           )}
         </form.AppField>
-        {record && <RemoveButtons record={record} name={record.code} onDone={onClose} />}
+        {record && <RemoveButtons record={record} onDone={onClose} />}
       </form.Sheet>
     </form.AppForm>
   );

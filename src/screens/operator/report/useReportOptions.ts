@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { compareNames } from '../../../../domain/board/names';
+import { recordName } from '../../../../domain/descriptions';
 import { useRecords } from '../../../hooks/useRecords';
 
 interface Option {
@@ -14,7 +15,7 @@ export function useReportOptions(entity: 'equipment' | 'place', inUseId: string 
     () =>
       all
         .filter(({ id, archived }) => !archived || id === inUseId)
-        .map((record) => ({ value: record.id, label: 'code' in record ? record.code : record.name }))
+        .map((record) => ({ value: record.id, label: recordName(record) }))
         .sort((a, b) => compareNames(a.label, b.label)),
     [all, inUseId],
   );
