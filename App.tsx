@@ -8,6 +8,7 @@ import { usePreference } from './src/hooks/usePreference';
 import { RootNavigation } from './src/navigation/RootNavigation';
 import { CrashGuard } from './src/screens/shared/CrashGuard';
 import type { Services } from './src/services/Services';
+import { ThemeProvider } from './src/theme/theme';
 
 // The splash stays up while the stored session and records are read.
 void SplashScreen.preventAutoHideAsync();
@@ -25,15 +26,17 @@ export function App({ services, tools }: AppProps): ReactElement {
   }
 
   return (
-    <CrashBoundary
-      title="Caplamp could not start"
-      message="It could not read this device’s storage. Nothing was deleted. In a browser, allow this site to store data."
-      onCrash={failedToStart}
-    >
-      <DeviceProvider services={services}>
-        <ThemedApp tools={tools} />
-      </DeviceProvider>
-    </CrashBoundary>
+    <ThemeProvider choice="system">
+      <CrashBoundary
+        title="Caplamp could not start"
+        message="It could not read this device’s storage. Nothing was deleted. In a browser, allow this site to store data."
+        onCrash={failedToStart}
+      >
+        <DeviceProvider services={services}>
+          <ThemedApp tools={tools} />
+        </DeviceProvider>
+      </CrashBoundary>
+    </ThemeProvider>
   );
 }
 

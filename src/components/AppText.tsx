@@ -41,6 +41,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...lettering,
-  wraps: { flexShrink: 1 },
+  // With no minimum width, a browser would not break a word that is wider than its row.
+  wraps: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme/theme';
 import { Chip } from './Chip';
 import { Field, type FieldFrame } from './Field';
 import type { IconName } from './Icon';
@@ -38,7 +39,13 @@ export function ChipGroup<Value extends string | number>({
   return (
     <Field {...field}>
       {scroll ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.toEdges}
+          contentContainerStyle={styles.inset}
+        >
           {chips}
         </ScrollView>
       ) : (
@@ -47,3 +54,9 @@ export function ChipGroup<Value extends string | number>({
     </Field>
   );
 }
+
+// Chips slide out under the screen's edge, not under its margin.
+const styles = StyleSheet.create({
+  toEdges: { marginHorizontal: -space[16] },
+  inset: { paddingHorizontal: space[16] },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { OnBand, radius, space, themedStyles, useWide } from '../theme/theme';
+import { OnBand, radius, space, themedStyles, useTextScale, useTight, useWide } from '../theme/theme';
 import { AppText } from './AppText';
 import { Gutter } from './Gutter';
 import { Row } from './Row';
@@ -22,20 +22,26 @@ const OVERLAP = space[32];
 export function Hero({ title, subtitle, badge, action, stats, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
+  const tight = useTight();
+  const flexBasis = (wide ? 260 : 130) * useTextScale();
   return (
     <View>
       <View style={[styles.band, !wide && styles.rounded, stats && styles.overlapped]}>
         <OnBand>
           <Gutter style={styles.content}>
             <Row wrap gap={12}>
-              <View style={styles.titles}>
+              <View style={[styles.titles, { flexBasis }]}>
                 <Row wrap>
                   <AppText role="heading" aria-level={1} variant={wide ? 'display' : 'title'}>
                     {title}
                   </AppText>
                   {badge}
                 </Row>
-                {!!subtitle && <AppText soft>{subtitle}</AppText>}
+                {!!subtitle && (
+                  <AppText soft variant={tight ? 'small' : 'body'}>
+                    {subtitle}
+                  </AppText>
+                )}
               </View>
               {action}
             </Row>
@@ -57,6 +63,6 @@ const useStyles = themedStyles(({ color }) => ({
   rounded: { borderBottomLeftRadius: radius.chip, borderBottomRightRadius: radius.chip },
   overlapped: { paddingBottom: OVERLAP + space[12] },
   content: { gap: space[12] },
-  titles: { flexGrow: 1, flexBasis: 130 },
+  titles: { flexGrow: 1, maxWidth: '100%' },
   stats: { marginTop: -OVERLAP },
 }));

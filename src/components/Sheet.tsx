@@ -42,15 +42,18 @@ export function Sheet({
   return (
     <Overlay label={title} placement={placement} maxWidth={wide ? 840 : 560} onDismiss={close}>
       <Row align="flex-start" style={styles.head}>
-        <Stack gap={0} grow style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
-          {!!subtitle && <AppText soft>{subtitle}</AppText>}
-        </Stack>
+        <AppText role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
         <IconButton icon="close" label="Close" onPress={close} />
       </Row>
       <FormScroll ref={scrollRef} contentContainerStyle={styles.body}>
+        {/* It scrolls with the fields, since long names would leave them no room. */}
+        {!!subtitle && (
+          <AppText soft style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+        )}
         {children}
       </FormScroll>
       {!!footer && (
@@ -67,8 +70,9 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  head: { paddingLeft: space[16], paddingRight: space[8], paddingTop: space[12], paddingBottom: space[4] },
-  titles: { paddingTop: space[8] },
+  head: { paddingLeft: space[16], paddingRight: space[8], paddingTop: space[12] },
+  title: { flex: 1, paddingVertical: space[8] },
+  subtitle: { marginTop: -space[8] },
   body: { gap: space[16], padding: space[16], paddingTop: space[8] },
   footer: { paddingHorizontal: space[16], paddingVertical: space[12] },
 });

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { space, themedStyles, useWide, type Tone } from '../theme/theme';
+import { View } from 'react-native';
+import { space, themedStyles, useTight, useWide, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
@@ -14,11 +14,9 @@ export interface Stat {
   progress?: Omit<ComponentProps<typeof ProgressBar>, 'label'>;
 }
 
-const ROOMY_FROM = 360;
-
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
   const styles = useStyles();
-  const phoneSize = useWindowDimensions().width < ROOMY_FROM ? 'heading' : 'title';
+  const phoneSize = useTight() ? 'heading' : 'title';
   const size = useWide() ? 'display' : phoneSize;
   return (
     <Card style={styles.card}>

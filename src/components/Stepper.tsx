@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { radius, themedStyles } from '../theme/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { radius, themedStyles, useTextScale } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -13,10 +13,17 @@ interface StepperProps {
   children: ReactNode;
 }
 
+const WIDTH = 320;
+/** On a narrower screen nothing fits beside it, so it takes the whole line. */
+const SHARES_LINE_FROM = 600;
+
 export function Stepper({ noun, previous, next, onChange, children }: StepperProps): ReactElement {
   const styles = useStyles();
+  const room = useWindowDimensions().width;
+  const textScale = useTextScale();
+  const width = room < SHARES_LINE_FROM * textScale ? room : WIDTH * textScale;
   return (
-    <Row gap={0} align="stretch" style={styles.frame}>
+    <Row gap={0} align="stretch" style={[styles.frame, { width }]}>
       <IconButton
         icon="chevron-back"
         label={`Previous ${noun}`}
@@ -38,7 +45,6 @@ export function Stepper({ noun, previous, next, onChange, children }: StepperPro
 
 const useStyles = themedStyles(({ color }) => ({
   frame: {
-    width: 420,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: color.rule,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { radius, space, themedStyles, useTextScale, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
@@ -28,9 +29,11 @@ export function Tile({ icon, label, onPress, tone = 'brand', selected }: TilePro
       style={[styles.tile, { minWidth }, selected && { backgroundColor: solid, borderColor: solid }]}
     >
       <Icon name={icon} size={28} color={selected ? onSolid : solid} />
-      <AppText variant="strong" center style={selected && { color: onSolid }}>
-        {label}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant="strong" center style={selected && { color: onSolid }}>
+          {label}
+        </AppText>
+      </View>
     </Tappable>
   );
 }
@@ -41,13 +44,14 @@ const useStyles = themedStyles(({ color }) => ({
     flexBasis: '30%',
     minHeight: 96,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: space[4],
+
     paddingHorizontal: space[4],
-    paddingVertical: space[8],
+    paddingTop: space[12],
+    paddingBottom: space[8],
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: color.outline,
     backgroundColor: color.well,
   },
+  words: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -6,7 +6,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Role } from '../../domain/vocabulary';
 import { useNotificationTap } from '../hooks/useNotificationTap';
@@ -31,11 +31,17 @@ function tabOf(route: Route<string> | undefined): string | undefined {
   return route?.name === 'PlaceDetail' ? 'ShiftBoard' : 'More';
 }
 
+/** A phone on its side, or a zoomed browser, has no height to spare for tabs along the bottom. */
+function useRail(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useWide() || (width >= 560 && height < 480);
+}
+
 /** What stays around every screen: the header with the unsynced strip, and the tabs. */
 export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const wide = useWide();
+  const rail = useRail();
   const tabs = openTo(role, TABS);
   const top = routes.at(-1);
 
@@ -47,13 +53,13 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
     if (tabs.includes('MyTasks')) openTab('MyTasks', { taskId: taskId ?? undefined });
   });
 
-  const tabBar = <TabBar tabs={tabs} current={tabOf(top) ?? homeOf(role)} rail={wide} onOpen={openTab} />;
+  const tabBar = <TabBar tabs={tabs} current={tabOf(top) ?? homeOf(role)} rail={rail} onOpen={openTab} />;
   return (
     <View
       style={[styles.shell, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      {wide && <OnBand>{tabBar}</OnBand>}
-      <View style={[styles.column, wide && { paddingBottom: insets.bottom }]}>
+      {rail && <OnBand>{tabBar}</OnBand>}
+      <View style={[styles.column, rail && { paddingBottom: insets.bottom }]}>
         <OnBand>
           <TopBar
             title={top && top.name !== 'Tabs' ? titleOf(top) : undefined}
@@ -66,7 +72,7 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
           <MissingRecordsBanner />
           <NotificationBanner />
         </View>
-        {!wide && tabBar}
+        {!rail && tabBar}
       </View>
     </View>
   );

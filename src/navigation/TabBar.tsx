@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Mark } from '../components/Mark';
 import { Tappable } from '../components/Tappable';
-import { radius, space, themedStyles } from '../theme/theme';
+import { radius, space, themedStyles, touch } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 import { TABS, type TabName } from './destinations';
 import { NoticeCount } from './NoticeCount';
@@ -18,12 +18,15 @@ interface TabBarProps {
   onOpen: (tab: TabName) => void;
 }
 
+const ROOM_FOR_MARK = 420;
+
 export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <View role="navigation" style={rail ? styles.rail : [styles.bar, { paddingBottom: bottom }]}>
-      {rail && (
+      {rail && height >= ROOM_FOR_MARK && (
         <View style={styles.mark}>
           <Mark size={48} />
         </View>
@@ -41,7 +44,7 @@ export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactEleme
               selected={active}
               repeatable
               onPress={() => onOpen(name)}
-              style={styles.tab}
+              style={[styles.tab, rail && styles.railTab]}
             >
               <View style={[styles.pill, active && styles.activePill]}>
                 <Icon name={active ? activeIcon : icon} size={22} tone={tone} soft />
@@ -62,7 +65,8 @@ const useStyles = themedStyles(({ color, tone }) => ({
   bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.surface },
   barTabs: { flexDirection: 'row' },
   rail: { width: 96, gap: space[4], borderRightWidth: 1, borderColor: color.rule },
-  railTabs: { gap: space[4] },
+  railTabs: { flexShrink: 1 },
+  railTab: { height: 68, minHeight: touch.normal },
   mark: { height: 64, alignItems: 'center', justifyContent: 'center' },
   tab: {
     flexGrow: 1,

@@ -4,12 +4,13 @@ import { applyToPlatform } from './applyToPlatform';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { PALETTES, type Theme } from './palettes';
 
-export { DRIVE_GLOW, DRIVE_GRADIENT, type Theme, type Tone } from './palettes';
+export { DRIVE_GLOW, DRIVE_GRADIENT, signalOf, type Theme, type Tone } from './palettes';
 export { lettering, monospace, radius, space, touch, type Gap } from './scales';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';
 
 const WIDE_FROM = 900;
+const TIGHT_BELOW = 360;
 
 const SchemeContext = createContext<'light' | 'dark'>('light');
 const GroundContext = createContext<'page' | 'band'>('page');
@@ -58,6 +59,11 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 /** How much larger than usual the reader has asked for text to be. */
 export function useTextScale(): number {
   return useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;
+}
+
+/** True on the smallest phones. */
+export function useTight(): boolean {
+  return useWindowDimensions().width < TIGHT_BELOW;
 }
 
 /** True where there is room for a side rail, and for a list beside its detail. */
