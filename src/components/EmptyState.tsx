@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
@@ -6,6 +6,7 @@ import { Button, type Action } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Row } from './Row';
 import { Stack } from './Stack';
 
 interface EmptyStateProps {
@@ -15,9 +16,11 @@ interface EmptyStateProps {
   message: string;
   tone?: Tone;
   action?: Action;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps): ReactElement {
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -29,12 +32,18 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           {message}
         </AppText>
       </Stack>
-      {action && <Button {...action} />}
+      {!!(action ?? children) && (
+        <Row wrap style={styles.buttons}>
+          {action && <Button {...action} />}
+          {children}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: space[16], paddingVertical: space[32] },
+  card: { alignItems: 'center', gap: space[16], paddingVertical: space[24] },
   words: { width: '100%', maxWidth: 400 },
+  buttons: { justifyContent: 'center' },
 });

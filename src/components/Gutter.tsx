@@ -2,7 +2,7 @@ import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme/theme';
 
-export type PageWidth = 'narrow' | 'wide' | 'full';
+export type PageWidth = 'narrow' | 'full';
 
 export const PageWidthContext = createContext<PageWidth>('narrow');
 
@@ -14,6 +14,5 @@ export function Gutter({ style, ...view }: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   gutter: { width: '100%', alignSelf: 'center', paddingHorizontal: space[16] },
   narrow: { maxWidth: 720 },
-  wide: { maxWidth: 1280 },
   full: { maxWidth: '100%' },
 });

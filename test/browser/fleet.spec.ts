@@ -52,12 +52,12 @@ test('a status set with no signal shows at once, marked as unsent, and then reac
   await s.getByLabel('Reason').selectOption({ label: 'Planned service' });
   await s.getByLabel('Details').fill('500 hours');
   await save(s);
-  await expect(loader(s)).toContainText(/Planned service: 500 hours.*Not sent yet/);
+  await expect(loader(s)).toContainText(/Planned service: 500 hours.*Queued/);
 
   await advance(HOUR);
   await signal(s, 'on');
   await expect(loader(m)).toContainText(/Maintenancefor 1 h.*Planned service: 500 hours/);
-  await expect(loader(s)).not.toContainText('Not sent yet');
+  await expect(loader(s)).not.toContainText('Queued');
 });
 
 test('an old shift’s hours are read-only to a supervisor, and a Manager can correct them', async ({

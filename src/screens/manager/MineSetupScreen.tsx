@@ -32,11 +32,11 @@ export function MineSetupScreen({ navigation }: ScreenProps<'MineSetup'>): React
   const tabs = <StepTabs value={step} onChange={setStep} />;
 
   return step === 'mine' ? (
-    <Screen hero={tabs} footer={footer}>
+    <Screen width="full" hero={tabs} footer={footer}>
       <MineStep />
     </Screen>
   ) : (
-    <Screen scroll={false} hero={tabs} footer={footer}>
+    <Screen width="full" scroll={false} hero={tabs} footer={footer}>
       <RecordList key={step} entity={step} />
     </Screen>
   );

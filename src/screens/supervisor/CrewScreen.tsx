@@ -25,7 +25,7 @@ export function CrewScreen(): ReactElement {
     </>
   );
   return (
-    <Screen scroll={false}>
+    <Screen width="full" scroll={false}>
       {view === 'roster' ? <Roster top={top} /> : <AttendanceList top={top} onShowRoster={showRoster} />}
     </Screen>
   );

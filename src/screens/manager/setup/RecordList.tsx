@@ -1,18 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { compareNames } from '../../../../domain/board/names';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { Gutter } from '../../../components/Gutter';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
-import { space } from '../../../theme/theme';
+import { useWide } from '../../../theme/theme';
 import { LISTINGS, type Listed } from './listings';
 import { PasteSheet } from './PasteSheet';
 import { RecordRow } from './RecordRow';
@@ -21,6 +19,7 @@ import { RefusedChange } from './RefusedChange';
 import type { ListedEntity } from './steps';
 
 const SEARCH_ABOVE = 8;
+const CARD_WIDTH = 360;
 
 function inListOrder(listed: readonly Listed[]): Listed[] {
   const setAside = ({ standing }: Listed): number => Number(standing !== null && standing !== 'Invited');
@@ -29,7 +28,8 @@ function inListOrder(listed: readonly Listed[]): Listed[] {
 
 export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
   const { plural, addLabel, empty, select } = LISTINGS[entity];
-  const pull = usePullToRefresh(useSyncNow());
+  const syncNow = useSyncNow();
+  const wide = useWide();
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const [pasting, setPasting] = useState(false);
   const [typed, setTyped] = useState('');
@@ -43,50 +43,51 @@ export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
   );
 
   // The people always include the Manager who is looking.
-  const isBare = all.length === (entity === 'user' ? 1 : 0);
-  const header = (
-    <Gutter style={styles.header}>
-      <RefusedChange entity={entity} />
-      {isBare && <EmptyState {...empty} />}
-      <Row wrap>
-        <Button grow icon="add" label={addLabel} onPress={() => setEditing({})} />
-        {entity !== 'crew' && (
-          <Button grow kind="outline" icon="clipboard" label="Paste list" onPress={() => setPasting(true)} />
-        )}
-      </Row>
-      {(all.length > SEARCH_ABOVE || typed !== '') && (
-        <SearchField label={`Search ${plural}`} value={typed} onChangeText={setTyped} />
+  const isBare = all.length === (entity === 'user' ? 1 : 0) && typed === '';
+  const buttons = (
+    <>
+      <Button grow={!wide} icon="add" label={addLabel} onPress={() => setEditing({})} />
+      {entity !== 'crew' && (
+        <Button
+          grow={!wide}
+          kind="outline"
+          icon="clipboard"
+          label="Paste list"
+          onPress={() => setPasting(true)}
+        />
       )}
-      {found.length === 0 && all.length > 0 && (
-        <AppText soft>Nothing matches “{query.trim()}”. Try fewer letters.</AppText>
-      )}
-    </Gutter>
+    </>
   );
 
   return (
     <>
-      <FlashList
-        {...pull}
-        data={found}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <Gutter style={styles.row}>
-            <RecordRow item={item} onOpen={setEditing} />
-          </Gutter>
+      <CardList
+        items={found}
+        narrowest={CARD_WIDTH}
+        onRefresh={syncNow}
+        renderItem={(item) => <RecordRow item={item} onOpen={setEditing} />}
+      >
+        <RefusedChange entity={entity} />
+        {isBare ? (
+          <EmptyState {...empty}>{buttons}</EmptyState>
+        ) : (
+          <Row wrap>
+            {buttons}
+            {(all.length > SEARCH_ABOVE || typed !== '') && (
+              <View style={styles.search}>
+                <SearchField label={`Search ${plural}`} value={typed} onChangeText={setTyped} />
+              </View>
+            )}
+          </Row>
         )}
-        ListHeaderComponent={header}
-        contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+        {found.length === 0 && all.length > 0 && (
+          <AppText soft>Nothing matches “{query.trim()}”. Try fewer letters.</AppText>
+        )}
+      </CardList>
       {editing && <RecordSheet entity={entity} id={editing.id} onClose={() => setEditing(null)} />}
       {pasting && entity !== 'crew' && <PasteSheet entity={entity} onClose={() => setPasting(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: space[12], paddingVertical: space[16] },
-  row: { paddingBottom: space[8] },
-  list: { paddingBottom: space[24] },
-});
+const styles = StyleSheet.create({ search: { flexGrow: 8, flexBasis: 280 } });

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
 import { Initials } from '../../../components/Initials';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
 import { useWaitingFor } from '../../../hooks/useWaiting';
 import type { Listed } from './listings';
 
@@ -22,7 +23,7 @@ const BADGES = {
 export function RecordRow({ item, onOpen }: RecordRowProps): ReactElement {
   const standing = useWaitingFor(item.id).length > 0 ? 'Queued' : item.standing;
   return (
-    <RowGroup>
+    <Card grow style={styles.card}>
       <ListRow
         title={item.title}
         description={item.description}
@@ -38,6 +39,8 @@ export function RecordRow({ item, onOpen }: RecordRowProps): ReactElement {
           </AppText>
         )}
       </ListRow>
-    </RowGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: 0 } });

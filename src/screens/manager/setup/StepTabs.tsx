@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tappable } from '../../../components/Tappable';
 import { useRecords } from '../../../hooks/useRecords';
-import { space, themedStyles } from '../../../theme/theme';
+import { space, themedStyles, useWide } from '../../../theme/theme';
 import { STEPS, type StepId } from './steps';
 
 interface StepTabsProps {
@@ -17,6 +17,7 @@ interface StepTabsProps {
 
 export function StepTabs({ value, onChange }: StepTabsProps): ReactElement {
   const styles = useStyles();
+  const wide = useWide();
   const counts = useRecords((records) => STEPS.map(({ id }) => (id === 'mine' ? 0 : records.all(id).length)));
   return (
     <View style={styles.bar}>
@@ -34,7 +35,7 @@ export function StepTabs({ value, onChange }: StepTabsProps): ReactElement {
                   selected={id === value}
                   repeatable
                   onPress={() => onChange(id)}
-                  style={[styles.tab, tone && styles.current]}
+                  style={[styles.tab, wide && styles.inLine, tone && styles.current]}
                 >
                   <Row gap={4}>
                     <Icon name={icon} tone={tone} soft />
@@ -72,5 +73,6 @@ const useStyles = themedStyles(({ color, tone }) => ({
     borderColor: color.surface,
     outlineOffset: -3,
   },
+  inLine: { flexGrow: 0, paddingHorizontal: space[32] },
   current: { borderColor: tone.brand.solid },
 }));

@@ -4,17 +4,18 @@ import { sumOf } from '../../../../domain/figures/sums';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import type { Records } from '../../../../domain/RecordStore';
 import { formatNumber } from '../../../../domain/words';
+import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { StatStrip } from '../../../components/StatStrip';
 import { useNow } from '../../../hooks/useNow';
 import { useOverview } from '../../../hooks/useOverview';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Tone } from '../../../theme/theme';
 import { ShiftChooser } from '../board/ShiftChooser';
 import { ShiftPending } from '../ShiftPending';
 import { useChosenShift } from '../useChosenShift';
-import { CrewList } from './CrewList';
 import { PersonRow } from './PersonRow';
 
 interface AttendanceListProps {
@@ -36,6 +37,7 @@ const CLOCKED_OUT: Section = { id: 'out', title: 'Clocked out', tone: 'neutral' 
 
 export function AttendanceList({ top, onShowRoster }: AttendanceListProps): ReactElement {
   const now = useNow();
+  const syncNow = useSyncNow();
   const chosen = useChosenShift(now);
   const { shift, from } = chosen;
   const [query, setQuery] = useState('');
@@ -53,8 +55,11 @@ export function AttendanceList({ top, onShowRoster }: AttendanceListProps): Reac
   const absent = inSection(ABSENT).length;
 
   return (
-    <CrewList
+    <CardList
       items={items}
+      narrowest={330}
+      fillsLine={(item) => !('user' in item)}
+      onRefresh={syncNow}
       renderItem={(item) => ('user' in item ? <PersonRow person={item} /> : <SectionHeading {...item} />)}
     >
       {top}
@@ -87,6 +92,6 @@ export function AttendanceList({ top, onShowRoster }: AttendanceListProps): Reac
           action={{ label: 'Open the roster', onPress: onShowRoster }}
         />
       )}
-    </CrewList>
+    </CardList>
   );
 }

@@ -21,7 +21,7 @@ export const PersonRow = memo(function PersonRow({ person }: { person: Mustered 
     dotted(`In ${mineTime(mine, clockIn)}`, clockOut && `Out ${mineTime(mine, clockOut)}`),
   );
   return (
-    <Card label={user.displayName}>
+    <Card grow label={user.displayName}>
       <Row gap={12} align="flex-start">
         <Initials name={user.displayName} />
         <Stack gap={4} grow>

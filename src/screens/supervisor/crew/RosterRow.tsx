@@ -28,14 +28,14 @@ export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowPr
   );
   const title = dotted(formatDate(shift.date), shiftName(mine, shift));
   return (
-    <Card edge={crewId ? 'moss' : 'neutral'} label={title}>
+    <Card grow edge={crewId ? 'moss' : 'neutral'} label={title}>
       <Row wrap>
         <Stack gap={4} style={styles.words}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="small" soft>
             {dotted(shiftTimes(mine, shift), running && 'now', crewId && counted(people, 'person', 'people'))}
           </AppText>
-          {unsent && <Badge tone="ochre" icon="cloud-upload-outline" label="Not sent yet" />}
+          {unsent && <Badge tone="ochre" icon="cloud-upload" label="Queued" />}
         </Stack>
         {/* The list reuses rows, and an open picker must not pass to another shift. */}
         <ShiftCrew key={shift.id} shift={shift} editable label={`Crew for ${title}`} />

@@ -10,6 +10,8 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
+import { equipmentIcon } from '../../../components/icons';
+import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { statusLook } from '../../../components/statusLooks';
@@ -49,18 +51,19 @@ export const UnitCard = memo(function UnitCard({
       onPress={() => onOpen({ equipmentId: unit.id })}
     >
       <Stack gap={8} style={styles.grows}>
-        <Row>
-          <Row grow wrap align="baseline">
+        <Row gap={12}>
+          <IconTile icon={equipmentIcon(unit.kind)} />
+          <Stack gap={0} grow>
             <UnitCode code={unit.code} variant="heading" />
             <AppText variant="small" soft>
               {dotted(describeUnit(unit), unit.archived && 'Archived')}
             </AppText>
-          </Row>
+          </Stack>
           <Icon name="chevron-forward" soft />
         </Row>
         <Stack gap={8} style={styles.grows}>
           <UnitStatus unit={unit} now={now} reasonLines={2} />
-          {unsent && <Badge tone="ochre" icon="cloud-upload-outline" label="Not sent yet" />}
+          {unsent && <Badge tone="ochre" icon="cloud-upload" label="Queued" />}
         </Stack>
         <Divider />
         <Row wrap>

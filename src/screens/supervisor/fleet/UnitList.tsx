@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { compareNames } from '../../../../domain/board/names';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import type { Equipment } from '../../../../domain/records';
@@ -10,17 +9,15 @@ import type { Instant } from '../../../../domain/time';
 import { EQUIPMENT_STATUSES, isOutOfService, type EquipmentStatus } from '../../../../domain/vocabulary';
 import { formatNumber, label } from '../../../../domain/words';
 import { Callout } from '../../../components/Callout';
+import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
-import { Gutter } from '../../../components/Gutter';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useOverview } from '../../../hooks/useOverview';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useUser } from '../../../hooks/useUser';
 import type { Navigation } from '../../../navigation/routes';
-import { space, useTextScale } from '../../../theme/theme';
 import { Refusals } from '../Refusals';
 import { ShiftPending } from '../ShiftPending';
 import type { ChosenShift } from '../useChosenShift';
@@ -65,9 +62,7 @@ function NoUnits(): ReactElement {
 }
 
 export function UnitList({ chosen, now, closed, editable, openId, onOpen }: UnitListProps): ReactElement {
-  const pull = usePullToRefresh(useSyncNow());
-  const textScale = useTextScale();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const syncNow = useSyncNow();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<EquipmentStatus | 'all'>('all');
   const times = useUnitTimes(chosen.shift, now);
@@ -90,82 +85,57 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
     setStatus('all');
   }
 
-  const header = (
-    <View style={styles.header}>
-      <FleetHero chosen={chosen} units={units} times={times} />
-      <Gutter style={styles.notes}>
-        <Refusals entity="equipmentEvent" />
-        <ShiftPending chosen={chosen} />
-        {chosen.shift && closed && (
-          <Callout
-            tone="neutral"
-            icon="lock-closed"
-            title="This shift is closed"
-            message={`The hours are that shift’s; each status is as of now. ${editable ? 'A status dated in it changes its figures.' : 'Only a Manager can change it.'}`}
-          />
-        )}
-        {(units.length > FILTER_ABOVE || query !== '' || status !== 'all') && (
-          <Row wrap gap={12}>
-            <View style={styles.search}>
-              <SearchField label="Search units" value={query} onChangeText={setQuery} />
-            </View>
-            <View style={styles.statuses}>
-              <ChipGroup
-                label="Show"
-                hideLabel
-                scroll
-                options={statuses}
-                value={status}
-                onChange={setStatus}
-              />
-            </View>
-          </Row>
-        )}
-        {times && units.length === 0 && <NoUnits />}
-        {units.length > 0 && found.length === 0 && (
-          <EmptyState
-            icon="search"
-            title="No unit matches"
-            message="Try fewer letters, or another status."
-            action={{ label: 'Show all units', onPress: showAll }}
-          />
-        )}
-      </Gutter>
-    </View>
-  );
-
   return (
-    <FlashList
-      {...pull}
-      data={found}
-      numColumns={Math.max(1, Math.floor(width / (CARD_WIDTH * textScale)))}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <UnitCard
-            unit={item}
-            time={times?.[item.id]}
-            now={now}
-            unsent={unsent.includes(item.id)}
-            selected={item.id === openId}
-            onOpen={onOpen}
-          />
-        </View>
+    <CardList
+      items={found}
+      narrowest={CARD_WIDTH}
+      onRefresh={syncNow}
+      hero={<FleetHero chosen={chosen} units={units} times={times} />}
+      renderItem={(unit) => (
+        <UnitCard
+          unit={unit}
+          time={times?.[unit.id]}
+          now={now}
+          unsent={unsent.includes(unit.id)}
+          selected={unit.id === openId}
+          onOpen={onOpen}
+        />
       )}
-      ListHeaderComponent={header}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    >
+      <Refusals entity="equipmentEvent" />
+      <ShiftPending chosen={chosen} />
+      {chosen.shift && closed && (
+        <Callout
+          tone="neutral"
+          icon="lock-closed"
+          title="This shift is closed"
+          message={`The hours are that shift’s; each status is as of now. ${editable ? 'A status dated in it changes its figures.' : 'Only a Manager can change it.'}`}
+        />
+      )}
+      {(units.length > FILTER_ABOVE || query !== '' || status !== 'all') && (
+        <Row wrap gap={12}>
+          <View style={styles.search}>
+            <SearchField label="Search units" value={query} onChangeText={setQuery} />
+          </View>
+          <View style={styles.statuses}>
+            <ChipGroup label="Show" hideLabel scroll options={statuses} value={status} onChange={setStatus} />
+          </View>
+        </Row>
+      )}
+      {times && units.length === 0 && <NoUnits />}
+      {units.length > 0 && found.length === 0 && (
+        <EmptyState
+          icon="search"
+          title="No unit matches"
+          message="Try fewer letters, or another status."
+          action={{ label: 'Show all units', onPress: showAll }}
+        />
+      )}
+    </CardList>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space[12], paddingBottom: space[24] },
-  header: { marginHorizontal: -space[12] },
-  notes: { gap: space[12], paddingTop: space[12], paddingBottom: space[8] },
   search: { flexGrow: 1, flexBasis: 200 },
   statuses: { maxWidth: '100%' },
-  cell: { flexGrow: 1, padding: space[4] },
 });

@@ -42,4 +42,4 @@ export function ShiftCrew({
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 220, maxWidth: 420 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, width: 220, maxWidth: '100%' } });

@@ -1,4 +1,5 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { targetProduction } from '../../../../domain/figures/production';
 import { planRows } from '../../../../domain/plan/rows';
 import { planWarnings } from '../../../../domain/plan/warnings';
@@ -74,7 +75,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
 
   const publishable = state === 'draft' && taskCount > 0;
   const footer = editable && hasPlace && (
-    <Row wrap spread>
+    <Row wrap style={styles.buttons}>
       <Button
         grow={!wide}
         kind={publishable ? 'outline' : 'solid'}
@@ -94,7 +95,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
   );
 
   return (
-    <Screen scroll={false} width="wide" footer={footer}>
+    <Screen scroll={false} width="full" footer={footer}>
       <TaskList
         rows={rows}
         onEdit={editable ? (task) => onSheet({ name: 'task', task }) : undefined}
@@ -104,8 +105,10 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
             state={state}
             totals={{ ...target, tasks: taskCount, warnings: warnings.length }}
           >
-            {chooser}
-            <ShiftCrew shift={shift} editable={editable} />
+            <Row wrap>
+              {chooser}
+              <ShiftCrew shift={shift} editable={editable} />
+            </Row>
           </PlanHero>
         }
       >
@@ -125,3 +128,5 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { justifyContent: 'flex-end' } });

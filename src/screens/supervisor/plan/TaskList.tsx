@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesSearch } from '../../../../domain/matchesSearch';
@@ -8,14 +7,12 @@ import type { Task } from '../../../../domain/records';
 import { isFinished } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
+import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
-import { Gutter } from '../../../components/Gutter';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Navigation } from '../../../navigation/routes';
-import { space } from '../../../theme/theme';
 import { TaskRow } from './TaskRow';
 
 interface TaskListProps {
@@ -31,7 +28,7 @@ const SEARCH_ABOVE = 8;
 
 export function TaskList({ rows, onEdit, hero, children }: TaskListProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const pull = usePullToRefresh(useSyncNow());
+  const syncNow = useSyncNow();
   const [typed, setTyped] = useState('');
   const [warnedOnly, setWarnedOnly] = useState(false);
   const query = useDeferredValue(typed);
@@ -53,57 +50,35 @@ export function TaskList({ rows, onEdit, hero, children }: TaskListProps): React
     else navigation.navigate('PlaceDetail', { placeId: task.placeId, shiftId: task.shiftId });
   }
 
-  const header = (
-    <>
-      {hero}
-      <Gutter style={styles.header}>
-        {children}
-        {(rows.length > SEARCH_ABOVE || typed !== '' || warnedOnly) && (
-          <Row wrap>
-            <View style={styles.search}>
-              <SearchField label="Search tasks" value={typed} onChangeText={setTyped} />
-            </View>
-            <Chip
-              label="Warnings"
-              icon="warning"
-              tone="ochre"
-              selected={warnedOnly}
-              onPress={() => setWarnedOnly(!warnedOnly)}
-            />
-          </Row>
-        )}
-        {found.length === 0 && rows.length > 0 && (
-          <AppText soft>
-            {query.trim()
-              ? `Nothing matches “${query.trim()}”. Try fewer letters.`
-              : 'No task has a warning.'}
-          </AppText>
-        )}
-      </Gutter>
-    </>
-  );
-
   return (
-    <FlashList
-      {...pull}
-      data={found}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <Gutter style={styles.row}>
-          <TaskRow row={item} onPress={() => open(item.task)} />
-        </Gutter>
+    <CardList
+      items={found}
+      hero={hero}
+      onRefresh={syncNow}
+      renderItem={(row) => <TaskRow row={row} onPress={() => open(row.task)} />}
+    >
+      {children}
+      {(rows.length > SEARCH_ABOVE || typed !== '' || warnedOnly) && (
+        <Row wrap>
+          <View style={styles.search}>
+            <SearchField label="Search tasks" value={typed} onChangeText={setTyped} />
+          </View>
+          <Chip
+            label="Warnings"
+            icon="warning"
+            tone="ochre"
+            selected={warnedOnly}
+            onPress={() => setWarnedOnly(!warnedOnly)}
+          />
+        </Row>
       )}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+      {found.length === 0 && rows.length > 0 && (
+        <AppText soft>
+          {query.trim() ? `Nothing matches “${query.trim()}”. Try fewer letters.` : 'No task has a warning.'}
+        </AppText>
+      )}
+    </CardList>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: space[12], paddingTop: space[12], paddingBottom: space[8] },
-  search: { flexGrow: 1, flexBasis: 140 },
-  row: { paddingVertical: space[4] },
-  list: { paddingBottom: space[24] },
-});
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 140 } });

@@ -15,7 +15,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { statusLook } from '../../../components/statusLooks';
 import { UnitCode } from '../../../components/UnitCode';
 import { useWaitingFor } from '../../../hooks/useWaiting';
-import type { Tone } from '../../../theme/theme';
+import { space, useWide, type Tone } from '../../../theme/theme';
 
 export function warningTone({ blocking }: { blocking: boolean }): Tone {
   return blocking ? 'brick' : 'ochre';
@@ -26,50 +26,81 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
   const queued = useWaitingFor(task.id).length > 0;
   const target = formatQuantity(task.targetQty, task.unit);
   const amount = task.actualQty === null ? target : `${formatNumber(task.actualQty)} of ${target}`;
+  const wide = useWide();
+  const edge = warnings[0] ? warningTone(warnings[0]) : statusLook(task.status).tone;
+  const tile = <IconTile icon={stageIcon(task.activity)} />;
+  const name = <AppText variant="heading">{place}</AppText>;
+  const work = (
+    <AppText soft>
+      {dotted(label(task.activity), amount, `Priority ${task.priority}`, task.carried && 'Carried over')}
+    </AppText>
+  );
+  const badges = (
+    <>
+      {queued && <Badge label="Queued" tone="ochre" icon="cloud-upload" />}
+      {task.status !== 'planned' && <StatusBadge status={task.status} />}
+    </>
+  );
+  const holders = !!(operator ?? unitCode) && (
+    <AppText variant="strong">
+      {operator}
+      {!!operator && !!unitCode && ' · '}
+      {!!unitCode && <UnitCode code={unitCode} />}
+    </AppText>
+  );
+  const cautions = warnings.map((warning) => (
+    <Row key={warning.text} gap={4} align="flex-start">
+      <Icon name={toneIcon(warningTone(warning))} size={18} tone={warningTone(warning)} />
+      <AppText variant="smallStrong" tone={warningTone(warning)}>
+        {warning.text}
+      </AppText>
+    </Row>
+  ));
+
+  if (wide) {
+    return (
+      <Card edge={edge} onPress={onPress} style={styles.line}>
+        <Row gap={16}>
+          {tile}
+          <Row wrap grow gap={0}>
+            <Stack style={styles.place}>{name}</Stack>
+            {work}
+          </Row>
+          <Stack gap={0} style={styles.who}>
+            {holders}
+            {cautions}
+          </Stack>
+          <Stack gap={4} style={styles.badges}>
+            {badges}
+          </Stack>
+        </Row>
+      </Card>
+    );
+  }
   return (
-    <Card edge={warnings[0] ? warningTone(warnings[0]) : statusLook(task.status).tone} onPress={onPress}>
-      <Row wrap>
-        <Row gap={12} style={styles.half}>
-          <IconTile icon={stageIcon(task.activity)} />
-          <Stack gap={0} grow>
-            <AppText variant="heading">{place}</AppText>
-            <AppText soft>
-              {dotted(
-                label(task.activity),
-                amount,
-                `Priority ${task.priority}`,
-                task.carried && 'Carried over',
-              )}
-            </AppText>
-          </Stack>
-        </Row>
-        <Row wrap spread style={styles.half}>
-          <Stack gap={4} style={styles.who}>
-            {!!(operator ?? unitCode) && (
-              <AppText variant="strong">
-                {operator}
-                {!!operator && !!unitCode && ' · '}
-                {!!unitCode && <UnitCode code={unitCode} />}
-              </AppText>
-            )}
-            {warnings.map((warning) => (
-              <Row key={warning.text} gap={4} align="flex-start">
-                <Icon name={toneIcon(warningTone(warning))} tone={warningTone(warning)} />
-                <AppText variant="smallStrong" tone={warningTone(warning)}>
-                  {warning.text}
-                </AppText>
-              </Row>
-            ))}
-          </Stack>
-          {queued && <Badge label="Queued" tone="ochre" icon="cloud-upload" />}
-          {task.status !== 'planned' && <StatusBadge status={task.status} />}
-        </Row>
+    <Card edge={edge} onPress={onPress} style={styles.card}>
+      <Row gap={12}>
+        {tile}
+        <Stack gap={0} grow>
+          {name}
+          {work}
+        </Stack>
       </Row>
+      <Stack gap={4}>
+        <Row wrap spread>
+          {holders}
+          {badges}
+        </Row>
+        {cautions}
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  who: { flexGrow: 1, flexBasis: 160 },
+  card: { gap: space[8], paddingVertical: space[12] },
+  line: { paddingVertical: space[8] },
+  place: { flexBasis: '36%', minWidth: 180, paddingRight: space[16] },
+  who: { width: '32%' },
+  badges: { width: '13%', alignItems: 'flex-end' },
 });
