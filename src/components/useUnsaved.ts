@@ -1,4 +1,5 @@
 import { createContext, use, useEffect } from 'react';
+import { useAskBeforeUnload } from './useAskBeforeUnload';
 
 /** Counts one more unsaved form on the screen, until the function that it returns is called. */
 export const UnsavedContext = createContext<(() => () => void) | null>(null);
@@ -7,4 +8,5 @@ export const UnsavedContext = createContext<(() => () => void) | null>(null);
 export function useUnsaved(dirty: boolean | undefined): void {
   const count = use(UnsavedContext);
   useEffect(() => (dirty ? count?.() : undefined), [dirty, count]);
+  useAskBeforeUnload(dirty);
 }

@@ -190,6 +190,9 @@ test('a report is filled in from the running task, keeps its text when that task
 
   await page.getByRole('radio', { name: 'Breakdown' }).click();
   await field(page, 'What happened (optional)').fill('Cracked mirror');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
   await expectAccessible(page);
   await mine.supervisor.act(id, { action: 'assign', operatorId: mine.b.user.id });
   await expect(page.getByRole('tab', { name: 'My Tasks' })).toContainText('2');

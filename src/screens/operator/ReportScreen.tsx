@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { revalidateLogic } from '@tanstack/react-form';
+import { revalidateLogic, useStore } from '@tanstack/react-form';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import * as v from 'valibot';
@@ -20,6 +20,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
 import { useAppForm } from '../../components/useAppForm';
+import { useAskBeforeUnload } from '../../components/useAskBeforeUnload';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
@@ -35,6 +36,10 @@ const schema = v.object({
 });
 
 type Report = v.InferOutput<typeof delayCreate>;
+
+function isBegun({ category, note }: v.InferInput<typeof schema>): boolean {
+  return category !== null || note !== '';
+}
 
 export function ReportScreen(): ReactElement {
   const { id } = useUser();
@@ -69,11 +74,12 @@ export function ReportScreen(): ReactElement {
     },
   });
 
+  useAskBeforeUnload(useStore(form.store, ({ values }) => isBegun(values)));
+
   // A form left with nothing in it starts afresh, or it would still name the unit of hours ago.
   useFocusEffect(
     useCallback(() => {
-      const { category, note } = form.state.values;
-      if (!category && !note) form.reset();
+      if (!isBegun(form.state.values)) form.reset();
       // A tapped notification can leave the tab, and Android does not bring an open sheet back.
       return () => setBreakdown(undefined);
     }, [form]),
