@@ -7,7 +7,7 @@ import { useUser } from '../hooks/useUser';
 import { FirstLoadScreen } from '../screens/shared/FirstLoadScreen';
 import { SignInScreen } from '../screens/shared/SignInScreen';
 import { LinkedContainer } from './LinkedContainer';
-import { SIGNED_OUT_LINKS } from './links';
+import { ARRIVAL_LINKS, SIGNED_OUT_LINKS } from './links';
 import { RoleStack } from './RoleStack';
 
 const SignedOut = createNativeStackNavigator<{ SignIn: undefined }>();
@@ -18,9 +18,10 @@ export function RootNavigation(): ReactElement | null {
   const iconsSettled = useIconsSettled();
   if (session.state === 'signedIn') return iconsSettled ? <SignedIn /> : null;
 
-  // Sign-in has an address of its own, so the next person starts at their home, not where the last one left off.
+  const { last } = session;
+  const passedOn = last?.sinceLaunch && (last.reason === 'signedOut' || last.reason === 'left');
   return (
-    <LinkedContainer links={SIGNED_OUT_LINKS}>
+    <LinkedContainer links={passedOn ? SIGNED_OUT_LINKS : ARRIVAL_LINKS}>
       <SignedOut.Navigator>
         <SignedOut.Screen
           name="SignIn"

@@ -19,6 +19,8 @@ const TICK_MS = 10_000;
 export interface LastSession extends Omit<EndedSession, 'userId'> {
   /** That user's unsynced changes, which are kept for their next sign-in. */
   waiting: number;
+  /** They were signed in at some time since the app was opened. */
+  sinceLaunch: boolean;
 }
 
 export type Session =
@@ -37,6 +39,7 @@ export class Device {
   readonly permission = new Observable<PushPermission | null>(null);
   private stops: Stop[] = [];
   private stopped = false;
+  private hadUser = false;
 
   constructor(services: Services) {
     const time = new CorrectedClock(services.clock);
@@ -102,6 +105,7 @@ export class Device {
 
   private async open(session: OpenSession): Promise<void> {
     if (this.session.get().workspace) await this.shut(null);
+    this.hadUser = true;
     this.context.store.userId = session.user.id;
     const workspace = new Workspace(this.context, session, () => this.preferences.values.get().notifications);
     await Promise.all([workspace.start(), this.saveClock()]);
@@ -120,7 +124,8 @@ export class Device {
     if (ended) {
       const outbox = new Outbox(this.context, ended.userId);
       await outbox.load();
-      last = { reason: ended.reason, email: ended.email, waiting: outbox.unsynced.get().length };
+      const waiting = outbox.unsynced.get().length;
+      last = { reason: ended.reason, email: ended.email, waiting, sinceLaunch: this.hadUser };
     }
     this.session.set({ state: 'signedOut', last });
   }

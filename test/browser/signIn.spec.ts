@@ -82,7 +82,7 @@ test('someone invited by two mines chooses one, and after leaving it joins the o
   await expect(page).toHaveURL('/tasks');
 });
 
-test('signing out keeps a waiting change for its owner, and the next person starts at their own home', async ({
+test('signing out keeps a waiting change for its owner, and the next person starts at their own home or their link', async ({
   mine,
   open,
   server,
@@ -102,6 +102,15 @@ test('signing out keeps a waiting change for its owner, and the next person star
   await signInOnScreen(page, server, mine.supervisor.user.email!);
   await expect(page).toHaveURL('/board');
   await expect(button(page, /^Sync status: All synced/)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, /^Sign out/).click();
+  await button(dialog(page, 'Sign out?'), 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+  await page.goto(`/places/${mine.placeId}?shiftId=${mine.shiftId}`);
+  await signInOnScreen(page, server, mine.manager.user.email!);
+  await expect(page.getByRole('heading', { name: 'L4 Heading 12' })).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(mine.shiftId));
 });
 
 test('past twelve offline hours it asks to sign in again, counts what is waiting, and then sends it', async ({
