@@ -68,6 +68,7 @@ test('pasted lists lead step by step to Plan, and pasting twice adds nothing twi
   await expect(page.getByText('3 already there')).toBeVisible();
   await button(page, 'Done').click();
 
+  await button(page, 'Next: Mine').click();
   await button(page, 'Next: Crews').click();
   await button(page, 'Next: People').click();
   await paste(page, '"Mensah, Ama",Ama@Mine.example,Shift boss,Crew A');
@@ -78,7 +79,6 @@ test('pasted lists lead step by step to Plan, and pasting twice adds nothing twi
     Object.fromEntries(records.all('equipment').map(({ code, capacityT }) => [code, capacityT])),
   ).toEqual({ 'LD-01': 10, 'LH-07': 14.5, 'DJ-02': null, 'TR-01': 40 });
 
-  await button(page, 'Next: Mine').click();
   await button(page, 'Plan a shift').click();
   await expect(page.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();
 });

@@ -19,6 +19,7 @@ test('a new Manager goes from an empty mine to a published plan', async () => {
   await press('Save');
   await waitFor(() => expect(records.all('mine')).toMatchObject([{ timeZone: 'Africa/Accra' }]));
 
+  await press(/^People/, 'tab');
   await press('Plan a shift');
   await press('Add task');
   await press(/^Place:/);

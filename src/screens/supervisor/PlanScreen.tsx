@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { currentShift } from '../../../domain/board/scope';
+import { shiftToPlan } from '../../../domain/plan/shiftToPlan';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
@@ -13,15 +14,18 @@ import { ShiftPending } from './ShiftPending';
 export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactElement {
   const now = useNow();
   const currentId = useRecords((records) => currentShift(records, now)?.id);
+  const usualId = useRecords((records) => shiftToPlan(records, now)?.id);
   // With no shift chosen the screen follows the clock, but not from under an open sheet.
   const [open, setOpen] = useState<{ shiftId: string; sheet: PlanSheet }>();
-  const chosen = useShift(open?.shiftId ?? route.params?.shiftId ?? currentId);
+  const chosen = useShift(open?.shiftId ?? route.params?.shiftId ?? usualId);
   const { shift, from } = chosen;
-  const chooser = <ShiftChooser shift={shift} onChoose={(shiftId) => navigation.setParams({ shiftId })} />;
+  const choose = (shiftId = currentId): void =>
+    navigation.setParams({ shiftId: shiftId === usualId ? undefined : shiftId });
+  const chooser = <ShiftChooser shift={shift} onChoose={choose} />;
 
   if (!shift) {
     return (
-      <Screen width="wide" hero={<Hero title="Plan">{chooser}</Hero>}>
+      <Screen width="full" hero={<Hero title="Plan" action={chooser} />}>
         <ShiftPending chosen={chosen} />
       </Screen>
     );
