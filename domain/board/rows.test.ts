@@ -124,3 +124,18 @@ it('totals a shift against its plan and its time', () => {
     0, 0.25, 1,
   ]);
 });
+
+it('times a stage from its first start when a truck joins the loader', () => {
+  const mine = new TestMine();
+  const placeId = mine.place('Heading 10');
+  const [ama, ben] = [mine.person('Ama'), mine.person('Ben')];
+  const [loading, hauling] = [ama, ben].map((operatorId) => mine.task({ placeId, operatorId }));
+  mine.publish();
+  mine.act(ama, loading, '07:00', 'start');
+  mine.act(ben, hauling, '07:30', 'start');
+  const scope = scopeOf(mine.records, undefined, mine.now)!;
+  expect(placeRow(mine.records, placeId, { scope, filter: NO_FILTER, queued: new Set() })).toMatchObject({
+    stage: 'muck',
+    since: mine.at('07:00'),
+  });
+});

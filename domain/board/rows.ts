@@ -1,3 +1,4 @@
+import { stageHistory } from '../figures/stageHistory';
 import type { Task, WorkingPlace } from '../records';
 import type { Records } from '../RecordStore';
 import { later, type Instant } from '../time';
@@ -61,7 +62,12 @@ function lastStarted(tasks: readonly Task[]): Activity | undefined {
 export function placeStage(scope: BoardScope, place: WorkingPlace, tasks: readonly Task[]): PlaceStage {
   if (scope.when === 'past') return { stage: lastStarted(tasks) ?? 'idle', since: null, lastDone: null };
   const lastDone = place.cycleStage === 'idle' ? (place.lastWork?.activity ?? null) : null;
-  return { stage: place.cycleStage, since: place.stageSince, lastDone };
+  // A truck that joins a loader at work does not start the stage anew.
+  const spell = stageHistory(tasks, place.stageSince).find(
+    (each) =>
+      each.activity === place.cycleStage && each.tasks.some((task) => task.startedAt === place.stageSince),
+  );
+  return { stage: place.cycleStage, since: spell?.from ?? place.stageSince, lastDone };
 }
 
 /** Reads only the place's own records, so that a row costs the same in a mine of any size. */

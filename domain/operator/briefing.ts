@@ -5,7 +5,7 @@ import type { Records } from '../RecordStore';
 import { outageOf } from '../rules/assignment';
 import { logOf } from '../taskLog';
 import { placeName, taskTitle } from '../taskWords';
-import { isFinished, type CycleStage } from '../vocabulary';
+import { isFinished, type CycleStage, type PlaceType } from '../vocabulary';
 import { formatQuantity } from '../words';
 import { othersTotal, ownTotal, radioTotal, tallyStep, undoTotal, type TallyStep } from './tally';
 
@@ -23,6 +23,7 @@ export interface Briefing {
   place: string;
   /** "Level 4 · Heading". */
   whereabouts: string;
+  placeType: PlaceType;
   stage: CycleStage;
   unitCode: string | undefined;
   outage: Outage | null;
@@ -79,6 +80,7 @@ export function briefingOf(records: Records, task: Task, operatorId: string): Br
     title: taskTitle(records, task),
     place: placeName(records, task.placeId),
     whereabouts: place ? describePlace(place) : '',
+    placeType: place?.type ?? 'other',
     stage: place?.cycleStage ?? 'idle',
     unitCode: unit?.code,
     outage: outage

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { TestMine } from '../../test/support/TestMine';
+import { plus } from '../time';
 import { timeClockOf } from './timeClock';
 
 function atTheLampRoom() {
@@ -34,6 +35,13 @@ describe('the time clock', () => {
     const { clockIn, at } = atTheLampRoom();
     clockIn('06:00');
     expect([at('19:59').state, at('20:00').state]).toEqual(['in', 'not_in']);
+  });
+
+  it('counts by the minute on the clock, as Crew does', () => {
+    const { mine, clockIn, at } = atTheLampRoom();
+    const attendance = mine.get('attendance', clockIn('08:00'));
+    mine.records.put('attendance', { ...attendance, clockIn: plus(attendance.clockIn, 40_000) });
+    expect(at('18:00')).toMatchObject({ minutes: 600 });
   });
 
   it('adds up two spells in one shift, without the gap between them', () => {

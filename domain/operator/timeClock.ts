@@ -1,8 +1,9 @@
+import { clockedMinutes } from '../figures/durations';
 import type { Shift } from '../records';
 import type { Records } from '../RecordStore';
 import { realClockOut } from '../rules/attendance';
 import { clockInShift, shiftStateAt } from '../shifts';
-import { compareInstants, minutesBetween, type Instant } from '../time';
+import { compareInstants, type Instant } from '../time';
 
 export type TimeClock =
   | { state: 'not_in'; shift: Shift | undefined }
@@ -20,7 +21,7 @@ export function timeClockOf(records: Records, userId: string, now: Instant): Tim
   }
   const minutes = spells
     .filter((spell) => spell.shiftId === shift.id)
-    .reduce((sum, spell) => sum + minutesBetween(spell.clockIn, realClockOut(spell) ?? now), 0);
+    .reduce((sum, spell) => sum + clockedMinutes(spell.clockIn, realClockOut(spell) ?? now), 0);
   const out = realClockOut(latest);
   return { state: out ? 'out' : 'in', shift, attendanceId: latest.id, since: out ?? latest.clockIn, minutes };
 }

@@ -1,21 +1,9 @@
 import { countsAsAdvanceByDefault } from '../advance';
+import { stageAfter } from '../cycle';
 import type { Shift, Task, WorkingPlace } from '../records';
 import type { Records } from '../RecordStore';
 import type { Instant } from '../time';
-import {
-  ACTIVITIES,
-  isFinished,
-  isOutOfService,
-  type Activity,
-  type Measure,
-  type PlaceType,
-} from '../vocabulary';
-
-/** Nobody enters an open stope to scale or support it, and a drawpoint is only ever mucked. */
-const SHORTER_CYCLES: Partial<Record<PlaceType, readonly [Activity, ...Activity[]]>> = {
-  stope: ['drill', 'charge', 'blast', 'ventilate', 'muck'],
-  drawpoint: ['muck'],
-};
+import { isFinished, isOutOfService, type Activity, type Measure } from '../vocabulary';
 
 const USUAL_MEASURES: Record<Activity, Measure> = {
   drill: 'holes',
@@ -40,8 +28,7 @@ function lastBy(
 
 /** The stage that a place will be ready for in a shift, once the work planned there so far is done. */
 export function nextActivity(records: Records, place: WorkingPlace, shift: Shift, now: Instant): Activity {
-  const cycle = SHORTER_CYCLES[place.type] ?? ACTIVITIES;
-  const after = (activity: Activity): Activity => cycle[cycle.indexOf(activity) + 1] ?? cycle[0];
+  const after = (activity: Activity | null): Activity => stageAfter(activity, place.type);
   const ahead = records.where('task', 'placeId', place.id).filter((task) => {
     const its = records.get('shift', task.shiftId);
     const comesFirst = its && (its.id === shift.id || (its.startAt < shift.startAt && its.endAt > now));
@@ -49,7 +36,7 @@ export function nextActivity(records: Records, place: WorkingPlace, shift: Shift
   });
   const planned = lastBy(ahead, (task) => `${records.get('shift', task.shiftId)?.startAt}${task.createdAt}`);
   if (planned) return after(planned.activity);
-  if (!place.lastWork) return cycle[0];
+  if (!place.lastWork) return after(null);
   return place.lastWork.doneAt ? after(place.lastWork.activity) : place.lastWork.activity;
 }
 

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ACTIVITIES, type CycleStage } from '../../domain/vocabulary';
+import { stageAfter } from '../../domain/cycle';
+import { ACTIVITIES, type CycleStage, type PlaceType } from '../../domain/vocabulary';
 import { label } from '../../domain/words';
 import { themedStyles, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
@@ -9,14 +10,21 @@ import { stageIcon } from './icons';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
+interface CycleTrackProps {
+  stage: CycleStage;
+  placeType: PlaceType;
+  tone?: Tone;
+}
+
 /** The mine cycle as a row of discs: those behind, the stage that the place is in, and those to come. */
-export function CycleTrack({ stage, tone = 'brand' }: { stage: CycleStage; tone?: Tone }): ReactElement {
+export function CycleTrack({ stage, placeType, tone = 'brand' }: CycleTrackProps): ReactElement {
   const styles = useStyles();
   const { solid, onSolid, tint } = useTheme().tone[tone];
   const current = ACTIVITIES.findIndex((activity) => activity === stage);
-  const next = ACTIVITIES[current + 1] ?? ACTIVITIES[0];
   const position =
-    current < 0 ? 'no stage under way' : `step ${current + 1} of ${ACTIVITIES.length} · next ${label(next)}`;
+    stage === 'idle'
+      ? 'no stage under way'
+      : `step ${current + 1} of ${ACTIVITIES.length} · next ${label(stageAfter(stage, placeType))}`;
   return (
     <Stack accessible role="img" aria-label={`Mine cycle: ${label(stage)}, ${position}`} gap={4}>
       <Row gap={0}>

@@ -54,7 +54,7 @@ export const TaskCard = memo(function TaskCard({
   const open = !isFinished(task.status);
   const inHand = task.status === 'in_progress' || (leads && task.pausedBy === 'delay');
   const buttonsFirst = useWindowDimensions().height < ROOM_FOR_CYCLE && inHand;
-  const cycle = open && <Cycle stage={briefing.stage} />;
+  const cycle = open && <Cycle stage={briefing.stage} placeType={briefing.placeType} />;
   const warnings = open && (
     <>
       {outage && <Callout tone="brick" {...outage} />}

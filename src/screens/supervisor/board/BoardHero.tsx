@@ -67,7 +67,7 @@ export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): React
   const unitsDown = scope.when === 'past' ? null : totals.unitsDown;
   if (wide && unitsDown !== null) {
     stats.push({
-      label: 'Units down',
+      label: unitsDown === 1 ? 'Unit down' : 'Units down',
       value: formatNumber(unitsDown),
       tone: unitsDown > 0 ? 'brick' : undefined,
     });
@@ -98,9 +98,7 @@ export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): React
               onPress={() => onChooseShift(undefined)}
             />
           )}
-          <View style={wide ? styles.chooserBeside : styles.chooser}>
-            <ShiftChooser shift={shift} range={range} onChoose={onChooseShift} />
-          </View>
+          <ShiftChooser shift={shift} range={range} onChoose={onChooseShift} />
         </>
       }
     />
@@ -108,7 +106,5 @@ export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): React
 }
 
 const styles = StyleSheet.create({
-  totals: { flexGrow: 1, flexBasis: 400 },
-  chooser: { maxWidth: '100%' },
-  chooserBeside: { width: 320, maxWidth: '100%' },
+  totals: { flexGrow: 2, flexBasis: 400 },
 });

@@ -59,7 +59,7 @@ export function GiveWorkSheet({ shiftId, operatorId, onAddTask, onClose }: GiveW
         <>
           {refusal}
           <Row wrap>
-            <Button grow kind="outline" icon="add" label="Add a task" onPress={onAddTask} />
+            <Button grow kind="outline" icon="add" label="Add task" onPress={onAddTask} />
             <Button
               grow
               icon="checkmark"

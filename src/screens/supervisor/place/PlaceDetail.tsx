@@ -95,7 +95,7 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
       </Row>
 
       <Card style={styles.cycle}>
-        <CycleTrack stage={stage} />
+        <CycleTrack stage={stage} placeType={place.type} />
         {!!since && (
           <AppText variant="small" soft>
             For <Elapsed since={since} />
@@ -124,7 +124,7 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
             <Button
               kind="plain"
               icon="add"
-              label="Add a task"
+              label="Add task"
               onPress={() => open({ action: 'addTask', placeId })}
             />
           )

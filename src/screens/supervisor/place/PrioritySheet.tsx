@@ -47,7 +47,7 @@ export function PrioritySheet({ task, title, onClose }: OrderSheetProps): ReactE
         }
       >
         <form.AppField name="priority">
-          {(field) => <field.Chips label="Priority" hint="1 is the highest." options={PRIORITIES} />}
+          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITIES} />}
         </form.AppField>
         <form.AppField name="target">
           {(field) => <field.Number label="Target" suffix={task.unit} />}

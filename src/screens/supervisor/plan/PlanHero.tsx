@@ -19,7 +19,8 @@ export function PlanHero({ shiftId, state, totals, children }: PlanHeroProps): R
   return (
     <Hero
       title="Plan"
-      action={
+      action={children}
+      badge={
         <Row role="status" aria-live="polite">
           {queued ? (
             <Badge label="Publish queued" tone="ochre" icon="cloud-upload" />
@@ -33,13 +34,11 @@ export function PlanHero({ shiftId, state, totals, children }: PlanHeroProps): R
         { label: 'Tonnes', value: formatNumber(totals.tonnes, 0) },
         { label: 'Metres', value: formatNumber(totals.metres, 1) },
         {
-          label: 'Warnings',
+          label: totals.warnings === 1 ? 'Warning' : 'Warnings',
           value: formatNumber(totals.warnings),
           tone: totals.warnings > 0 ? 'ochre' : undefined,
         },
       ]}
-    >
-      <Row wrap>{children}</Row>
-    </Hero>
+    />
   );
 }
