@@ -13,8 +13,10 @@ export function carriedTo(records: Records, task: Task): Task | undefined {
   return records.where('task', 'carriedFromId', task.id).find(({ status }) => status !== 'cancelled');
 }
 
+/** Work with no target, such as ventilating, has no remainder to show but is still to be done. */
 export function canCarryOver(records: Records, task: Task): boolean {
-  return !isFinished(task.status) && !carriedTo(records, task);
+  const isLeft = remainingQty(task) > 0 || task.targetQty === 0;
+  return isLeft && !isFinished(task.status) && !carriedTo(records, task);
 }
 
 /** What a carried task shows of the work before it. */

@@ -110,6 +110,30 @@ describe('Needs attention', () => {
     expect(flags()).toMatchObject([{ kind: 'undelivered', detail: 'Muck at Heading 1 was cancelled' }]);
   });
 
+  it('does not call for the radio to repeat what an operator with no device has called in', () => {
+    const { mine, ben, flags, order } = shiftUnderWay();
+    const task = mine.clock('18:00').task({ operatorId: ben });
+    mine.publish();
+    mine.clock('18:05');
+    expect(flags('undelivered')).toMatchObject([{ waveOff: 'Told by radio' }]);
+    order('18:10', 'start', { operatorId: ben }, task);
+    expect(flags('undelivered')).toEqual([]);
+    order('19:00', 'complete', { operatorId: ben, qty: 80 }, task);
+    mine.clock('19:05');
+    expect(flags('undelivered')).toEqual([]);
+  });
+
+  it('lets an order be waved off as not at work only for someone never heard of in the shift', () => {
+    const { mine, ben, flags, order } = shiftUnderWay();
+    order('08:00', 'assign', { operatorId: null }, mine.task({ operatorId: ben }));
+    order('08:01', 'assign', { operatorId: null });
+    mine.clock('08:05');
+    expect(flags('undelivered')).toMatchObject([
+      { text: expect.stringContaining('Ben'), waveOff: 'Not at work' },
+      { text: expect.stringContaining('Ama'), waveOff: 'Told by radio' },
+    ]);
+  });
+
   it('offers to count a report on a cancelled task, in place of the total that it replaces', () => {
     const { mine, ama, task, flags, order } = shiftUnderWay();
     mine.act(ama, task, '07:30', 'progress', { qty: 40 });
@@ -118,7 +142,7 @@ describe('Needs attention', () => {
     mine.act(ama, task, '08:30', 'complete', { qty: 96 });
     expect(flags('uncounted_note')).toMatchObject([
       {
-        text: 'Ama reported 96 t on Muck at Heading 1 after it was cancelled',
+        text: 'Ama’s 96 t on Muck at Heading 1 arrived after it was cancelled',
         remedy: { action: 'correct' },
       },
     ]);
@@ -136,7 +160,7 @@ describe('Needs attention', () => {
     order('08:10', 'correct', { qty: 85, note: 'Survey' });
     mine.act(ama, task, '08:05', 'complete', { qty: 90 });
     expect(flags('uncounted_note')[0]?.text).toBe(
-      'Ama reported 90 t on Muck at Heading 1 after it was corrected',
+      'Ama’s 90 t on Muck at Heading 1 arrived after it was corrected',
     );
   });
 
@@ -147,6 +171,15 @@ describe('Needs attention', () => {
     expect(flags('uncounted_note', { role: 'manager' })).toMatchObject([{ remedy: { taskId: task } }]);
     mine.act(mine.manager, task, '21:00', 'correct', { qty: 90, note: 'Fast clock' });
     expect(flags()).toEqual([]);
+  });
+
+  it('leaves out a total sent after the close that only confirms what is counted', () => {
+    const { mine, ama, task, flags } = shiftUnderWay();
+    mine.act(ama, task, '17:00', 'progress', { qty: 70 });
+    mine.clock('20:30').act(ama, task, '20:30', 'progress', { qty: 70, totalOnly: true });
+    expect(flags()).toEqual([]);
+    mine.act(ama, task, '20:31', 'progress', { qty: 84, totalOnly: true });
+    expect(flags('uncounted_note')).toHaveLength(1);
   });
 
   it('flags two people on one task, but not an ordinary handover', () => {
@@ -186,6 +219,21 @@ describe('Needs attention', () => {
     expect(flags('carried_done')).toMatchObject([{ remedy: { action: 'cancel', taskId: carried } }]);
     order('20:40', 'cancel', {}, carried);
     expect(flags()).toEqual([]);
+  });
+
+  it('flags a carried task that asks for more than a late sync has left, until its target is changed', () => {
+    const { mine, ama, task, flags, order } = shiftUnderWay();
+    order('07:10', 'assign', { targetQty: 400 });
+    mine.clock('20:30');
+    const { payload } = carryOverRequest(mine.records, mine.get('task', task), mine.shift);
+    const carried = mine.create(mine.supervisor, 'task', payload);
+    expect(flags('carried_too_much')).toEqual([]);
+    mine.act(ama, task, '17:40', 'progress', { qty: 102 });
+    expect(flags('carried_too_much')).toMatchObject([
+      { text: 'Muck at Heading 1 has only 298 t left', remedy: { action: 'edit', taskId: carried } },
+    ]);
+    order('20:40', 'assign', { targetQty: 300 }, carried);
+    expect(flags('carried_too_much')).toEqual([]);
   });
 
   it('flags someone with tasks who has not come, but not someone at work who forgot to clock in', () => {

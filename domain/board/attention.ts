@@ -2,17 +2,11 @@ import type { Task } from '../records';
 import type { Records } from '../RecordStore';
 import { compareInstants, type Instant } from '../time';
 import { isFinished } from '../vocabulary';
+import { carriedButDone, carriedTooMuch } from './carryFlags';
 import { FLAG_KINDS, type Flag, type FlagKind, type Watch } from './flag';
 import { absentOperators, idleOperators, undeliveredOrders } from './peopleFlags';
 import { boardTasks, isClosed, type BoardScope } from './scope';
-import {
-  carriedButDone,
-  longPauses,
-  tasksWithNoOperator,
-  twoPeople,
-  uncountedReports,
-  unpublishedPlan,
-} from './taskFlags';
+import { longPauses, tasksWithNoOperator, twoPeople, uncountedReports, unpublishedPlan } from './taskFlags';
 import { openReports, unitsDown, unitsRestarted } from './unitFlags';
 
 const WATCHERS: Record<FlagKind, (watch: Watch) => Flag[]> = {
@@ -22,9 +16,10 @@ const WATCHERS: Record<FlagKind, (watch: Watch) => Flag[]> = {
   unit_restarted: unitsRestarted,
   two_people: twoPeople,
   long_pause: longPauses,
+  carried_done: carriedButDone,
+  carried_too_much: carriedTooMuch,
   no_operator: tasksWithNoOperator,
   absent_operator: absentOperators,
-  carried_done: carriedButDone,
   uncounted_note: uncountedReports,
   open_report: openReports,
   idle_operator: idleOperators,

@@ -13,9 +13,10 @@ export const FLAG_KINDS = [
   'unit_restarted',
   'two_people',
   'long_pause',
+  'carried_done',
+  'carried_too_much',
   'no_operator',
   'absent_operator',
-  'carried_done',
   'uncounted_note',
   'open_report',
   'idle_operator',
@@ -27,7 +28,7 @@ export type Holder = 'operatorId' | 'equipmentId';
 
 export type Remedy =
   | { action: 'reassign'; holder: Holder; taskIds: string[] }
-  | { action: 'radio' | 'correct' | 'cancel'; taskId: string }
+  | { action: 'radio' | 'edit' | 'correct' | 'cancel'; taskId: string }
   | { action: 'giveWork'; operatorId: string }
   | { action: 'checkUnit'; eventId: string }
   | { action: 'endReport'; delayId: string }

@@ -1,4 +1,4 @@
-import { canCarryOver, remainingQty } from '../carryOver';
+import { canCarryOver } from '../carryOver';
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { compareInstants, type Instant } from '../time';
@@ -28,11 +28,7 @@ export function workToGive(records: Records, shiftId: string): Task[] {
 
 export function hasWorkToCarry(records: Records, task: Task, now: Instant): boolean {
   const shift = records.get('shift', task.shiftId);
-  return (
-    Boolean(shift?.publishedAt && shift.startAt <= now) &&
-    canCarryOver(records, task) &&
-    remainingQty(task) > 0
-  );
+  return Boolean(shift?.publishedAt && shift.startAt <= now) && canCarryOver(records, task);
 }
 
 /** The shifts that a task can be carried into, soonest first. */

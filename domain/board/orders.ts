@@ -19,9 +19,26 @@ export interface Order {
   state: OrderState;
   /** When it reached that state. */
   since: Instant;
+  /** It takes the task from someone who shows no sign of being at work. */
+  toAbsentee: boolean;
 }
 
-function orderOf(records: Records, notice: Notice, queued: Queued): Order {
+/** No clock-in, no work, and no order of the shift has reached their device. */
+export function isUnheardOf(records: Records, userId: string, shiftId: string): boolean {
+  const inShift = (record: { shiftId: string }): boolean => record.shiftId === shiftId;
+  return !(
+    records.where('notice', 'userId', userId).some((notice) => inShift(notice) && notice.deliveredAt) ||
+    records.where('attendance', 'userId', userId).some(inShift) ||
+    records.where('task', 'workedBy', userId).some(inShift)
+  );
+}
+
+/** It only tells an operator's device what they themselves called in by radio. */
+export function echoesRadioCall(records: Records, { kind, orderId, userId }: Notice): boolean {
+  return kind === 'completed' && records.get('taskEntry', orderId)?.operatorId === userId;
+}
+
+function orderOf(records: Records, task: Task, notice: Notice, queued: Queued): Order {
   const { id, kind, userId, createdAt, deliveredAt, acknowledgedAt } = notice;
   const sent = queued.has(notice.orderId) ? 'queued' : 'not_delivered';
   return {
@@ -31,6 +48,7 @@ function orderOf(records: Records, notice: Notice, queued: Queued): Order {
     to: personName(records, userId),
     state: acknowledgedAt ? 'acknowledged' : deliveredAt ? 'delivered' : sent,
     since: acknowledgedAt ?? deliveredAt ?? createdAt,
+    toAbsentee: userId !== task.operatorId && isUnheardOf(records, userId, task.shiftId),
   };
 }
 
@@ -48,9 +66,10 @@ export function ordersOn(records: Records, task: Task, queued: Queued): Order[] 
   const arrival = (notice: Notice): number => records.get('taskEntry', notice.orderId)?.taskVersion ?? 0;
   const notices = records
     .where('notice', 'taskId', task.id)
+    .filter((notice) => !echoesRadioCall(records, notice))
     .sort((a, b) => arrival(a) - arrival(b) || compareInstants(a.createdAt, b.createdAt));
   const latest = new Map((plan ? [plan, ...notices] : notices).map((notice) => [notice.userId, notice]));
-  return Array.from(latest.values(), (notice) => orderOf(records, notice, queued)).sort(
+  return Array.from(latest.values(), (notice) => orderOf(records, task, notice, queued)).sort(
     (a, b) =>
       ORDER_STATES.indexOf(a.state) - ORDER_STATES.indexOf(b.state) ||
       Number(b.userId === task.operatorId) - Number(a.userId === task.operatorId),

@@ -6,16 +6,21 @@ import { compareInstants, earliest, later, MINUTE, plus, type Instant } from '..
 import { counted } from '../words';
 import { flag, type Flag, type Watch } from './flag';
 import { groupBy } from './groupBy';
+import { echoesRadioCall, isUnheardOf } from './orders';
 
 /** A device in range answers well within this, so an order that is merely on its way raises no line. */
 const DELIVERY_GRACE = 15_000;
 const ARRIVAL_GRACE = 30 * MINUTE;
 
-export function undeliveredOrders({ records, scope, queued, now }: Watch): Flag[] {
+export function undeliveredOrders({ records, scope, queued, now, remaining }: Watch): Flag[] {
+  const workLeft = groupBy(remaining, (task) => task.operatorId);
   const overdue = plus(now, -DELIVERY_GRACE);
-  function matters({ kind, taskId }: Notice, shift: Shift): boolean {
+  function matters({ kind, taskId, userId }: Notice, shift: Shift): boolean {
     const onScreen = shift.id === scope.shiftId;
-    if (onScreen && shift.endAt > now) return kind !== 'published' || shift.startAt <= now;
+    if (onScreen && shift.endAt > now) {
+      const yetToStart = workLeft.get(userId)?.some(({ startedAt }) => !startedAt) ?? false;
+      return kind !== 'published' || (shift.startAt <= now && yetToStart);
+    }
     // Whichever shift a started task is in, its operator goes on with it until they hear otherwise.
     return (onScreen || scope.when === 'current') && Boolean(records.get('task', taskId)?.startedAt);
   }
@@ -23,7 +28,9 @@ export function undeliveredOrders({ records, scope, queued, now }: Watch): Flag[
     .flatMap((shift) =>
       records
         .where('notice', 'shiftId', shift.id)
-        .filter((notice) => !notice.deliveredAt && notice.createdAt <= overdue)
+        .filter(
+          (notice) => !notice.deliveredAt && notice.createdAt <= overdue && !echoesRadioCall(records, notice),
+        )
         .filter((notice) => matters(notice, shift) && records.get('user', notice.userId)?.active),
     )
     .sort((a, b) => compareInstants(b.createdAt, a.createdAt) || (a.id < b.id ? -1 : 1));
@@ -34,12 +41,13 @@ export function undeliveredOrders({ records, scope, queued, now }: Watch): Flag[
       const [latest] = notices;
       const one = latest.kind === 'published' ? 'Plan' : 'Change';
       const state = queued.has(latest.orderId) ? 'still queued on this device' : 'not delivered';
+      const away = !workLeft.has(userId) && isUnheardOf(records, userId, latest.shiftId);
       return flag('undelivered', latest.id, {
         text: `${notices.length > 1 ? `${notices.length} orders` : one} for ${personName(records, userId)} ${state}: use the radio`,
         detail: latest.text,
         since: earliest(notices.map(({ createdAt }) => createdAt)),
         placeId: records.get('task', latest.taskId)?.placeId ?? null,
-        waveOff: 'Told by radio',
+        waveOff: away ? 'Not at work' : 'Told by radio',
       });
     },
   );

@@ -1,3 +1,4 @@
+import { carriedTo } from '../carryOver';
 import type { Task, TaskEntry } from '../records';
 import { editsOf, logOf } from '../taskLog';
 import { personName, taskTitle } from '../taskWords';
@@ -5,7 +6,7 @@ import { later, MINUTE, plus } from '../time';
 import { isOutOfService, type DelayCategory } from '../vocabulary';
 import { counted, formatQuantity, label } from '../words';
 import { flag, type Flag, type Watch } from './flag';
-import { uncountedNotes, workAfterHandover } from './notes';
+import { totalWithNotes, uncountedNotes, workAfterHandover } from './notes';
 import { isClosed, isOnBoard, mayCorrect } from './scope';
 import { openPause } from './taskLine';
 
@@ -28,7 +29,7 @@ export function longPauses({ records, now, remaining }: Watch): Flag[] {
   return remaining.flatMap((task) => {
     const pause = openPause(records, task);
     const unit = pause && records.get('equipment', task.equipmentId);
-    if (!pause || (unit && isOutOfService(unit.status))) return [];
+    if (!pause || carriedTo(records, task) || (unit && isOutOfService(unit.status))) return [];
     // Sending another unit answers the pause, and the operator gets as long again to resume.
     const answered = editsOf(records, task.id)
       .filter(({ changes }) => changes?.equipmentId)
@@ -63,19 +64,6 @@ export function tasksWithNoOperator({ records, remaining }: Watch): Flag[] {
   });
 }
 
-export function carriedButDone({ records, remaining }: Watch): Flag[] {
-  return remaining
-    .filter((task) => task.carried?.done)
-    .map((task) =>
-      flag('carried_done', task.id, {
-        text: `${taskTitle(records, task)} was carried over, but the original was completed`,
-        placeId: task.placeId,
-        remedy: { label: 'Cancel task', action: 'cancel', taskId: task.id },
-        waveOff: 'Keep',
-      }),
-    );
-}
-
 export function twoPeople({ records, scope, role, now }: Watch): Flag[] {
   return records.where('task', 'heldBy', 'several').flatMap((task) => {
     if (!task.operatorId) return [];
@@ -104,9 +92,9 @@ function whyUncounted({ records, now }: Watch, task: Task): string {
 function noteFlag(watch: Watch, task: Task, note: TaskEntry): Flag {
   const { records, role, now } = watch;
   const correctable = mayCorrect(records, task, role, now);
-  const what = note.qty === null ? 'work' : formatQuantity(note.qty, task.unit);
+  const what = note.qty === null ? 'report' : formatQuantity(note.qty, task.unit);
   return flag('uncounted_note', note.id, {
-    text: `${personName(records, note.operatorId)} reported ${what} on ${taskTitle(records, task)} ${whyUncounted(watch, task)}`,
+    text: `${personName(records, note.operatorId)}’s ${what} on ${taskTitle(records, task)} arrived ${whyUncounted(watch, task)}`,
     detail: correctable ? note.note : 'A Manager can count it',
     since: note.at,
     placeId: task.placeId,
@@ -123,7 +111,10 @@ export function uncountedReports(watch: Watch): Flag[] {
   return Array.from(taskIds).flatMap((taskId) => {
     const task = records.get('task', taskId);
     if (!task || !(scope.when === 'current' || task.shiftId === scope.shiftId)) return [];
-    const notes = uncountedNotes(logOf(records, taskId));
+    const log = logOf(records, taskId);
+    const notes = uncountedNotes(log);
+    const onlyConfirms = notes.every(({ totalOnly, note }) => totalOnly && !note);
+    if (onlyConfirms && totalWithNotes(task, log) === (task.actualQty ?? 0)) return [];
     const note = notes.filter(({ qty }) => qty !== null).pop() ?? notes.pop();
     return note ? noteFlag(watch, task, note) : [];
   });

@@ -16,6 +16,12 @@ describe('unfinished work', () => {
     expect([day, tomorrow, later].map(before)).toEqual([undefined, day.id, day.id]);
   });
 
+  it('includes work that has no target', () => {
+    const mine = new TestMine();
+    const id = mine.task({ activity: 'ventilate', unit: 'm', targetQty: 0 });
+    expect(unfinishedWork(mine.records, mine.shift.id)).toMatchObject([{ id }]);
+  });
+
   it('is offered once, and only where something is left to do', () => {
     const mine = new TestMine();
     const { id: day } = mine.shift;

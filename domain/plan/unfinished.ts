@@ -1,4 +1,4 @@
-import { canCarryOver, remainingQty } from '../carryOver';
+import { canCarryOver } from '../carryOver';
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import type { Instant } from '../time';
@@ -17,6 +17,6 @@ export function lastWorkedShift(shifts: readonly Shift[], before: Shift, now: In
 export function unfinishedWork(records: Records, shiftId: string): Task[] {
   return records
     .where('task', 'shiftId', shiftId)
-    .filter((task) => canCarryOver(records, task) && remainingQty(task) > 0 && !task.carried?.done)
+    .filter((task) => canCarryOver(records, task) && !task.carried?.done)
     .filter((task) => !records.get('place', task.placeId)?.archived);
 }

@@ -29,6 +29,8 @@ interface QuantitySheetProps {
   /** Opens the keypad although the field is filled in. */
   retyping?: boolean;
   noteLabel?: string;
+  /** What the note opens with. */
+  note?: string;
   noteSchema?: v.GenericSchema<string, string>;
   saveLabel: string;
   /** Resolves to why it was not saved, if it was not. Otherwise the sheet closes. */
@@ -47,6 +49,7 @@ export function QuantitySheet({
   hint,
   retyping,
   noteLabel = 'Notes (optional)',
+  note = '',
   noteSchema = noteField,
   saveLabel,
   onSave,
@@ -54,7 +57,7 @@ export function QuantitySheet({
   ...sheet
 }: QuantitySheetProps): ReactElement {
   // Fixed on opening, so that a change arriving from the server never rewrites the field.
-  const [defaultValues] = useState({ qty: qty === null ? '' : asTyped(qty), note: '' });
+  const [defaultValues] = useState({ qty: qty === null ? '' : asTyped(qty), note });
   const [doubted, setDoubted] = useState<TypedTotal>();
   const [refusal, setRefusal] = useState<string>();
   const schema = v.object({ qty: typedQuantity('Quantity'), note: noteSchema });

@@ -136,7 +136,7 @@ test('a report on a cancelled task is kept as a note, which the supervisor count
   await signal(abena, 'on');
   await expect(abena.getByText(CANCELLED_MESSAGE)).toBeVisible();
 
-  const note = flag(board, 'Abena reported 96 t on Muck at L4 Heading 12 after it was cancelled');
+  const note = flag(board, 'Abena’s 96 t on Muck at L4 Heading 12 arrived after it was cancelled');
   await button(note, 'Count it').click();
   await expect(field(board, 'Quantity')).toHaveValue('96');
   await button(board, 'Save correction').click();

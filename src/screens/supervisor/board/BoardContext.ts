@@ -10,7 +10,7 @@ import type { Instant } from '../../../../domain/time';
 /** Something that a supervisor does in a sheet. */
 export type Command =
   | Exclude<Remedy, { action: 'plan' }>
-  | { action: 'edit' | 'carryOver'; taskId: string }
+  | { action: 'carryOver'; taskId: string }
   | { action: 'addTask'; placeId?: string; operatorId?: string };
 
 export interface Board {

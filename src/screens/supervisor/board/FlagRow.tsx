@@ -9,7 +9,7 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import type { Navigation } from '../../../navigation/routes';
-import { space, useTheme, type Tone } from '../../../theme/theme';
+import { space, useTextScale, useTheme, type Tone } from '../../../theme/theme';
 import { useBoard } from './BoardContext';
 import { Elapsed } from './timeWords';
 
@@ -31,10 +31,13 @@ const LOOKS: Record<FlagKind, { icon: IconName; tone: Tone }> = {
   no_operator: { icon: 'person-add', tone: 'ochre' },
   absent_operator: { icon: 'person-remove', tone: 'ochre' },
   carried_done: { icon: 'copy', tone: 'ochre' },
+  carried_too_much: { icon: 'copy', tone: 'ochre' },
   uncounted_note: { icon: 'document-text', tone: 'ochre' },
   open_report: { icon: 'megaphone', tone: 'ochre' },
   idle_operator: { icon: 'person', tone: 'teal' },
 };
+
+const LONG_WORDS = 64;
 
 export const FlagRow = memo(function FlagRow({
   flag,
@@ -49,8 +52,9 @@ export const FlagRow = memo(function FlagRow({
   const urgent = tone === 'brick';
   const { tint } = useTheme().tone[tone];
 
-  // The wider the buttons, the sooner they go under the words.
-  const wordsStyle = [styles.words, { flexBasis: remedy && waveOff ? 260 : 150 }];
+  // The wider the buttons or the longer the words, the sooner the buttons go under them.
+  const crowded = (remedy && waveOff) || text.length + (detail?.length ?? 0) > LONG_WORDS;
+  const wordsStyle = [styles.words, { flexBasis: (crowded ? 260 : 150) * useTextScale() }];
   const words = (
     <Row align="flex-start">
       <Icon name={icon} size={22} tone={tone} />
@@ -106,6 +110,6 @@ export const FlagRow = memo(function FlagRow({
 });
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', paddingHorizontal: space[12], paddingVertical: space[8] },
-  words: { flexGrow: 1, justifyContent: 'center' },
+  row: { justifyContent: 'flex-end', padding: space[12] },
+  words: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
 });

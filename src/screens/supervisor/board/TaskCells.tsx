@@ -67,7 +67,9 @@ export function PauseWords({ line: { pause } }: LineProps): ReactElement | null 
 
 /** Whether the operator can be reached, and has been. */
 function Contact({ line }: LineProps): ReactElement | null {
-  const order = line.orders.find((each) => !hasArrived(each) || each.userId === line.operatorId);
+  const order = line.orders.find(
+    (each) => each.userId === line.operatorId || !(hasArrived(each) || each.toAbsentee),
+  );
   if (line.closed) return null;
   const open = !isFinished(line.status);
   const worthSaying = order && (!hasArrived(order) || (open && order.kind !== 'published'));

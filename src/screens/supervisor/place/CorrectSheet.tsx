@@ -22,6 +22,7 @@ export function CorrectSheet({ task, title, from, onClose }: OrderSheetProps): R
       qty={noted ?? task.actualQty}
       hint={`Counted so far: ${said(task.actualQty ?? 0)}.${noted === null ? '' : ` With the note: ${said(noted)}.`}`}
       noteLabel="Reason"
+      note={noted === null ? '' : 'The operator’s report arrived late'}
       noteSchema={correctionReason}
       saveLabel="Save correction"
       onSave={(total) =>
