@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../theme/theme';
+import { radius, signalOf, space, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -13,12 +13,14 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, solid }: BadgeProps): ReactElement {
-  const colors = useTheme().tone[tone];
-  const color = solid ? colors.onSolid : colors.solid;
+  const theme = useTheme();
+  const colors = theme.tone[tone];
+  const signal = signalOf(theme, tone);
+  const color = solid ? signal.onSolid : colors.solid;
   // The outer row keeps the badge at its own width inside a column.
   return (
     <Row>
-      <Row gap={4} style={[styles.badge, { backgroundColor: solid ? colors.solid : colors.tint }]}>
+      <Row gap={4} style={[styles.badge, { backgroundColor: solid ? signal.solid : colors.tint }]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <AppText variant="smallStrong" style={{ color }}>
           {label}

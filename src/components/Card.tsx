@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { radius, signalOf, space, themedStyles, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
@@ -37,7 +37,7 @@ export function Card({
   const frame = [styles.card, edge && styles.edged, selected && styles.selected, grow && styles.grow, style];
   const content = (
     <>
-      {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
+      {edge && <View style={[styles.edge, { backgroundColor: signalOf(theme, edge).solid }]} />}
       {!!title && (
         <Row wrap spread>
           <AppText variant="heading">{title}</AppText>

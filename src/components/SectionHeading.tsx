@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../domain/words';
-import { lettering, space, useTheme, type Tone } from '../theme/theme';
+import { lettering, radius, space, useTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
@@ -13,7 +13,8 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, count, tone, action }: SectionHeadingProps): ReactElement {
-  const backgroundColor = useTheme().tone[tone ?? 'brand'].solid;
+  const theme = useTheme();
+  const backgroundColor = theme.tone[tone ?? 'brand'].solid;
   return (
     <Row wrap spread style={styles.heading}>
       <Row>
@@ -22,7 +23,7 @@ export function SectionHeading({ title, count, tone, action }: SectionHeadingPro
           {title}
         </AppText>
         {count !== undefined && (
-          <AppText variant="smallStrong" soft style={styles.count}>
+          <AppText variant="smallStrong" style={[styles.count, { backgroundColor: theme.color.rule }]}>
             {formatNumber(count)}
           </AppText>
         )}
@@ -36,5 +37,5 @@ const styles = StyleSheet.create({
   heading: { paddingTop: space[8], paddingLeft: space[4] },
   dot: { width: 8, height: 8, borderRadius: 4 },
   title: { fontSize: lettering.small.fontSize, lineHeight: lettering.small.lineHeight },
-  count: { flexShrink: 0 },
+  count: { flexShrink: 0, overflow: 'hidden', paddingHorizontal: space[8], borderRadius: radius.control },
 });

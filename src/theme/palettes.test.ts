@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DRIVE_GRADIENT, PALETTES } from './palettes';
+import { DRIVE_GRADIENT, PALETTES, signalOf } from './palettes';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -23,6 +23,11 @@ function pairsBelow(least, marks, grounds) {
 test('the contrast formula gives the published ratios', () => {
   expect(contrast('#000000', '#ffffff')).toBeCloseTo(21);
   expect(contrast('#767676', '#ffffff')).toBeCloseTo(4.54, 2);
+});
+
+test('the word on an amber badge reads at 4.5', () => {
+  const { solid, onSolid } = signalOf(PALETTES.light.page, 'ochre');
+  expect(pairsBelow(4.5, [onSolid], [solid])).toEqual([]);
 });
 
 describe.each([

@@ -117,6 +117,13 @@ export const PALETTES = {
   dark: { page: dark, band: darkBand },
 };
 
+const AMBER = { solid: '#e09a10', onSolid: light.color.ink };
+
+/** A tone as a block of colour. Ochre that is dark enough for text on white would read as brown from afar. */
+export function signalOf(theme: Theme, tone: Tone): Omit<ToneColors, 'tint'> {
+  return tone === 'ochre' && !theme.dark ? AMBER : theme.tone[tone];
+}
+
 /** Behind the sign-in form: lamplight fading down a drive. */
 export const DRIVE_GRADIENT = ['#24170d', '#1a1009', '#0e0905'] as const;
 export const DRIVE_GLOW = 'rgba(200, 108, 32, 0.075)';

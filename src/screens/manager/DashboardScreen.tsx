@@ -32,7 +32,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
 
   return (
     <Screen width="full" hero={hero} onRefresh={refetch}>
-      {!data && !error && <LoadingState label="Adding up the shifts" />}
+      {!data && !error && <LoadingState label="Adding up the shifts…" />}
       {!data && !!error && (
         <ErrorState
           title={noSignal ? 'No signal' : 'The figures could not be loaded'}

@@ -68,7 +68,7 @@ export function ProfileScreen(): ReactElement {
           {(field) => (
             <TextField
               label="Display name"
-              hint="The name that others see on plans and on the board."
+              hint="The name that others see on plans and on the board"
               autoComplete="name"
               autoCapitalize="words"
               enterKeyHint="done"

@@ -10,6 +10,6 @@ export function ShiftPending({
   chosen: ShiftRead;
 }): ReactElement | null {
   if (shift) return null;
-  if (!error) return <LoadingState label="Loading the shift" />;
+  if (!error) return <LoadingState label="Loading the shift…" />;
   return <ErrorState title="That shift cannot be shown" message={error} onRetry={refetch} />;
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { radius, useTheme, type Tone } from '../../../theme/theme';
+import { radius, space, useTheme, type Tone } from '../../../theme/theme';
 
 /** A piece of the bar, from where the one before it ends to this percentage of the width. */
 interface Bar {
@@ -22,7 +22,7 @@ interface BarRowProps {
   bars: Bar[];
 }
 
-const THICKNESS = 8;
+const THICKNESS = 6;
 
 export function BarRow({ icon, title, detail, value, tone, bars }: BarRowProps): ReactElement {
   const theme = useTheme();
@@ -64,6 +64,6 @@ export function BarRow({ icon, title, detail, value, tone, bars }: BarRowProps):
 
 const styles = StyleSheet.create({
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
-  title: { minWidth: 170 },
+  title: { minWidth: '40%', paddingRight: space[8] },
   bar: { overflow: 'hidden', borderRadius: radius.control },
 });

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { SectionHeading } from '../../../components/SectionHeading';
 import { Stack } from '../../../components/Stack';
 
 interface BreakdownProps {
@@ -16,14 +14,20 @@ interface BreakdownProps {
 
 export function Breakdown({ title, summary, whenEmpty, children }: BreakdownProps): ReactElement {
   return (
-    <Stack style={styles.section}>
-      <SectionHeading title={title} />
-      <Card grow label={title}>
-        <AppText soft>{children.length > 0 ? summary : whenEmpty}</AppText>
-        {children.length > 0 && <Stack role="list">{children}</Stack>}
-      </Card>
-    </Stack>
+    <Card grow label={title}>
+      <Stack gap={0}>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="small" soft>
+          {children.length > 0 ? summary : whenEmpty}
+        </AppText>
+      </Stack>
+      {children.length > 0 && (
+        <Stack role="list" gap={8}>
+          {children}
+        </Stack>
+      )}
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({ section: { flexGrow: 1 } });

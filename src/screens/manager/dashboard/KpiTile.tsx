@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { useWide } from '../../../theme/theme';
+import { space, useWide } from '../../../theme/theme';
 import type { Kpi } from './kpis';
 
 interface KpiTileProps {
@@ -18,7 +18,7 @@ interface KpiTileProps {
 export function KpiTile({ kpi, reply, onPress }: KpiTileProps): ReactElement {
   const aside = kpi.aside?.(reply);
   return (
-    <Card grow onPress={onPress}>
+    <Card grow onPress={onPress} style={styles.tile}>
       <Row>
         <Icon name={kpi.icon} tone={kpi.tone} />
         <Stack grow>
@@ -39,4 +39,4 @@ export function KpiTile({ kpi, reply, onPress }: KpiTileProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ figure: { rowGap: 0 } });
+const styles = StyleSheet.create({ tile: { gap: space[4] }, figure: { rowGap: 0 } });

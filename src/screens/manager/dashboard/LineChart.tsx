@@ -8,7 +8,7 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { lettering, useTextScale, useTheme } from '../../../theme/theme';
 import type { Kpi } from './kpis';
-import { axisTop, bandPath, dotsPath, linePath, runsOf, type Scale } from './plot';
+import { areaPath, axisTop, bandPath, dotsPath, linePath, runsOf, type Scale } from './plot';
 import { shortDate } from './ranges';
 
 interface LineChartProps {
@@ -51,7 +51,7 @@ function draw(kpi: Kpi, shifts: readonly ShiftKpis[], ended: number, width: numb
     1,
   );
   const paths = {
-    band: binSize > 1 ? bandPath(runs, scale) : '',
+    band: binSize > 1 ? bandPath(runs, scale) : areaPath(runs, scale),
     plan: linePath(runsOf(planned, binSize), scale),
     line: linePath(runs, scale),
     soFar: linePath(tail, scale),
@@ -112,7 +112,7 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
                   />
                 ))}
                 <Line x1={x(marked)} x2={x(marked)} y1={margin} y2={y(0)} stroke={color.outline} />
-                <Path d={paths.band} fill={ink} fillOpacity={0.2} />
+                <Path d={paths.band} fill={ink} fillOpacity={binSize > 1 ? 0.2 : 0.1} />
                 <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                   <Path d={paths.plan} stroke={color.inkSoft} strokeWidth={1.5} strokeDasharray="3 4" />
                   <Path d={paths.line} stroke={ink} strokeWidth={2} />
@@ -144,10 +144,9 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
           </Row>
         </Stack>
       </Row>
-      {(binSize > 1 || !!kpi.planField) && (
+      {binSize > 1 && (
         <AppText variant="small" soft>
-          {!!kpi.planField && 'Dashed: planned. '}
-          {binSize > 1 && `Median of each ${binSize} shifts; shaded from lowest to highest.`}
+          {`Median of each ${binSize} shifts; shaded from lowest to highest.`}
         </AppText>
       )}
     </Stack>

@@ -62,9 +62,16 @@ export const ShiftCharts = memo(function ShiftCharts({
                   {kpi.format(marked)}
                 </AppText>
               </Row>
-              <AppText variant="small" soft>
-                {dotted(name, index >= ended && 'so far')}
-              </AppText>
+              <Row wrap spread>
+                <AppText variant="small" soft>
+                  {dotted(name, index >= ended && 'so far')}
+                </AppText>
+                {!!kpi.planField && (
+                  <AppText variant="small" soft>
+                    Dashed: planned
+                  </AppText>
+                )}
+              </Row>
             </Stack>
             <LineChart
               kpi={kpi}

@@ -69,3 +69,11 @@ export function bandPath(runs: readonly Bin[][], scale: Scale): string {
   ];
   return runs.map((run) => `M${outline(run).join('L')}Z`).join('');
 }
+
+/** The ground under a line. */
+export function areaPath(runs: readonly Bin[][], scale: Scale): string {
+  return bandPath(
+    runs.map((run) => run.map((bin) => ({ ...bin, low: 0 }))),
+    scale,
+  );
+}

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { levelName } from '../../../../domain/descriptions';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { space } from '../../../theme/theme';
+import { radius, space, themedStyles } from '../../../theme/theme';
 import { columns } from './columns';
 
 const TASK_COLUMNS = ['task', 'status', 'operator', 'unit', 'progress'] as const;
@@ -19,10 +19,11 @@ export const LevelHeading = memo(function LevelHeading({
   count: number;
   grid: boolean;
 }): ReactElement {
+  const styles = useStyles();
   const heading = <SectionHeading title={levelName(level) || 'No level'} count={count} />;
   if (!grid) return <View style={styles.plain}>{heading}</View>;
   return (
-    <Row align="flex-end" style={styles.grid}>
+    <Row style={styles.grid}>
       <View style={columns.place}>
         <View style={styles.outdent}>{heading}</View>
       </View>
@@ -40,8 +41,18 @@ export const LevelHeading = memo(function LevelHeading({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   plain: { paddingBottom: space[8] },
-  grid: { paddingLeft: space[20], paddingRight: space[12], paddingVertical: space[4] },
-  outdent: { marginLeft: -space[20] },
-});
+  grid: {
+    marginTop: space[8],
+    paddingLeft: space[20],
+    paddingRight: space[12],
+    paddingVertical: space[4],
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.well,
+  },
+  outdent: { marginLeft: -space[12], marginTop: -space[8] },
+}));

@@ -14,7 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { statusLook } from '../../../components/statusLooks';
 import { Tappable } from '../../../components/Tappable';
 import { useRecords } from '../../../hooks/useRecords';
-import { space, themedStyles, useTheme, type Tone } from '../../../theme/theme';
+import { signalOf, space, themedStyles, useTheme, type Tone } from '../../../theme/theme';
 import { useBoard } from './BoardContext';
 import { columns } from './columns';
 import { TaskBlock, TaskCells } from './TaskCells';
@@ -108,7 +108,7 @@ const PlaceView = memo(function PlaceView({
       onPress={() => onOpen(placeId)}
       style={[themed.row, edge === 'brick' && themed.stopped, selected && themed.selected]}
     >
-      {edge && <View style={[styles.edge, { backgroundColor: theme.tone[edge].solid }]} />}
+      {edge && <View style={[styles.edge, { backgroundColor: signalOf(theme, edge).solid }]} />}
       <Row wrap gap={0} style={columns.place}>
         <AppText variant="heading" style={styles.name}>
           {row.name}
@@ -144,9 +144,10 @@ const useStyles = themedStyles(({ color, tone }) => ({
     gap: space[8],
     paddingLeft: space[20],
     paddingRight: space[12],
-    paddingVertical: 2,
+    paddingVertical: space[4],
     minHeight: 52,
-    borderBottomWidth: 1,
+    borderWidth: 1,
+    borderTopWidth: 0,
     borderColor: color.rule,
     backgroundColor: color.surface,
     outlineOffset: -3,

@@ -7,9 +7,9 @@ export const GRID_FROM = 800;
 export const columns = StyleSheet.create({
   place: { width: '23%' },
   task: { width: 72 },
-  status: { flex: 3, minWidth: 108 },
+  status: { flex: 4, minWidth: 108 },
   operator: { flex: 5 },
-  unit: { width: '12%' },
-  progress: { width: '16%', minWidth: 96 },
+  unit: { width: '11%' },
+  progress: { width: '14%', minWidth: 96 },
   updated: { width: '8%', textAlign: 'right' },
 });

@@ -47,7 +47,7 @@ export function CancelSheet({ task, title, onClose }: OrderSheetProps): ReactEle
       >
         <AppText>This cannot be undone.{counts}</AppText>
         <form.AppField name="note">
-          {(field) => <field.Text multiline label="Reason (optional)" hint="The operator reads this." />}
+          {(field) => <field.Text multiline label="Reason (optional)" hint="The operator reads this" />}
         </form.AppField>
       </form.Sheet>
     </form.AppForm>
