@@ -14,6 +14,33 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+// Each new window would spend over a second of CPU drawing an address bar's menus that nobody opens.
+const WINDOW_DRESSING = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+];
+// Chromium reads only the last --disable-features, so Playwright's own list is given again.
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const CHROMIUM_ADVICE =
   'Install Chromium or Chrome, or set CHROMIUM_PATH, in the environment or in .env, to its executable.';
 
@@ -28,5 +55,6 @@ function findChromium(): string {
 }
 
 export function chromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  const features = `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...WINDOW_DRESSING].join()}`;
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', features] };
 }
