@@ -226,3 +226,21 @@ test('a board holds the ends of a run of totals, and still reassigns the task ri
   await desk.act(taskId, { action: 'assign', operatorId: mine.b.user.id });
   expect(desk.records.get('task', taskId)).toMatchObject({ pausedBy: 'handover', actualQty: 50 });
 });
+
+test('changes in an open tab still arrive after the browser’s site data is cleared', async ({
+  deviceOf,
+  mine,
+  taskId,
+}) => {
+  const tab = await deviceOf(mine.a, 'browser');
+  await tab.setSignal(false);
+  await tab.act(taskId, { action: 'start' });
+  await tab.act(taskId, { action: 'complete', qty: 80 });
+  tab.storage.values.clear();
+  await tab.syncNow();
+  expect(tab.waiting).toHaveLength(2);
+
+  await tab.setSignal(true);
+  expect((await onServer(mine.a)).get('task', taskId)).toMatchObject({ status: 'done', actualQty: 80 });
+  expect(tab.state).toBe('synced');
+});

@@ -1,6 +1,6 @@
 import type { PushItem } from '../../../domain/wire';
 import type { Context } from '../Context';
-import { keptFor } from '../device/storageKeys';
+import { DEVICE_KEYS, keptFor } from '../device/storageKeys';
 import { encode } from '../device/Store';
 import { Observable } from '../Observable';
 import { createQueue } from '../scheduling';
@@ -69,9 +69,10 @@ export class Outbox {
     const { store } = this.context;
     return this.inTurn(async () => {
       const unread = new Set(await store.keys(this.prefix));
-      // An item leaves storage only once it is answered.
-      for (const entry of this.entries)
-        if (!unread.delete(this.keyOf(entry))) this.answeredIds.add(entry.item.id);
+      const gone = this.entries.filter((entry) => !unread.delete(this.keyOf(entry)));
+      // Another tab removes an item only once it is answered. Clearing the site's data takes the session too.
+      if (gone.length > 0 && (await store.read(DEVICE_KEYS.session)))
+        for (const { item } of gone) this.answeredIds.add(item.id);
       const found = await store.readAll<Entry>([...unread]);
       const progress = await store.read<Progress>(this.progressKey);
       this.entries = [...this.entries, ...found].sort(
