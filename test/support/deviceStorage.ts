@@ -4,6 +4,8 @@ import type { Storage, Tabs } from '../../src/services/Services';
 /** One run of the app. After its last allowed write it is dead: whatever it awaits never answers. */
 export interface Power {
   writesLeft: number;
+  /** A frozen tab hears nothing of the others’ writes. */
+  asleep?: boolean;
 }
 
 export const never = () => new Promise<never>(() => undefined);
@@ -39,7 +41,8 @@ export class TestStorage {
       else throw new Error('Storage is full');
       power.writesLeft--;
       this.writes.push(key);
-      for (const [listener, owner] of this.listeners) if (owner !== power) setImmediate(listener, key);
+      for (const [listener, owner] of this.listeners)
+        if (owner !== power && !owner.asleep) setImmediate(listener, key);
     };
     const read = (key: string) => this.values.get(key) ?? null;
     return {

@@ -189,6 +189,26 @@ test('a browser’s tabs follow its one user and share one refresh', async ({ de
   expect(first.workspace.user.get().id).toBe(mine.b.user.id);
 });
 
+test('a tab that slept through a change of user does not sign the new one out', async ({
+  deviceOf,
+  mine,
+}) => {
+  const front = await deviceOf(mine.a, 'browser');
+  const behind = await front.openTab();
+  onTestFinished(() => behind.kill());
+  await front.setSignal(false);
+  behind.power.asleep = true;
+  await front.app.auth.end('signedOut');
+  await front.pass(20 * HOUR);
+  front.network.hasSignal = true;
+  await front.signIn(mine.b.user.email);
+  await front.setSignal(false);
+  await front.pass(5 * HOUR);
+
+  expect(front.session.state).toBe('signedIn');
+  expect(behind.workspace.user.get().id).toBe(mine.b.user.id);
+});
+
 test('a deactivated user is signed out at once', async ({ tablet, mine }) => {
   await mine.manager.send('user', 'update', mine.a.user.id, { active: false });
   await hears(tablet, () => tablet.session).toMatchObject({ last: { reason: 'refused' } });

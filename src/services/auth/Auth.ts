@@ -52,23 +52,7 @@ export class Auth {
 
   /** Takes up the stored session: at the start, after a sign-in, and when another tab changes it. */
   follow(): Promise<void> {
-    return this.inTurn(async () => {
-      const { user, ended = null } =
-        (await this.context.store.read<StoredSession>(DEVICE_KEYS.session)) ?? {};
-      const credentials = await this.vault.read('credentials');
-      if (!user || credentials?.userId !== user.id) {
-        this.close();
-        return this.handlers.onEnd(ended);
-      }
-      if (this.current?.user.id === user.id) return;
-      this.close();
-      const tokens = new Tokens(this.context, credentials, async () => {
-        if (!this.expectsRefusal) await this.end('refused', session);
-      });
-      const session: OpenSession = { user, tokens };
-      this.current = session;
-      await this.handlers.onOpen(session);
-    });
+    return this.inTurn(() => this.takeUpStored());
   }
 
   async requestCode(email: string): Promise<void> {
@@ -93,11 +77,12 @@ export class Auth {
     return this.inTurn(async () => {
       if (!session || session !== this.current) return;
       const { user, tokens } = session;
+      // Another tab may have renewed them, or signed someone else in, since this one last heard.
+      const credentials = (await this.vault.read('credentials')) ?? tokens.credentials;
+      if (credentials.userId !== user.id) return this.takeUpStored();
       const email = reason === 'expired' || reason === 'refused' ? user.email : null;
       const ended: EndedSession = { reason, userId: user.id, email };
-      await oweSignOut(this.context, (await this.ownCredentials(user)) ?? tokens.credentials).catch(
-        (error: unknown) => this.report(error),
-      );
+      await oweSignOut(this.context, credentials).catch((error: unknown) => this.report(error));
       await this.vault.remove('credentials');
       this.close();
       await this.context.store.remember(DEVICE_KEYS.session, { ended } satisfies StoredSession);
@@ -136,10 +121,21 @@ export class Auth {
     this.current = null;
   }
 
-  /** Another tab may have renewed them since this one last did. */
-  private async ownCredentials(user: User): Promise<Tokens['credentials'] | null> {
-    const stored = await this.vault.read('credentials');
-    return stored?.userId === user.id ? stored : null;
+  private async takeUpStored(): Promise<void> {
+    const { user, ended = null } = (await this.context.store.read<StoredSession>(DEVICE_KEYS.session)) ?? {};
+    const credentials = await this.vault.read('credentials');
+    if (!user || credentials?.userId !== user.id) {
+      this.close();
+      return this.handlers.onEnd(ended);
+    }
+    if (this.current?.user.id === user.id) return;
+    this.close();
+    const tokens = new Tokens(this.context, credentials, async () => {
+      if (!this.expectsRefusal) await this.end('refused', session);
+    });
+    const session: OpenSession = { user, tokens };
+    this.current = session;
+    await this.handlers.onOpen(session);
   }
 
   private report(error: unknown): void {
