@@ -223,3 +223,10 @@ test('the push token is registered once for each user, and again after a failure
   ]);
   expect(tablet.hardware.reports).toEqual([]);
 });
+
+test('a push token that the phone could not get at first is registered once it can', async ({ tablet }) => {
+  expect(tablet.network.sent('/push-token')).toEqual([]);
+  tablet.hardware.notifications.token = 'device-token';
+  await tablet.syncNow();
+  expect(tablet.network.sent('/push-token')).toMatchObject([{ body: { token: 'device-token' } }]);
+});

@@ -62,7 +62,9 @@ export class Notices {
     if (this.isRegistered) return;
     try {
       const token = await push.register();
-      if (token) await this.parts.api.registerPushToken(token, push.platform);
+      // A phone gets its token over the internet, which the mine's network may lack until a later sync.
+      if (!token) return;
+      await this.parts.api.registerPushToken(token, push.platform);
       this.isRegistered = true;
     } catch (error) {
       this.report(error);
