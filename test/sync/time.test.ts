@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { carryOverRequest } from '../../domain/carryOver';
 import { shiftAt } from '../../domain/shifts';
 import { DAY, HOUR, MINUTE, plus } from '../../domain/time';
 import { OlderShift } from '../../src/services/sync/OlderShift';
@@ -96,4 +97,33 @@ test('a shift ages off the device, and a Manager’s correction of it shows, is 
   expect([...seen]).toEqual([70]);
   expect((await api.shift(mine.shiftId)).changes.task).toMatchObject([{ actualQty: 70 }]);
   await expectInStep(desk, mine.manager);
+});
+
+test('work carried out of a shift that has left the device meets the rules, and shows with no signal', async ({
+  deviceOf,
+  mine,
+  server,
+  taskId,
+}) => {
+  const desk = await deviceOf(mine.supervisor);
+  await desk.pass(2 * DAY);
+  await server.catchUp();
+  await desk.syncNow();
+  const { api, view } = desk.workspace;
+  const older = new OlderShift((await api.shift(mine.shiftId)).changes);
+  view.hold(older);
+  await desk.setSignal(false);
+  const into = shiftAt(desk.records, server.clock.iso())!;
+  await desk.send({ entity: 'shift', op: 'update', recordId: into.id, payload: { action: 'publish' } });
+  const outage = { equipmentId: mine.loaderId, status: 'down', reason: 'Tyres' } as const;
+  await desk.send({ entity: 'equipmentEvent', op: 'create', payload: outage });
+
+  const request = carryOverRequest(desk.records, view.withOlder(older).get('task', taskId)!, into);
+  expect(await desk.send(request)).toMatchObject({ code: 'needs_confirmation' });
+  await desk.send({ ...request, payload: { ...request.payload, confirmed: true } });
+  expect(desk.records.where('task', 'shiftId', into.id)).toMatchObject([{ carriedFromId: taskId }]);
+
+  await desk.setSignal(true);
+  expect(desk.outcomes).toEqual([]);
+  expect(desk.records.where('task', 'shiftId', into.id)).toMatchObject([{ carriedFromId: taskId }]);
 });

@@ -23,6 +23,14 @@ export class OlderShift {
     return this.versionOf(item) > 0 || this.own.get('shift', shiftId) !== undefined;
   }
 
+  /** What the rules need of this shift to carry one of its tasks over. */
+  originalsOf(items: PushItem[]): RecordSet | null {
+    const task = items.flatMap(
+      ({ payload }) => this.own.get('task', (payload as { carriedFromId?: string }).carriedFromId) ?? [],
+    );
+    return task.length > 0 ? { shift: this.changes.shift, task } : null;
+  }
+
   over(setUp: Records): Records {
     if (this.layered?.setUp !== setUp) {
       this.layered = { setUp, records: new RecordStore(setUp).absorb({ changes: this.changes }) };

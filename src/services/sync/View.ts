@@ -70,6 +70,7 @@ export class View {
   /** Lets changes be made to an older shift while it is on screen. */
   hold(shift: OlderShift): Stop {
     this.olderShifts.push(shift);
+    if (shift.originalsOf(this.outbox.pending())) this.rebuild();
     return () => void this.olderShifts.splice(this.olderShifts.indexOf(shift), 1);
   }
 
@@ -89,11 +90,22 @@ export class View {
     this.records.set(new RecordStore(layer));
   }
 
+  /** Work can be carried over from a shift that has left the device. */
+  private withOriginals(records: Records, items: PushItem[]): Records {
+    return this.olderShifts.reduce((known, shift) => {
+      const changes = shift.originalsOf(items);
+      return changes ? new RecordStore(known).absorb({ changes }) : known;
+    }, records);
+  }
+
   /** The server has the last word, so a fault in the rules here must not keep a change from reaching it. */
   private run(records: Records, items: PushItem[]): Trial {
     try {
       const changes = items.map((item) => ({ item, authorId: this.userId }));
-      return { records, ...applyChanges(records, changes, this.context.time.now()) };
+      return {
+        records,
+        ...applyChanges(this.withOriginals(records, items), changes, this.context.time.now()),
+      };
     } catch (error) {
       this.context.crashReporter.report(error, 'Replaying changes');
       return { records, verdicts: [], writes: { changes: {}, removed: {} } };
