@@ -28,6 +28,14 @@
       #root:empty {
         background: url('/icon-192.png') center / 144px no-repeat;
       }
+      html {
+        scrollbar-color: #94806a transparent;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='radio'], [role='checkbox']):not([aria-disabled='true']):hover {
+          filter: contrast(0.94);
+        }
+      }
       noscript {
         display: block;
         padding: 24px;
