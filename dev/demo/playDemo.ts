@@ -6,7 +6,7 @@ import { demoOptions, type DemoOptions } from './options';
 import { Player } from './Player';
 import { demoPerson } from './roster';
 import { setUpTaps } from './setUp';
-import { planShift, planTaps } from './shiftPlan';
+import { planShift, planTaps, rosterTaps } from './shiftPlan';
 import { handoverTaps, workTaps } from './shiftTaps';
 import type { DemoSite } from './site';
 import { withTrouble } from './trouble';
@@ -58,6 +58,7 @@ export async function playDemo(
     played = true;
   }
   player.waitUntil(now);
+  if (played) await player.enter(rosterTaps(records, now));
   if (played && shift?.state === 'draft')
     await player.enter(planTaps(planShift(records, shift, 'draft', options), now));
   return { logins: testLogins(records, manager, now), refusals: player.refusals };

@@ -27,14 +27,7 @@ export function demoTaskId(shift: Shift, edition: 'draft' | 'final', position: n
   return derivedId(shift.id, edition, String(position));
 }
 
-/** Plans from the records as they stand, so that a mine which a developer has changed still gets a sound plan. */
-export function planShift(
-  records: Records,
-  shift: Shift,
-  edition: 'draft' | 'final',
-  { seed, tasksPerShift }: DemoOptions,
-): ShiftPlan {
-  const dice = seededDice(seed, shift.startAt);
+function crewOn(records: Records, shift: Shift): Pick<ShiftPlan, 'supervisor' | 'operators'> {
   const people = records
     .all('user')
     .filter((user) => user.active && !user.invited)
@@ -43,6 +36,29 @@ export function planShift(
   const leaders = supervisors.length > 0 ? supervisors : people.filter((user) => user.role === 'manager');
   const supervisor = inTurn(leaders, Math.floor(Date.parse(shift.startAt) / (12 * HOUR)));
   const operators = people.filter((user) => user.role === 'operator' && user.crewId === supervisor.crewId);
+  return { supervisor, operators };
+}
+
+/** Gives the coming shifts that have no crew the one whose turn it is. */
+export function rosterTaps(records: Records, at: Instant): Tap[] {
+  return records
+    .all('shift')
+    .filter(({ startAt, crewId }) => startAt > at && !crewId)
+    .map((shift) => {
+      const { supervisor: by } = crewOn(records, shift);
+      return { by, at, entity: 'shift', op: 'update', recordId: shift.id, payload: { crewId: by.crewId } };
+    });
+}
+
+/** Plans from the records as they stand, so that a mine which a developer has changed still gets a sound plan. */
+export function planShift(
+  records: Records,
+  shift: Shift,
+  edition: 'draft' | 'final',
+  { seed, tasksPerShift }: DemoOptions,
+): ShiftPlan {
+  const dice = seededDice(seed, shift.startAt);
+  const { supervisor, operators } = crewOn(records, shift);
 
   const fleet = records
     .all('equipment')
