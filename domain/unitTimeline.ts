@@ -18,9 +18,11 @@ export function inEventOrder<T extends StatusEvent>(events: readonly T[]): T[] {
 }
 
 export function holdsOn(records: Records, unitId: string): Span[] {
-  return records
-    .where('task', 'workedWith', unitId)
-    .flatMap((task) => task.holds.filter((hold) => hold.equipmentId === unitId));
+  const holds: Span[] = [];
+  for (const task of records.where('task', 'workedWith', unitId)) {
+    for (const hold of task.holds) if (hold.equipmentId === unitId) holds.push(hold);
+  }
+  return holds;
 }
 
 /** A unit's status through time, from its events and the tasks that held it. Before the first spell it is available. */

@@ -43,7 +43,9 @@ export async function readFigureInputs(db: Db, orgId: string, period: Period): P
   const { shift } = await readRecords(db, orgId, {
     shift: ['end_at > $2 AND start_at <= $3', plus(period.from, -LOOK_BACK), period.to],
   });
-  const { delay, attendance } = inShifts(idsOf(shift));
+  // Figures ask only whether anyone came.
+  const oneEach =
+    'SELECT DISTINCT ON (shift_id) id FROM attendance WHERE org_id = $1 AND shift_id = ANY($2::uuid[])';
   const rest = await readRecords(db, orgId, {
     equipment: EVERY,
     equipmentEvent: unitEventsDuring(period),
@@ -53,8 +55,8 @@ export async function readFigureInputs(db: Db, orgId: string, period: Period): P
       period.from,
       period.to,
     ],
-    delay,
-    attendance,
+    delay: among('shift_id', idsOf(shift)),
+    attendance: [`id = ANY(ARRAY(${oneEach}))`, idsOf(shift)],
   });
   return { shift, ...rest };
 }

@@ -30,7 +30,11 @@ export function sendFrame({ socket }: Subscriber, frame: string | Buffer): void 
 }
 
 /** A viewer's events as JSON without the brackets, so that two lists join without being serialised again. */
-function eventsFor({ userId, role }: Subscriber, news: News | undefined, records: Records): string {
+function eventsFor(
+  { userId, role }: Pick<Subscriber, 'userId' | 'role'>,
+  news: News | undefined,
+  records: Records,
+): string {
   return news ? JSON.stringify(liveEvents(outgoingTo({ id: userId, role }, news, records))).slice(1, -1) : '';
 }
 
@@ -46,13 +50,13 @@ function tellOperators(operators: Subscriber[], news: News, records: Records): v
   const { common, own } = splitForOperators(news, records);
   // The common part differs only for someone whose own user record, with its email, is in it.
   const named = new Set(idsOf(common.changes.user));
-  let forAnyone: string | undefined;
+  const forAnyone = eventsFor({ userId: '', role: 'operator' }, common, records);
+  const frame = Buffer.from(`[${forAnyone}]`);
   for (const operator of operators) {
-    const shared = named.has(operator.userId)
-      ? eventsFor(operator, common, records)
-      : (forAnyone ??= eventsFor({ ...operator, userId: '' }, common, records));
-    const events = [shared, eventsFor(operator, own.get(operator.userId), records)].filter(Boolean).join();
-    if (events) sendFrame(operator, `[${events}]`);
+    const shared = named.has(operator.userId) ? eventsFor(operator, common, records) : forAnyone;
+    const theirs = eventsFor(operator, own.get(operator.userId), records);
+    if (theirs || shared !== forAnyone) sendFrame(operator, `[${[shared, theirs].filter(Boolean).join()}]`);
+    else if (shared) sendFrame(operator, frame);
   }
 }
 
