@@ -15,6 +15,8 @@ export type StampedSet = { [E in Entity]?: (RecordTypes[E] & { seq: number })[] 
 export type Filter = [condition: string, ...values: unknown[]];
 export type Filters = Partial<Record<Entity, Filter>>;
 
+const LOGS_A_READ = 500;
+
 export const EVERY: Filter = ['true'];
 
 export function among(column: string, ids: readonly (string | null)[]): Filter {
@@ -99,6 +101,12 @@ export async function readWindow(db: Db, orgId: string, horizon: Instant): Promi
     equipment: EVERY,
     equipmentEvent: unitEventsDuring({ from, to: 'infinity' }),
     ...inShifts(idsOf(shift)),
+    taskEntry: undefined,
   });
-  return { ...rest, shift };
+  // A large mine's logs are read in parts, so that on a slow machine no one query runs out of time.
+  const logs: StampedSet[] = [];
+  for (const taskIds = idsOf(rest.task); taskIds.length > 0;) {
+    logs.push(await readStamped(db, orgId, { taskEntry: among('task_id', taskIds.splice(0, LOGS_A_READ)) }));
+  }
+  return { ...rest, shift, taskEntry: logs.flatMap(({ taskEntry = [] }) => taskEntry) };
 }
