@@ -10,7 +10,7 @@ import type {
   TaskStatus,
 } from './vocabulary';
 
-type Term =
+export type Term =
   | Role
   | PlaceType
   | CycleStage

@@ -4,7 +4,7 @@ import type { Assignment, Entity } from '../records';
 import type { Records } from '../RecordStore';
 import type { Measure } from '../vocabulary';
 import type { PushItem } from '../wire';
-import { formatNumber, formatQuantity, label } from '../words';
+import { formatNumber, formatQuantity, label, type Term } from '../words';
 
 type Change = Pick<PushItem, 'entity' | 'op' | 'recordId' | 'payload'>;
 // A refused item may hold anything, and is shown all the same, so payloads are read without their schemas.
@@ -41,7 +41,7 @@ const DEEDS: Record<string, string> = {
 };
 
 function term(value: unknown): string {
-  return label(String(value) as Parameters<typeof label>[0]);
+  return label(String(value) as Term);
 }
 
 function knownTask(

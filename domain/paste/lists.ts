@@ -7,7 +7,7 @@ import { equipmentFields, placeFields, userFields, type ChangeRequest } from '..
 import type { Records } from '../RecordStore';
 import { asTyped, readingsOf, typedNumber } from '../typedNumber';
 import { EQUIPMENT_KINDS, PLACE_TYPES, ROLES } from '../vocabulary';
-import { label } from '../words';
+import { label, type Term } from '../words';
 import type { Layout } from './columns';
 import { kindNamed, placeTypeNamed, roleNamed } from './everydayNames';
 
@@ -33,7 +33,7 @@ export interface List<Field extends string> extends Layout<Field> {
 const words = (list: string): string[] => list.split(', ');
 const standing = (setAside: string | false): string => `Already there${setAside ? `, ${setAside}` : ''}`;
 
-function notOneOf(what: string, cell: string, terms: readonly Parameters<typeof label>[0][]): string {
+function notOneOf(what: string, cell: string, terms: readonly Term[]): string {
   const cause = cell ? `“${cell.slice(0, 40)}” is not a ${what}` : `It has no ${what}`;
   return `${cause}. Use one of: ${terms.map(label).join(', ')}`;
 }

@@ -7,8 +7,8 @@ import { asTyped, typedQuantity } from '../../domain/typedNumber';
 import type { Measure } from '../../domain/vocabulary';
 import { formatQuantity } from '../../domain/words';
 import { Button } from './Button';
-import { Callout } from './Callout';
 import { ConfirmDialog } from './ConfirmDialog';
+import { NotSaved } from './NotSaved';
 import { useAppForm } from './useAppForm';
 
 export interface TypedTotal {
@@ -88,7 +88,7 @@ export function QuantitySheet({
         {...sheet}
         footer={
           <>
-            {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+            <NotSaved reason={refusal} />
             <Button size="glove" icon="checkmark" label={saveLabel} onPress={submit} />
           </>
         }

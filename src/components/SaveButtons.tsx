@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Callout } from './Callout';
 import { Icon } from './Icon';
+import { NotSaved } from './NotSaved';
 import { Row } from './Row';
 
 interface SaveButtonsProps {
@@ -18,7 +18,7 @@ interface SaveButtonsProps {
 export function SaveButtons({ adding, saved, refusal, onSave }: SaveButtonsProps): ReactElement {
   return (
     <>
-      {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+      <NotSaved reason={refusal} />
       {!!saved && (
         <Row role="status" aria-live="polite" gap={4}>
           <Icon name="checkmark-circle" tone="moss" />

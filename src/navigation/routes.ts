@@ -1,16 +1,13 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-
-/** The Dashboard figure that a Shift Board was opened to explain. */
-export type BoardFocus = 'tonnes' | 'metres' | 'tasks' | 'availability' | 'utilisation';
+import type { Focus } from '../../domain/board/filter';
 
 export type TabParams = {
   MyTasks: { taskId?: string } | undefined;
   Report: undefined;
   Dashboard: undefined;
-  ShiftBoard:
-    { shiftId?: string; from?: string; to?: string; focus?: BoardFocus; placeId?: string } | undefined;
+  ShiftBoard: { shiftId?: string; from?: string; to?: string; focus?: Focus; placeId?: string } | undefined;
   Plan: { shiftId?: string } | undefined;
   Fleet: { equipmentId?: string } | undefined;
   More: undefined;

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import type { Focus } from '../../../domain/board/filter';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
@@ -8,7 +9,7 @@ import { useDashboard } from '../../hooks/useHistory';
 import { useMine } from '../../hooks/useMine';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
-import type { BoardFocus, ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { DashboardHero } from './dashboard/DashboardHero';
 import { Figures } from './dashboard/Figures';
 import { rangeOf, workingDate, type RangeChoice } from './dashboard/ranges';
@@ -24,7 +25,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   const { data, error, noSignal, refetch } = read;
   const range = data ? { from: data.from, to: data.to } : asked;
 
-  function openBoard(focus: BoardFocus): void {
+  function openBoard(focus: Focus): void {
     navigation.navigate('ShiftBoard', { ...range, shiftId: data?.shifts.at(-1)?.shiftId, focus });
   }
 

@@ -9,10 +9,10 @@ import { ownReports } from '../../../domain/operator/ownReports';
 import { delayCreate } from '../../../domain/payloads';
 import type { DelayCategory } from '../../../domain/vocabulary';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { CanItRun } from '../../components/CanItRun';
 import { Field } from '../../components/Field';
 import { Hero } from '../../components/Hero';
+import { NotSaved } from '../../components/NotSaved';
 import { ReasonTiles } from '../../components/ReasonTiles';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -103,7 +103,7 @@ export function ReportScreen(): ReactElement {
       hero={<Hero title="Report" />}
       footer={
         <>
-          {!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+          <NotSaved reason={refusal} />
           <Button size="glove" icon="paper-plane" label="Send report" onPress={() => form.handleSubmit()} />
         </>
       }

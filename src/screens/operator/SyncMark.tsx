@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useOutcomes } from '../../hooks/useOutcomes';
-import { useRecordsWaiting } from '../../hooks/useWaiting';
+import { useWaitingFor } from '../../hooks/useWaiting';
 
 const MARKS = {
   waiting: { words: 'Not sent yet', icon: 'cloud-upload-outline', tone: 'ochre' },
@@ -13,7 +13,7 @@ const MARKS = {
 
 /** Whether the last change to a record has reached the server. */
 export function SyncMark({ recordId }: { recordId: string }): ReactElement {
-  const waiting = useRecordsWaiting((item) => item.recordId === recordId).length > 0;
+  const waiting = useWaitingFor(recordId).length > 0;
   const refused = useOutcomes().outcomes.some(
     (outcome) => outcome.recordId === recordId && outcome.status === 'rejected',
   );

@@ -3,8 +3,13 @@ import type { Entity } from '../../../domain/records';
 import { useOutcomes } from '../../hooks/useOutcomes';
 import { OutcomeCard } from '../shared/syncStatus/OutcomeCard';
 
-/** Changes of one kind that the server turned down, shown where they were made until they are dismissed. */
-export function Refusals({ entity }: { entity: Entity }): ReactElement[] {
-  const refused = useOutcomes().outcomes.filter((outcome) => outcome.entity === entity);
-  return refused.map((outcome) => <OutcomeCard key={outcome.id} outcome={outcome} />);
+const MOST_SHOWN = 3;
+
+/** Changes that the server did not take, shown where they were made. Dismissing one shows the next. */
+export function Refusals({ entity, recordId }: { entity: Entity; recordId?: string }): ReactElement[] {
+  const { outcomes } = useOutcomes();
+  return outcomes
+    .filter((outcome) => outcome.entity === entity && (!recordId || outcome.recordId === recordId))
+    .slice(0, MOST_SHOWN)
+    .map((outcome) => <OutcomeCard key={outcome.id} outcome={outcome} />);
 }

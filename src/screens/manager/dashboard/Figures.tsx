@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import type { Focus } from '../../../../domain/board/filter';
 import type { DashboardReply } from '../../../../domain/figures/dashboard';
 import { mineTime } from '../../../../domain/mineTime';
 import { AppText } from '../../../components/AppText';
 import { Grid } from '../../../components/Grid';
 import { useMine } from '../../../hooks/useMine';
-import type { BoardFocus } from '../../../navigation/routes';
 import { DelayPareto } from './DelayPareto';
 import { KPIS } from './kpis';
 import { KpiTile } from './KpiTile';
@@ -14,7 +14,7 @@ import { StageTimes } from './StageTimes';
 
 interface FiguresProps {
   reply: DashboardReply;
-  onOpenBoard: (focus: BoardFocus) => void;
+  onOpenBoard: (focus: Focus) => void;
 }
 
 export function Figures({ reply, onOpenBoard }: FiguresProps): ReactElement {

@@ -1,13 +1,13 @@
+import type { Focus } from '../../../../domain/board/filter';
 import { dotted } from '../../../../domain/descriptions';
 import type { DashboardReply, Kpis } from '../../../../domain/figures/dashboard';
 import { percent } from '../../../../domain/figures/unitTime';
 import { formatNumber, formatPercent, formatQuantity } from '../../../../domain/words';
 import type { IconName } from '../../../components/Icon';
-import type { BoardFocus } from '../../../navigation/routes';
 import type { Tone } from '../../../theme/theme';
 
 export interface Kpi {
-  focus: BoardFocus;
+  focus: Focus;
   title: string;
   explanation: string;
   icon: IconName;

@@ -3,9 +3,11 @@ import * as v from 'valibot';
 import { idField } from '../../../../domain/fields';
 import { userFields } from '../../../../domain/payloads';
 import type { Role } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
+import { optionsOf } from '../../../components/options';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { useAppForm } from '../../../components/useAppForm';
+import { useCrewOptions } from '../../../hooks/useCrewOptions';
+import { useUser } from '../../../hooks/useUser';
 import { RemoveButtons } from './RemoveButtons';
 import { useRecordForm, type RecordFormProps } from './useRecordForm';
 
@@ -19,12 +21,11 @@ const DUTIES: Record<Role, string> = {
   supervisor: 'Plans shifts, reassigns work and sees the figures',
   manager: 'Does all that a supervisor does, and sets up the mine',
 };
-const ROLES = (['operator', 'supervisor', 'manager'] as const).map((value) => ({
-  value,
-  label: label(value),
-}));
+const ROLES = optionsOf(['operator', 'supervisor', 'manager']);
 
 export function PersonSheet({ record, onClose }: RecordFormProps<'user'>): ReactElement {
+  const isMe = useUser().id === record?.id;
+  const crews = useCrewOptions();
   const { options, firstField, duplicate, onEnter, footer } = useRecordForm(
     { record, onClose },
     {

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { placeFields } from '../../../../domain/payloads';
 import { PLACE_TYPES } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
+import { optionsOf } from '../../../components/options';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { useAppForm } from '../../../components/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
 import { useRecordForm, type RecordFormProps } from './useRecordForm';
 
 const schema = v.omit(placeFields, ['archived']);
-const TYPES = PLACE_TYPES.map((value) => ({ value, label: label(value) }));
 
 export function PlaceSheet({ record, onClose }: RecordFormProps<'place'>): ReactElement {
   const { options, firstField, duplicate, onEnter, footer } = useRecordForm(
@@ -60,7 +59,9 @@ export function PlaceSheet({ record, onClose }: RecordFormProps<'place'>): React
             />
           )}
         </form.AppField>
-        <form.AppField name="type">{(field) => <field.Chips label="Type" options={TYPES} />}</form.AppField>
+        <form.AppField name="type">
+          {(field) => <field.Chips label="Type" options={optionsOf(PLACE_TYPES)} />}
+        </form.AppField>
         {record && <RemoveButtons record={record} onDone={onClose} />}
       </form.Sheet>
     </form.AppForm>

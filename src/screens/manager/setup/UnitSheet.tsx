@@ -4,7 +4,7 @@ import { capacityField } from '../../../../domain/fields';
 import { equipmentFields } from '../../../../domain/payloads';
 import { asTyped, typedNumber } from '../../../../domain/typedNumber';
 import { EQUIPMENT_KINDS } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
+import { optionsOf } from '../../../components/options';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { useAppForm } from '../../../components/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
@@ -18,7 +18,6 @@ const schema = v.object({
   ...v.pick(equipmentFields, ['code', 'kind']).entries,
   capacityT: v.lazy((typed) => (String(typed).trim() ? typedNumber('Capacity', capacityField) : noCapacity)),
 });
-const KINDS = EQUIPMENT_KINDS.map((value) => ({ value, label: label(value) }));
 
 export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): ReactElement {
   const { options, firstField, duplicate, onEnter, footer } = useRecordForm(
@@ -59,7 +58,9 @@ export function UnitSheet({ record, onClose }: RecordFormProps<'equipment'>): Re
             />
           )}
         </form.AppField>
-        <form.AppField name="kind">{(field) => <field.Chips label="Kind" options={KINDS} />}</form.AppField>
+        <form.AppField name="kind">
+          {(field) => <field.Chips label="Kind" options={optionsOf(EQUIPMENT_KINDS)} />}
+        </form.AppField>
         <form.AppField name="capacityT">
           {(field) => (
             <field.Number

@@ -3,6 +3,7 @@ import type { Briefing } from '../../../../domain/operator/briefing';
 import { startingStep } from '../../../../domain/operator/offeredSteps';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { NotSaved } from '../../../components/NotSaved';
 import { PauseReasons, type PauseReason } from '../../../components/PauseReasons';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
@@ -37,7 +38,7 @@ export function PauseSheet({ running, next, onClose }: PauseSheetProps): ReactEl
       subtitle={next ? `To start ${next.title}, choose why ${running.title} is paused.` : running.title}
       dirty={note.trim() !== ''}
       onClose={onClose}
-      footer={!!refusal && <Callout tone="brick" title="Not saved" message={refusal} />}
+      footer={!!refusal && <NotSaved reason={refusal} />}
     >
       <ArrivedNews taskId={running.task.id} />
       {next && <ArrivedNews taskId={next.task.id} />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { startingStep } from '../../../../domain/operator/offeredSteps';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { clockOutOf, stepOn, type Update } from './changes';
+import type { Change } from '../../../services/sync/changes';
+import { clockOutOf, stepOn } from './changes';
 import { PauseSheet } from './PauseSheet';
 import { TotalSheet } from './TotalSheet';
 import type { Question, TaskActions } from './useTaskActions';
@@ -13,7 +14,7 @@ interface QuestionSheetProps {
 
 export function QuestionSheet({ question, actions }: QuestionSheetProps): ReactElement {
   const close = (): void => actions.ask(undefined);
-  const confirm = (...changes: Update[]): Promise<void> => actions.tap(changes).then(close);
+  const confirm = (...changes: Change[]): Promise<void> => actions.tap(changes).then(close);
 
   switch (question.kind) {
     case 'pause':

@@ -11,9 +11,9 @@ import { Stack } from '../../../components/Stack';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRememberedIds } from '../../../hooks/useRememberedIds';
 import { useUser } from '../../../hooks/useUser';
+import { Refusals } from '../Refusals';
 import { NowContext, useBoard } from './BoardContext';
 import { FlagRow } from './FlagRow';
-import { LostChanges } from './LostChanges';
 
 interface AttentionProps {
   /** How many lines show until more are asked for. */
@@ -63,7 +63,7 @@ export const Attention = memo(function Attention({
         count={count || undefined}
         tone={count > 0 ? 'brick' : 'moss'}
       />
-      <LostChanges />
+      <Refusals entity="task" />
       <RowGroup>
         {count === 0 && (
           <ListRow

@@ -7,6 +7,7 @@ import type { Records } from '../../../../domain/RecordStore';
 import { ACTIVITIES, TASK_STATUSES } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
 import { Chip } from '../../../components/Chip';
+import { optionsOf } from '../../../components/options';
 import { PickerField } from '../../../components/PickerField';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
@@ -21,8 +22,6 @@ interface BoardFiltersProps {
   onChange: (value: Narrowing) => void;
 }
 
-const STATUS_OPTIONS = TASK_STATUSES.map((value) => ({ value, label: label(value) }));
-const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({ value, label: label(value) }));
 // A picker takes the empty text for "none", and no level's name can be a space.
 const NO_LEVEL = ' ';
 
@@ -63,7 +62,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               hideLabel
               label="Status"
               placeholder="Any status"
-              options={STATUS_OPTIONS}
+              options={optionsOf(TASK_STATUSES)}
               value={status}
               onChange={(status) => change({ status })}
             />
@@ -73,7 +72,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               hideLabel
               label="Activity"
               placeholder="Any activity"
-              options={ACTIVITY_OPTIONS}
+              options={optionsOf(ACTIVITIES)}
               value={activity}
               onChange={(activity) => change({ activity })}
             />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
@@ -18,9 +17,8 @@ import { Gutter } from '../../../components/Gutter';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
-import { useUser } from '../../../hooks/useUser';
-import type { Navigation } from '../../../navigation/routes';
 import { space } from '../../../theme/theme';
+import { NotSetUp } from '../NotSetUp';
 import { BoardFilters, type Narrowing } from './BoardFilters';
 import { FocusNote } from './FocusNote';
 import { LevelHeading } from './LevelHeading';
@@ -114,8 +112,6 @@ export function PlaceList({
 }
 
 function NoPlaces({ onClear }: { onClear: () => void }): ReactElement {
-  const navigation = useNavigation<Navigation>();
-  const isManager = useUser().role === 'manager';
   const hasPlaces = useRecords((records) => records.all('place').some(({ archived }) => !archived));
   if (hasPlaces) {
     return (
@@ -128,17 +124,11 @@ function NoPlaces({ onClear }: { onClear: () => void }): ReactElement {
     );
   }
   return (
-    <EmptyState
+    <NotSetUp
       icon="location"
       title="No working places yet"
-      message={
-        isManager
-          ? 'Each one that you add shows here, with its stage and its tasks.'
-          : 'A Manager adds them in Mine Setup.'
-      }
-      action={
-        isManager ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') } : undefined
-      }
+      toManager="Each one that you add shows here, with its stage and its tasks."
+      toSupervisor="A Manager adds them in Mine Setup."
     />
   );
 }

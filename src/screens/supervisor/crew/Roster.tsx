@@ -1,22 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { inShiftOrder } from '../../../../domain/board/scope';
 import { AppText } from '../../../components/AppText';
 import { CardList } from '../../../components/CardList';
-import { EmptyState } from '../../../components/EmptyState';
 import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
-import { useUser } from '../../../hooks/useUser';
-import type { Navigation } from '../../../navigation/routes';
+import { NotSetUp } from '../NotSetUp';
 import { Refusals } from '../Refusals';
 import { RosterRow } from './RosterRow';
 
 export function Roster({ top }: { top: ReactNode }): ReactElement {
-  const navigation = useNavigation<Navigation>();
   const now = useNow();
   const syncNow = useSyncNow();
-  const isManager = useUser().role === 'manager';
   const hasCrews = useRecords((records) => records.all('crew').length > 0);
   const shifts = useRecords((records) =>
     inShiftOrder(records.all('shift').filter(({ endAt }) => endAt > now)),
@@ -35,15 +30,11 @@ export function Roster({ top }: { top: ReactNode }): ReactElement {
           Give each coming shift its crew. Its people are then expected, and Plan offers them first.
         </AppText>
       ) : (
-        <EmptyState
+        <NotSetUp
           icon="people"
           title="No crews yet"
-          message={`${isManager ? 'Add' : 'Ask a Manager to add'} crews and their people in Mine Setup. Each shift can then be given one.`}
-          action={
-            isManager
-              ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') }
-              : undefined
-          }
+          toManager="Add crews and their people in Mine Setup. Each shift can then be given one."
+          toSupervisor="Ask a Manager to add crews and their people in Mine Setup. Each shift can then be given one."
         />
       )}
     </CardList>

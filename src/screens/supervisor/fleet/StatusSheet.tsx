@@ -4,6 +4,7 @@ import { describeUnit } from '../../../../domain/descriptions';
 import type { Equipment, Shift } from '../../../../domain/records';
 import { EQUIPMENT_STATUSES } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
+import { optionsOf } from '../../../components/options';
 import { SaveButtons } from '../../../components/SaveButtons';
 import { statusLook } from '../../../components/statusLooks';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -17,6 +18,7 @@ import { useSend } from '../../../hooks/useSend';
 import { CutShort } from './CutShort';
 import { firstValues, hasEnd, problemsOf, REASONS, statusChanges } from './statusForm';
 import { StatusHistory } from './StatusHistory';
+import { UnitReports } from './UnitReports';
 import { UnitStatus } from './UnitStatus';
 
 interface StatusSheetProps {
@@ -26,10 +28,9 @@ interface StatusSheetProps {
   onClose: () => void;
 }
 
-const STATUSES = EQUIPMENT_STATUSES.map((value) => ({
-  value,
-  label: label(value),
-  icon: statusLook(value).icon,
+const STATUS_OPTIONS = optionsOf(EQUIPMENT_STATUSES).map((option) => ({
+  ...option,
+  icon: statusLook(option.value).icon,
 }));
 
 export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactElement {
@@ -87,7 +88,7 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
       >
         <UnitStatus unit={unit} now={now} />
         <form.AppField name="status" listeners={{ onChange: () => form.setFieldValue('reason', null) }}>
-          {(field) => <field.Chips label="New status" options={STATUSES} />}
+          {(field) => <field.Chips label="New status" options={STATUS_OPTIONS} />}
         </form.AppField>
         <form.AppField name="reason">
           {(field) => (
@@ -116,6 +117,7 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
         {hasEnd(values) && timeField('to', 'To')}
         <CutShort unitId={unit.id} values={values} now={now} />
         <StatusHistory unitId={unit.id} now={now} />
+        <UnitReports unitId={unit.id} now={now} />
       </form.Sheet>
     </form.AppForm>
   );

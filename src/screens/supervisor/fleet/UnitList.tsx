@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { compareNames } from '../../../../domain/board/names';
@@ -16,8 +15,7 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { useOverview } from '../../../hooks/useOverview';
 import { useSyncNow } from '../../../hooks/useSyncNow';
-import { useUser } from '../../../hooks/useUser';
-import type { Navigation } from '../../../navigation/routes';
+import { NotSetUp } from '../NotSetUp';
 import { Refusals } from '../Refusals';
 import { ShiftPending } from '../ShiftPending';
 import type { ChosenShift } from '../useChosenShift';
@@ -47,16 +45,14 @@ function outOfServiceFirst(a: Equipment, b: Equipment): number {
 }
 
 function NoUnits(): ReactElement {
-  const navigation = useNavigation<Navigation>();
-  const isManager = useUser().role === 'manager';
+  const what =
+    'the mine’s loaders, trucks and drills in Mine Setup. A unit counts from the shift in which it is added.';
   return (
-    <EmptyState
+    <NotSetUp
       icon="bus"
       title="No units in this shift"
-      message={`${isManager ? 'Add' : 'A Manager adds'} the mine’s loaders, trucks and drills in Mine Setup. A unit counts from the shift in which it is added.`}
-      action={
-        isManager ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') } : undefined
-      }
+      toManager={`Add ${what}`}
+      toSupervisor={`A Manager adds ${what}`}
     />
   );
 }

@@ -7,9 +7,10 @@ import { formatQuantity } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useAppForm } from '../../../components/useAppForm';
+import { onTask } from '../../shared/onTask';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { onTask, useOrder } from './useOrder';
+import { useOrder } from './useOrder';
 
 const schema = v.object({ note: noteField });
 

@@ -5,8 +5,9 @@ import { logOf } from '../../../../domain/taskLog';
 import { formatQuantity } from '../../../../domain/words';
 import { QuantitySheet } from '../../../components/QuantitySheet';
 import { useRecords } from '../../../hooks/useRecords';
+import { onTask } from '../../shared/onTask';
 import type { OrderSheetProps } from './OrderSheetProps';
-import { onTask, useOrder } from './useOrder';
+import { useOrder } from './useOrder';
 
 /** Sets a task's total outright. It opens with any report that was kept as a note counted in. */
 export function CorrectSheet({ task, title, from, onClose }: OrderSheetProps): ReactElement {

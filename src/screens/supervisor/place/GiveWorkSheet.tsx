@@ -10,10 +10,11 @@ import { Chooser, type Choice } from '../../../components/Chooser';
 import { stageIcon } from '../../../components/icons';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
+import { useSteadyOrder } from '../../../components/useSteadyOrder';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
-import { onTask, useOrder } from './useOrder';
-import { useSteadyOrder } from '../../../components/useSteadyOrder';
+import { onTask } from '../../shared/onTask';
+import { useOrder } from './useOrder';
 
 interface GiveWorkSheetProps {
   shiftId: string;

@@ -1,32 +1,29 @@
 import { revalidateLogic } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
+import { changedFields } from '../../../../domain/changedFields';
 import { priorityField } from '../../../../domain/fields';
 import { asTyped, typedQuantity } from '../../../../domain/typedNumber';
 import { isFinished } from '../../../../domain/vocabulary';
 import { Button } from '../../../components/Button';
+import { PRIORITY_OPTIONS } from '../../../components/options';
 import { useAppForm } from '../../../components/useAppForm';
+import { onTask } from '../../shared/onTask';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { onTask, useOrder } from './useOrder';
+import { useOrder } from './useOrder';
 
-const schema = v.object({ priority: priorityField, target: typedQuantity('Target') });
-const PRIORITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
+const schema = v.object({ priority: priorityField, targetQty: typedQuantity('Target') });
 
 export function PrioritySheet({ task, title, onClose }: OrderSheetProps): ReactElement {
   const { give, refusal } = useOrder(onClose);
-  const [defaultValues] = useState({ priority: task.priority, target: asTyped(task.targetQty) });
+  const [opened] = useState(task);
   const form = useAppForm({
-    defaultValues,
+    defaultValues: { priority: opened.priority, targetQty: asTyped(opened.targetQty) },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     async onSubmit({ value }) {
-      const { priority, target } = v.parse(schema, value);
-      // Only what was touched is sent, so that it cannot undo a change that arrived while the sheet was open.
-      const changed = {
-        ...(value.priority !== defaultValues.priority && { priority }),
-        ...(value.target !== defaultValues.target && { targetQty: target }),
-      };
+      const changed = changedFields(opened, v.parse(schema, value));
       if (Object.keys(changed).length === 0) onClose();
       else await give([onTask(task, { action: 'assign', ...changed })], `${title} changed`);
     },
@@ -47,9 +44,9 @@ export function PrioritySheet({ task, title, onClose }: OrderSheetProps): ReactE
         }
       >
         <form.AppField name="priority">
-          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITIES} />}
+          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITY_OPTIONS} />}
         </form.AppField>
-        <form.AppField name="target">
+        <form.AppField name="targetQty">
           {(field) => <field.Number label="Target" suffix={task.unit} />}
         </form.AppField>
       </form.Sheet>

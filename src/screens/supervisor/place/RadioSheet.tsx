@@ -17,9 +17,10 @@ import { Stack } from '../../../components/Stack';
 import { statusLook } from '../../../components/statusLooks';
 import { useRecords } from '../../../hooks/useRecords';
 import type { Tone } from '../../../theme/theme';
+import { onTask } from '../../shared/onTask';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { onTask, useOrder } from './useOrder';
+import { useOrder } from './useOrder';
 import { useWhen } from './useWhen';
 
 const STEPS: Record<StepAction, { label: string; icon: IconName; tone: Tone }> = {

@@ -17,11 +17,12 @@ import { choiceOf } from '../../../components/candidateChoice';
 import { Chooser, type Choice } from '../../../components/Chooser';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useSteadyOrder } from '../../../components/useSteadyOrder';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
+import { onTask } from '../../shared/onTask';
 import { NowContext } from '../board/BoardContext';
-import { onTask, useOrder } from './useOrder';
-import { useSteadyOrder } from '../../../components/useSteadyOrder';
+import { useOrder } from './useOrder';
 
 interface ReassignSheetProps {
   holder: Holder;

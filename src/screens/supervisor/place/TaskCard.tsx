@@ -19,9 +19,9 @@ import { statusLook } from '../../../components/statusLooks';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { NowContext, useBoard } from '../board/BoardContext';
-import { LostChanges } from '../board/LostChanges';
 import { OrderBadge } from '../board/OrderBadge';
 import { PauseWords, Progress, Quantity } from '../board/TaskCells';
+import { Refusals } from '../Refusals';
 import { Holders } from './Holders';
 import { TaskActions } from './TaskActions';
 
@@ -64,7 +64,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
       title={label(task.activity)}
       badge={<StatusBadge status={task.status} />}
     >
-      <LostChanges taskId={task.id} />
+      <Refusals entity="task" recordId={task.id} />
       <Stack gap={4}>
         <Row wrap spread>
           <Quantity line={line} />

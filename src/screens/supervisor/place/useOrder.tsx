@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import * as v from 'valibot';
-import { taskUpdate } from '../../../../domain/payloads';
-import type { Task } from '../../../../domain/records';
-import { Callout } from '../../../components/Callout';
+import { NotSaved } from '../../../components/NotSaved';
 import { useToast } from '../../../components/Toast';
 import { useSend } from '../../../hooks/useSend';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -13,10 +10,6 @@ interface OrderSender {
   give: (changes: Change[], done: string) => Promise<string | undefined>;
   /** Says the same inside the sheet. */
   refusal: ReactElement | undefined;
-}
-
-export function onTask(task: Pick<Task, 'id'>, payload: v.InferInput<typeof taskUpdate>): Change {
-  return { entity: 'task', op: 'update', recordId: task.id, payload };
 }
 
 export function useOrder(onClose: () => void): OrderSender {
@@ -37,5 +30,5 @@ export function useOrder(onClose: () => void): OrderSender {
     return undefined;
   }
 
-  return { give, refusal: reason ? <Callout tone="brick" title="Not saved" message={reason} /> : undefined };
+  return { give, refusal: reason ? <NotSaved reason={reason} /> : undefined };
 }

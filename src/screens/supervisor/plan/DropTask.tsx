@@ -6,7 +6,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Divider } from '../../../components/Divider';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSend } from '../../../hooks/useSend';
-import { onTask, useOrder } from '../place/useOrder';
+import { onTask } from '../../shared/onTask';
+import { useOrder } from '../place/useOrder';
 
 /** Removes a task where the rules allow it, and otherwise cancels it. */
 export function DropTask({ task, onDone }: { task: Task; onDone: () => void }): ReactElement {

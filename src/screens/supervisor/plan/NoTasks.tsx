@@ -1,12 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
-import { useUser } from '../../../hooks/useUser';
-import type { Navigation } from '../../../navigation/routes';
+import { NotSetUp } from '../NotSetUp';
 
 export function NoTasks({ closed, hasPlace }: { closed: boolean; hasPlace: boolean }): ReactElement {
-  const navigation = useNavigation<Navigation>();
-  const isManager = useUser().role === 'manager';
   if (closed) {
     return <EmptyState icon="calendar" title="Nothing was planned" message="Choose a later shift to plan." />;
   }
@@ -20,13 +16,11 @@ export function NoTasks({ closed, hasPlace }: { closed: boolean; hasPlace: boole
     );
   }
   return (
-    <EmptyState
+    <NotSetUp
       icon="location"
       title="No working places yet"
-      message={`Every task needs one. ${isManager ? 'Add them' : 'Ask a Manager to add them'} in Mine Setup.`}
-      action={
-        isManager ? { label: 'Open Mine Setup', onPress: () => navigation.navigate('MineSetup') } : undefined
-      }
+      toManager="Every task needs one. Add them in Mine Setup."
+      toSupervisor="Every task needs one. Ask a Manager to add them in Mine Setup."
     />
   );
 }

@@ -5,8 +5,8 @@ import { usualUnitId } from '../../../../domain/plan/suggestions';
 import type { Shift, Task } from '../../../../domain/records';
 import { isWorkFixed, outageOf } from '../../../../domain/rules/assignment';
 import { ACTIVITIES, MEASURES } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
 import { Callout } from '../../../components/Callout';
+import { optionsOf, PRIORITY_OPTIONS } from '../../../components/options';
 import { Row } from '../../../components/Row';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { withForm } from '../../../components/useAppForm';
@@ -14,10 +14,6 @@ import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
 import { BLANK_TASK, suggestionFor } from './taskValues';
 import { useTaskChoices } from './useTaskChoices';
-
-const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({ value, label: label(value) }));
-const MEASURE_OPTIONS = MEASURES.map((value) => ({ value, label: label(value) }));
-const PRIORITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
 export const TaskFields = withForm({
   defaultValues: BLANK_TASK,
@@ -68,7 +64,7 @@ export const TaskFields = withForm({
               {(field) => <field.Chooser label="Place" choices={places} />}
             </form.AppField>
             <form.AppField name="activity" listeners={{ onChange: suggest }}>
-              {(field) => <field.Picker label="Activity" options={ACTIVITY_OPTIONS} />}
+              {(field) => <field.Picker label="Activity" options={optionsOf(ACTIVITIES)} />}
             </form.AppField>
             <Row wrap gap={12} align="flex-start">
               <View style={styles.half}>
@@ -76,7 +72,7 @@ export const TaskFields = withForm({
               </View>
               <View style={styles.half}>
                 <form.AppField name="unit" listeners={{ onChange: suggest }}>
-                  {(field) => <field.Picker label="Measured in" options={MEASURE_OPTIONS} />}
+                  {(field) => <field.Picker label="Measured in" options={optionsOf(MEASURES)} />}
                 </form.AppField>
               </View>
             </Row>
@@ -111,7 +107,7 @@ export const TaskFields = withForm({
           <Callout tone="ochre" title={outage} message="Choose another, or confirm this one when asked." />
         )}
         <form.AppField name="priority">
-          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITIES} />}
+          {(field) => <field.Chips label="Priority" hint="1 is done first" options={PRIORITY_OPTIONS} />}
         </form.AppField>
       </>
     );

@@ -11,6 +11,7 @@ import { useAppForm } from '../../../components/useAppForm';
 import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
 import { useShift } from '../../../hooks/useShift';
+import { onTask } from '../../shared/onTask';
 import { DropTask } from './DropTask';
 import { TaskFields } from './TaskFields';
 import { BLANK_TASK, suggestionFor, taskSchema, valuesOf, type TaskValues } from './taskValues';
@@ -61,17 +62,7 @@ function TaskForm({ shift, onClose, ...given }: TaskSheetProps & { shift: Shift 
       if (task) {
         const changes = changedFields(task, fields);
         if (Object.keys(changes).length === 0) return onClose();
-        return assign(
-          (confirmed) => [
-            {
-              entity: 'task',
-              op: 'update',
-              recordId: task.id,
-              payload: { action: 'assign', ...changes, confirmed },
-            },
-          ],
-          onClose,
-        );
+        return assign((confirmed) => [onTask(task, { action: 'assign', ...changes, confirmed })], onClose);
       }
       return assign(
         (confirmed) => [
