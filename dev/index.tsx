@@ -7,15 +7,15 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { createServices } from '../src/services/createServices';
 import { DevBar } from './app/DevBar';
+import { DevSwitch } from './app/DevSwitch';
 import { cutOffBy, toldBy } from './app/noSignal';
 import type { LoginSource } from './app/TestLogins';
-import { Toggle } from './app/Toggle';
 
 // The server runs on the computer that served this bundle.
 const host = Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 const serverUrl = `http://${host}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
 
-const noSignal = new Toggle('No signal');
+const noSignal = new DevSwitch('No signal');
 const real = createServices(serverUrl);
 const services = {
   ...real,

@@ -4,16 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../src/components/Chip';
 import { useSession } from '../../src/hooks/useSession';
 import { themedStyles } from '../../src/theme/theme';
+import type { DevSwitch } from './DevSwitch';
 import { TestLogins, type LoginSource } from './TestLogins';
-import type { Toggle } from './Toggle';
 import { ToolRow } from './ToolRow';
 
-function ToggleChip({ toggle }: { toggle: Toggle }): ReactElement {
-  const on = useSyncExternalStore(toggle.subscribe, toggle.isOn);
+function ToggleChip({ toggle }: { toggle: DevSwitch }): ReactElement {
+  const on = useSyncExternalStore(toggle.subscribe, toggle.get);
   return <Chip label={toggle.label} tone="ochre" selected={on} onPress={() => toggle.set(!on)} />;
 }
 
-export function DevBar({ logins, toggles }: { logins: LoginSource; toggles: Toggle[] }): ReactElement {
+export function DevBar({ logins, toggles }: { logins: LoginSource; toggles: DevSwitch[] }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { state } = useSession();

@@ -1,10 +1,10 @@
 import type { Lifecycle, Transport } from '../../src/services/Services';
-import type { Toggle } from './Toggle';
+import type { DevSwitch } from './DevSwitch';
 
 /** Localhost answers even in airplane mode, so losing signal has to be played. */
-export function cutOffBy(noSignal: Toggle, transport: Transport): Transport {
+export function cutOffBy(noSignal: DevSwitch, transport: Transport): Transport {
   function requireSignal(): void {
-    if (noSignal.isOn()) throw new Error('No signal');
+    if (noSignal.get()) throw new Error('No signal');
   }
   return {
     async request(request) {
@@ -15,13 +15,13 @@ export function cutOffBy(noSignal: Toggle, transport: Transport): Transport {
       return reply;
     },
     openLive(token, handlers) {
-      if (noSignal.isOn()) {
+      if (noSignal.get()) {
         const timer = setTimeout(handlers.onClose);
         return () => clearTimeout(timer);
       }
       const close = transport.openLive(token, handlers);
       const unsubscribe = noSignal.subscribe(() => {
-        if (!noSignal.isOn()) return;
+        if (!noSignal.get()) return;
         stop();
         handlers.onClose();
       });
@@ -35,7 +35,7 @@ export function cutOffBy(noSignal: Toggle, transport: Transport): Transport {
 }
 
 /** Flipping the switch tells the app, as a real change of network would. */
-export function toldBy(noSignal: Toggle, lifecycle: Lifecycle): Lifecycle {
+export function toldBy(noSignal: DevSwitch, lifecycle: Lifecycle): Lifecycle {
   return {
     ...lifecycle,
     onNetworkChange(handler) {

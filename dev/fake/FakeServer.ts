@@ -1,8 +1,8 @@
 import type { User } from '../../domain/records';
 import { instant, type Instant } from '../../domain/time';
 import type { Transport } from '../../src/services/Services';
+import { DevSwitch } from '../app/DevSwitch';
 import { cutOffBy } from '../app/noSignal';
-import { Toggle } from '../app/Toggle';
 import type { DemoOptions } from '../demo/options';
 import { playDemo, type Demo } from '../demo/playDemo';
 import type { DemoSite } from '../demo/site';
@@ -18,10 +18,10 @@ const copied = <T>(value: T): T => value && JSON.parse(JSON.stringify(value));
 
 /** A whole server in memory, behind the app's own Transport. */
 export class FakeServer {
-  readonly offline = new Toggle('No signal');
-  readonly slow = new Toggle('Slow');
+  readonly offline = new DevSwitch('No signal');
+  readonly slow = new DevSwitch('Slow');
   /** Every change to a task finds that a colleague has just cancelled it. */
-  readonly conflict = new Toggle('Conflict');
+  readonly conflict = new DevSwitch('Conflict');
   /** Called when a commit makes a Notice: where the real server would call its push gateway. */
   readonly onNotice = new Set<() => void>();
   private readonly signIn = new FakeSignIn(({ changes }) => {
@@ -36,9 +36,9 @@ export class FakeServer {
 
   readonly transport: Transport = cutOffBy(this.offline, {
     request: async (request) => {
-      if (this.slow.isOn()) await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
+      if (this.slow.get()) await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
       const arrived = { ...request, body: copied(request.body) };
-      return copied(answer(this.signIn, arrived, this.now(), this.conflict.isOn()));
+      return copied(answer(this.signIn, arrived, this.now(), this.conflict.get()));
     },
     openLive: (token, handlers) => openLive(this.signIn, token, handlers),
   });

@@ -16,7 +16,6 @@ interface CardProps {
   /** Fills its cell of a `Grid`, so that the cards of a row are equally tall. */
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children?: ReactNode;
 }
 
@@ -29,7 +28,6 @@ export function Card({
   selected,
   grow,
   style,
-  testID,
   children,
 }: CardProps): ReactElement {
   const theme = useTheme();
@@ -49,14 +47,14 @@ export function Card({
   );
   if (onPress)
     return (
-      <Tappable label={label} onPress={onPress} testID={testID} style={frame}>
+      <Tappable label={label} onPress={onPress} style={frame}>
         {content}
       </Tappable>
     );
 
   const name = label ?? title;
   return (
-    <View role={name ? 'group' : undefined} aria-label={name} testID={testID} style={frame}>
+    <View role={name ? 'group' : undefined} aria-label={name} style={frame}>
       {content}
     </View>
   );

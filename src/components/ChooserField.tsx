@@ -9,11 +9,8 @@ interface ChooserFieldProps extends FieldFrame {
   choices: readonly Choice[];
   value: string | null;
   onChange: (id: string | null) => void;
-  placeholder?: string;
   /** Names a first choice that stands for none. */
   noneLabel?: string;
-  emptyText?: string;
-  disabled?: boolean;
 }
 
 const NONE = '';
@@ -22,10 +19,7 @@ export function ChooserField({
   choices,
   value,
   onChange,
-  placeholder,
   noneLabel,
-  emptyText,
-  disabled,
   ...field
 }: ChooserFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -40,10 +34,10 @@ export function ChooserField({
       <FieldButton
         label={field.label}
         chosen={choices.find((choice) => choice.id === value)?.title}
-        placeholder={placeholder ?? noneLabel ?? 'Choose…'}
+        placeholder={noneLabel ?? 'Choose…'}
         expanded={open}
         invalid={!!field.error}
-        disabled={disabled}
+
         onPress={() => setOpen(true)}
       />
       {open && (
@@ -52,7 +46,7 @@ export function ChooserField({
             label={field.label}
             choices={noneLabel ? [{ id: NONE, title: noneLabel }, ...choices] : choices}
             value={value ?? NONE}
-            emptyText={emptyText}
+
             onChoose={choose}
           />
         </Sheet>

@@ -15,7 +15,6 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => unknown;
-  label?: string;
   children?: ReactNode;
 }
 
@@ -27,7 +26,6 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  label,
   children,
 }: ListRowProps): ReactElement {
   // Large text needs the tile's room to keep its words whole.
@@ -51,7 +49,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable label={label} onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" soft />
     </Tappable>

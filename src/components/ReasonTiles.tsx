@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { DELAY_CATEGORIES, type DelayCategory } from '../../domain/vocabulary';
 import { label } from '../../domain/words';
 import { delayIcon } from './icons';
+import { Row } from './Row';
 import { Tile } from './Tile';
-import { TileGrid } from './TileGrid';
 
 interface ReasonTilesProps {
   /** Given, the tiles are a choice in a form; left out, each acts at once. */
@@ -13,7 +13,7 @@ interface ReasonTilesProps {
 
 export function ReasonTiles({ value, onChoose }: ReasonTilesProps): ReactElement {
   return (
-    <TileGrid label="Reason">
+    <Row role="group" aria-label="Reason" wrap align="stretch">
       {DELAY_CATEGORIES.map((category) => (
         <Tile
           key={category}
@@ -23,6 +23,6 @@ export function ReasonTiles({ value, onChoose }: ReasonTilesProps): ReactElement
           onPress={() => onChoose(category)}
         />
       ))}
-    </TileGrid>
+    </Row>
   );
 }

@@ -11,18 +11,17 @@ interface SwitchRowProps {
   description?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, because the platform's own is too small for a glove. */
-export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       role="switch"
       label={label}
       checked={value}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -17,7 +17,6 @@ interface TappableProps {
   /** For a control that is meant to be tapped in quick succession. */
   repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children?: ReactNode;
 }
 
@@ -33,7 +32,6 @@ export function Tappable({
   disabled,
   repeatable,
   style,
-  testID,
   children,
 }: TappableProps): ReactElement {
   const guardedPress = useGuardedPress();
@@ -49,7 +47,7 @@ export function Tappable({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={press}
-      testID={testID}
+
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     >
       {children}

@@ -6,7 +6,7 @@ import { Field, type FieldFrame } from './Field';
 import { useAboveKeyboard } from './FormScroll';
 import { useInputStyles } from './useInputStyles';
 
-interface TextFieldProps extends FieldFrame, TextInputProps {
+interface TextFieldProps extends FieldFrame, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The unit of measure, shown after what is typed. */
   suffix?: string;
   large?: boolean;
@@ -20,8 +20,6 @@ export function TextField({
   suffix,
   large,
   style,
-  onFocus,
-  onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const theme = useTheme();
@@ -39,14 +37,8 @@ export function TextField({
           placeholderTextColor={theme.color.inkSoft}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={[shared.input, large && styles.large, input.multiline && styles.multiline, style]}
         />
         {!!suffix && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles, useTextScale, useTheme, type Tone } from '../theme/theme';
+import { radius, space, themedStyles, useTextScale, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -8,16 +8,15 @@ import { Tappable } from './Tappable';
 
 interface TileProps extends Action {
   icon: IconName;
-  tone?: Tone;
   /** Given, the tile is one of a set of choices; left out, it acts at once. */
   selected?: boolean;
 }
 
 const NARROWEST = 100;
 
-export function Tile({ icon, label, onPress, tone = 'brand', selected }: TileProps): ReactElement {
+export function Tile({ icon, label, onPress, selected }: TileProps): ReactElement {
   const styles = useStyles();
-  const { solid, onSolid } = useTheme().tone[tone];
+  const { solid, onSolid } = useTheme().tone.brand;
   const minWidth = NARROWEST * useTextScale();
   const isChoice = selected !== undefined;
   return (

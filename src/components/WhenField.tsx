@@ -11,7 +11,7 @@ import { Stepper } from './Stepper';
 import { TextField } from './TextField';
 import { NOW, readWhen, type When } from './when';
 
-interface WhenFieldProps extends FieldFrame {
+interface WhenFieldProps extends Omit<FieldFrame, 'hint'> {
   value: When;
   onChange: (when: When) => void;
   mine: Pick<Mine, 'utcOffsets'>;
@@ -38,7 +38,6 @@ function spellOut(mine: WhenFieldProps['mine'], at: Instant, now: Instant): stri
 
 export function WhenField({
   label,
-  hint,
   error,
   value,
   onChange,
@@ -47,7 +46,7 @@ export function WhenField({
   withDate,
 }: WhenFieldProps): ReactElement {
   const at = readWhen(value, mine, now);
-  const messages = { error, hint: at && value.kind !== 'now' ? spellOut(mine, at, now) : hint };
+  const messages = { error, hint: at && value.kind !== 'now' ? spellOut(mine, at, now) : undefined };
   const typed = value.kind === 'typed' ? value : null;
   const date = typed?.date ?? mineDate(mine, at ?? now);
 

@@ -1,11 +1,9 @@
-import { useCallback, useContext, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Instant } from '../../domain/time';
-import { Observable } from '../services/Observable';
-import type { Entry } from '../services/sync/Outbox';
 import type { Outcome } from '../services/sync/Outcomes';
-import { NO_LINK, type Link } from '../services/sync/SyncLoop';
+import type { Link } from '../services/sync/SyncLoop';
 import { syncState, type SyncState } from '../services/sync/syncState';
-import { SessionContext } from './useDevice';
+import { useWorkspace } from './useDevice';
 import { useObservable } from './useObservable';
 import { useSelection } from './useSelection';
 
@@ -20,33 +18,30 @@ export interface SyncStatus extends Omit<Link, 'health'> {
   syncNow: () => Promise<void>;
 }
 
-const SIGNED_OUT = {
-  link: new Observable(NO_LINK),
-  unsynced: new Observable<readonly Entry[]>([]),
-  outcomes: new Observable<Outcome[]>([]),
-};
-
 const countRefused = (outcomes: Outcome[]): number =>
   outcomes.filter(({ status }) => status === 'rejected').length;
 
 export function useSyncStatus(): SyncStatus {
-  const session = useContext(SessionContext);
-  const { workspace } = session;
-  const link = useObservable(workspace?.sync.link ?? SIGNED_OUT.link);
-  const unsynced = useSelection(workspace?.outbox.unsynced ?? SIGNED_OUT.unsynced, ({ length }) => length);
-  const refused = useSelection(workspace?.outcomes.list ?? SIGNED_OUT.outcomes, countRefused);
+  const { sync, outbox, outcomes, tokens } = useWorkspace();
+  const link = useObservable(sync.link);
+  const unsynced = useSelection(outbox.unsynced, ({ length }) => length);
+  const refused = useSelection(outcomes.list, countRefused);
   const [running, setRunning] = useState(0);
 
   const syncNow = useCallback(async () => {
     setRunning((count) => count + 1);
-    await workspace?.sync.syncNow();
+    await sync.syncNow();
     setRunning((count) => count - 1);
-  }, [workspace]);
+  }, [sync]);
 
-  const status = { ...link, refused, busy: running > 0, syncNow };
-  if (session.state === 'signedOut') {
-    return { ...status, state: 'signInNeeded', unsynced: session.last?.waiting ?? 0, signInBy: null };
-  }
-  const signInBy = link.lastError ? session.workspace.tokens.signInBy() : null;
-  return { ...status, state: syncState(link, unsynced, refused), unsynced, signInBy };
+  const signInBy = link.lastError ? tokens.signInBy() : null;
+  return {
+    ...link,
+    state: syncState(link, unsynced, refused),
+    unsynced,
+    refused,
+    busy: running > 0,
+    signInBy,
+    syncNow,
+  };
 }

@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import { userFields } from '../../../domain/payloads';
@@ -12,8 +12,8 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
+import { useAppForm } from '../../components/useAppForm';
 import { useUnsaved } from '../../components/useUnsaved';
 import { useMine } from '../../hooks/useMine';
 import { useRecords } from '../../hooks/useRecords';
@@ -30,7 +30,7 @@ export function ProfileScreen(): ReactElement {
   const toast = useToast();
   const [failure, setFailure] = useState<string>();
 
-  const form = useForm({
+  const form = useAppForm({
     defaultValues: { name: user.displayName },
     async onSubmit({ value, formApi }) {
       const displayName = v.parse(nameRule, value.name);
@@ -64,21 +64,19 @@ export function ProfileScreen(): ReactElement {
         </Row>
       </Card>
       <Card>
-        <form.Field name="name" validators={{ onSubmit: nameRule }}>
+        <form.AppField name="name" validators={{ onSubmit: nameRule }}>
           {(field) => (
-            <TextField
+            <field.Text
               label="Display name"
               hint="The name that others see on plans and on the board"
               autoComplete="name"
               autoCapitalize="words"
               enterKeyHint="done"
-              value={field.state.value}
-              error={field.state.meta.errors[0]?.message ?? failure}
-              onChangeText={field.handleChange}
+              error={failure}
               onSubmitEditing={save}
             />
           )}
-        </form.Field>
+        </form.AppField>
         <Button label="Save name" disabled={!changed} onPress={save} />
       </Card>
       <RowGroup title="Set by a Manager">

@@ -33,7 +33,7 @@ export interface Link {
   lastError: string | null;
 }
 
-export const NO_LINK: Link = {
+const NO_LINK: Link = {
   health: 'untried',
   live: false,
   asOf: null,

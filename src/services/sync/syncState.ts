@@ -1,6 +1,6 @@
 import type { Link } from './SyncLoop';
 
-export type SyncState = 'synced' | 'syncing' | 'noSignal' | 'serverError' | 'signInNeeded' | 'refused';
+export type SyncState = 'synced' | 'syncing' | 'noSignal' | 'serverError' | 'refused';
 
 /** The one thing that most needs saying to a signed-in user. */
 export function syncState({ health }: Link, unsynced: number, refused: number): SyncState {

@@ -1,11 +1,10 @@
-import { useForm } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import { emailField } from '../../../../domain/fields';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Stack } from '../../../components/Stack';
-import { TextField } from '../../../components/TextField';
+import { useAppForm } from '../../../components/useAppForm';
 import { useAuth } from '../../../hooks/useAuth';
 
 interface EmailStepProps {
@@ -18,7 +17,7 @@ export function EmailStep({ email, onContinue }: EmailStepProps): ReactElement {
   const { requestCode } = useAuth();
   const [failure, setFailure] = useState<string>();
 
-  const form = useForm({
+  const form = useAppForm({
     defaultValues: { email },
     onSubmitMeta: { hasCode: false },
     async onSubmit({ value, meta }) {
@@ -36,9 +35,9 @@ export function EmailStep({ email, onContinue }: EmailStepProps): ReactElement {
 
   return (
     <>
-      <form.Field name="email" validators={{ onSubmit: emailField }}>
+      <form.AppField name="email" validators={{ onSubmit: emailField }}>
         {(field) => (
-          <TextField
+          <field.Text
             label="Work email"
             placeholder="name@mine.example"
             inputMode="email"
@@ -46,13 +45,10 @@ export function EmailStep({ email, onContinue }: EmailStepProps): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
-            value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
-            onChangeText={field.handleChange}
             onSubmitEditing={() => submit(false)}
           />
         )}
-      </form.Field>
+      </form.AppField>
       {!!failure && <Callout tone="brick" message={failure} />}
       <Stack gap={4}>
         <form.Subscribe selector={(state) => state.isSubmitting}>

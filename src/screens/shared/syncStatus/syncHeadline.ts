@@ -41,12 +41,6 @@ const LOOKS: Record<SyncStatus['state'], Look> = {
     tone: 'ochre',
     icon: 'warning',
   },
-  signInNeeded: {
-    title: 'Sign-in needed',
-    advice: 'Your changes go once you have signed in again.',
-    tone: 'ochre',
-    icon: 'key',
-  },
   refused: {
     title: 'Change refused',
     advice: 'The server did not take everything. See why below, and enter it again or tell your supervisor.',
