@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { logOf } from '../../domain/taskLog';
@@ -109,4 +110,25 @@ test('a breakdown reported on a unit from the picker sets it down when it cannot
   await waitFor(() =>
     expect(records.where('delay', 'equipmentId', equipmentId)).toMatchObject([{ endAt: expect.any(String) }]),
   );
+});
+
+test('a second tap while a slow device is still storing the first sends one report', async () => {
+  const { records } = await withNewTask();
+  await press('Report', 'tab');
+  await press('Ventilation', 'radio');
+  type('What happened (optional)', 'Duct torn');
+  const write = jest.mocked(AsyncStorage.multiSet);
+  const usual = write.getMockImplementation()!;
+  let finish = () => {};
+  const slow = new Promise<void>((resolve) => (finish = resolve));
+  write.mockImplementation((pairs) => slow.then(() => usual(pairs)));
+  await press('Send report');
+  await press('Send report');
+  write.mockImplementation(usual);
+  finish();
+
+  const reports = () => records.all('delay').filter(({ note }) => note === 'Duct torn');
+  await waitFor(() => expect(reports()).not.toEqual([]));
+  await banner('All synced');
+  expect(reports()).toHaveLength(1);
 });
