@@ -16,7 +16,8 @@ export function carriedTo(records: Records, task: Task): Task | undefined {
 /** Work with no target, such as ventilating, has no remainder to show but is still to be done. */
 export function canCarryOver(records: Records, task: Task): boolean {
   const isLeft = remainingQty(task) > 0 || task.targetQty === 0;
-  return isLeft && !isFinished(task.status) && !carriedTo(records, task);
+  const isMoot = task.carried?.done || records.get('place', task.placeId)?.archived;
+  return isLeft && !isMoot && !isFinished(task.status) && !carriedTo(records, task);
 }
 
 /** What a carried task shows of the work before it. */

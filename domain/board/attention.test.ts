@@ -251,6 +251,17 @@ describe('Needs attention', () => {
     expect(flags('absent_operator')).toEqual([]);
   });
 
+  it('hands a report that synced after its shift to the next shift, and no further', () => {
+    const { mine, ama, loader, flags } = shiftUnderWay();
+    const report = { category: 'breakdown', equipmentId: loader, note: 'Soft brakes' };
+    mine.clock('18:30').create(ama, 'delay', report, '09:00');
+    expect(flags('report_left_open')).toMatchObject([
+      { text: 'Breakdown reported on LH-03 last shift', detail: 'Ama: Soft brakes' },
+    ]);
+    mine.clock('30:00');
+    expect(flags('report_left_open')).toEqual([]);
+  });
+
   it('shows a report that names no place, until it is ended', () => {
     const { mine, ben, flags } = shiftUnderWay();
     const delayId = mine.create(ben, 'delay', { category: 'no_services', note: 'No water on the decline' });

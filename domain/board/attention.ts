@@ -7,7 +7,7 @@ import { FLAG_KINDS, type Flag, type FlagKind, type Watch } from './flag';
 import { absentOperators, idleOperators, undeliveredOrders } from './peopleFlags';
 import { boardTasks, isClosed, type BoardScope } from './scope';
 import { longPauses, tasksWithNoOperator, twoPeople, uncountedReports, unpublishedPlan } from './taskFlags';
-import { openReports, unitsDown, unitsRestarted } from './unitFlags';
+import { openReports, reportsLeftOpen, unitsDown, unitsRestarted } from './unitFlags';
 
 const WATCHERS: Record<FlagKind, (watch: Watch) => Flag[]> = {
   unit_down: unitsDown,
@@ -22,6 +22,7 @@ const WATCHERS: Record<FlagKind, (watch: Watch) => Flag[]> = {
   absent_operator: absentOperators,
   uncounted_note: uncountedReports,
   open_report: openReports,
+  report_left_open: reportsLeftOpen,
   idle_operator: idleOperators,
 };
 

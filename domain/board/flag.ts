@@ -19,6 +19,7 @@ export const FLAG_KINDS = [
   'absent_operator',
   'uncounted_note',
   'open_report',
+  'report_left_open',
   'idle_operator',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];

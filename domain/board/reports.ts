@@ -59,7 +59,7 @@ function entryWords(records: Records, task: Task, entry: TaskEntry): string {
 }
 
 function delayLength({ startAt, endAt }: DelayEvent): string {
-  return endAt ? `Lasted ${formatDuration(minutesBetween(startAt, endAt))}` : 'Not ended yet';
+  return endAt ? `Lasted ${formatDuration(Math.round(minutesBetween(startAt, endAt)))}` : 'Not ended yet';
 }
 
 function remarksOf(...remarks: (string | false | null | undefined)[]): string[] {

@@ -1,3 +1,5 @@
+import type { DelayEvent } from '../records';
+import type { Records } from '../RecordStore';
 import { outageOf } from '../rules/assignment';
 import { personName, placeName } from '../taskWords';
 import { inEventOrder } from '../unitTimeline';
@@ -6,6 +8,7 @@ import { counted, label } from '../words';
 import { flag, type Flag, type Watch } from './flag';
 import { groupBy } from './groupBy';
 import { unitCode } from './names';
+import { inShiftOrder } from './scope';
 
 export function unitsDown({ records, remaining }: Watch): Flag[] {
   return Array.from(groupBy(remaining, (task) => task.equipmentId)).flatMap(([unitId, tasks]) => {
@@ -42,20 +45,51 @@ export function unitsRestarted({ records, scope }: Watch): Flag[] {
   });
 }
 
-/** Delays and faults reported apart from any task. One that took its unit down shows as that unit instead. */
+function reportLine(records: Records, delay: DelayEvent): Pick<Flag, 'text' | 'detail' | 'placeId'> {
+  const unit = delay.equipmentId ? ` on ${unitCode(records, delay.equipmentId)}` : '';
+  const where = delay.placeId ? ` at ${placeName(records, delay.placeId)}` : '';
+  return {
+    text: `${delay.category === 'other' ? 'Delay' : label(delay.category)} reported${unit}${where}`,
+    detail: `${personName(records, delay.reportedBy)}${delay.note ? `: ${delay.note}` : ''}`,
+    placeId: delay.placeId,
+  };
+}
+
+/** A report that took its unit down shows as that unit instead. */
+function showsAsUnit(records: Records, delay: DelayEvent): boolean {
+  return outageOf(records, delay.equipmentId) !== null;
+}
+
+/** Delays and faults reported apart from any task. */
 export function openReports({ records, scope, now }: Watch): Flag[] {
   const shift = records.get('shift', scope.shiftId);
   if (!shift || shift.endAt <= now) return [];
-  return records.where('delay', 'openReportIn', shift.id).flatMap((delay) => {
-    const unit = records.get('equipment', delay.equipmentId);
-    if (unit && isOutOfService(unit.status)) return [];
-    const where = delay.placeId ? ` at ${placeName(records, delay.placeId)}` : '';
-    return flag('open_report', delay.id, {
-      text: `${delay.category === 'other' ? 'Delay' : label(delay.category)} reported${unit ? ` on ${unit.code}` : ''}${where}`,
-      detail: `${personName(records, delay.reportedBy)}${delay.note ? `: ${delay.note}` : ''}`,
-      since: delay.startAt,
-      placeId: delay.placeId,
-      remedy: { label: 'End delay', action: 'endReport', delayId: delay.id },
+  return records
+    .where('delay', 'openReportIn', shift.id)
+    .filter((delay) => !showsAsUnit(records, delay))
+    .map((delay) =>
+      flag('open_report', delay.id, {
+        ...reportLine(records, delay),
+        since: delay.startAt,
+        remedy: { label: 'End delay', action: 'endReport', delayId: delay.id },
+      }),
+    );
+}
+
+/** Reports that only the last shift's end closed. One that synced on surface was never on any board. */
+export function reportsLeftOpen({ records, scope, now }: Watch): Flag[] {
+  const last = inShiftOrder(records.all('shift').filter(({ endAt }) => endAt <= now)).pop();
+  if (!last || scope.when !== 'current') return [];
+  return records
+    .where('delay', 'shiftId', last.id)
+    .filter(({ taskId, endAt }) => !taskId && (endAt ?? last.endAt) === last.endAt)
+    .filter((delay) => !showsAsUnit(records, delay))
+    .map((delay) => {
+      const line = reportLine(records, delay);
+      return flag('report_left_open', delay.id, {
+        ...line,
+        text: `${line.text} last shift`,
+        waveOff: 'Seen',
+      });
     });
-  });
 }

@@ -15,8 +15,5 @@ export function lastWorkedShift(shifts: readonly Shift[], before: Shift, now: In
 
 /** A shift's tasks that still have something to carry over. */
 export function unfinishedWork(records: Records, shiftId: string): Task[] {
-  return records
-    .where('task', 'shiftId', shiftId)
-    .filter((task) => canCarryOver(records, task) && !task.carried?.done)
-    .filter((task) => !records.get('place', task.placeId)?.archived);
+  return records.where('task', 'shiftId', shiftId).filter((task) => canCarryOver(records, task));
 }

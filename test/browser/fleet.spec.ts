@@ -46,6 +46,8 @@ test('a status set with no signal shows at once, marked as unsent, and then reac
 }) => {
   const s = await open(mine.supervisor, { path: `/fleet?equipmentId=${mine.loaderId}`, size: 'desk' });
   const m = await open(mine.manager, { path: '/fleet' });
+  await mine.a.create('delay', { category: 'other', equipmentId: mine.loaderId, note: 'Cracked mirror' });
+  await expect(s.getByText('Cracked mirror')).toBeVisible();
   await s.getByRole('button', { name: 'Set status' }).click();
   await signal(s, 'off');
   await s.getByRole('radio', { name: 'Maintenance' }).click();

@@ -10,7 +10,7 @@ import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWide } from '../../theme/theme';
 import { useChosenShift } from './useChosenShift';
-import { StatusHistory } from './fleet/StatusHistory';
+import { UnitHistory } from './fleet/UnitHistory';
 import { StatusSheet } from './fleet/StatusSheet';
 import { UnitList } from './fleet/UnitList';
 import { UnitPane } from './fleet/UnitPane';
@@ -69,7 +69,7 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
           onClose={close}
         >
           <UnitStatus unit={unit} now={now} />
-          <StatusHistory unitId={unit.id} now={now} />
+          <UnitHistory unitId={unit.id} now={now} />
         </Sheet>
       )}
     </Screen>

@@ -19,8 +19,13 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactEle
   const [open, setOpen] = useState<{ shiftId: string; sheet: PlanSheet }>();
   const chosen = useShift(open?.shiftId ?? route.params?.shiftId ?? usualId);
   const { shift, from } = chosen;
-  const choose = (shiftId = currentId): void =>
+
+  function choose(shiftId = currentId): void {
+    // A sheet goes unclosed if a new shift pattern deletes the shift under it.
+    setOpen(undefined);
     navigation.setParams({ shiftId: shiftId === usualId ? undefined : shiftId });
+  }
+
   const chooser = <ShiftChooser shift={shift} onChoose={choose} />;
 
   if (!shift) {

@@ -34,6 +34,7 @@ const LOOKS: Record<FlagKind, { icon: IconName; tone: Tone }> = {
   carried_too_much: { icon: 'copy', tone: 'ochre' },
   uncounted_note: { icon: 'document-text', tone: 'ochre' },
   open_report: { icon: 'megaphone', tone: 'ochre' },
+  report_left_open: { icon: 'megaphone', tone: 'teal' },
   idle_operator: { icon: 'person', tone: 'teal' },
 };
 

@@ -17,8 +17,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useSend } from '../../../hooks/useSend';
 import { CutShort } from './CutShort';
 import { firstValues, hasEnd, problemsOf, REASONS, statusChanges } from './statusForm';
-import { StatusHistory } from './StatusHistory';
-import { UnitReports } from './UnitReports';
+import { UnitHistory } from './UnitHistory';
 import { UnitStatus } from './UnitStatus';
 
 interface StatusSheetProps {
@@ -116,8 +115,7 @@ export function StatusSheet({ unit, shift, onClose }: StatusSheetProps): ReactEl
         )}
         {hasEnd(values) && timeField('to', 'To')}
         <CutShort unitId={unit.id} values={values} now={now} />
-        <StatusHistory unitId={unit.id} now={now} />
-        <UnitReports unitId={unit.id} now={now} />
+        <UnitHistory unitId={unit.id} now={now} />
       </form.Sheet>
     </form.AppForm>
   );

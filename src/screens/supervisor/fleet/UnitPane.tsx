@@ -12,7 +12,7 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { UnitCode } from '../../../components/UnitCode';
 import { space, themedStyles } from '../../../theme/theme';
-import { StatusHistory } from './StatusHistory';
+import { UnitHistory } from './UnitHistory';
 import { UnitStatus } from './UnitStatus';
 
 interface UnitPaneProps {
@@ -39,7 +39,7 @@ export function UnitPane({ unit, now, onSetStatus, onClose }: UnitPaneProps): Re
         </Row>
         <UnitStatus unit={unit} now={now} />
         {onSetStatus && <Button icon="create-outline" label="Set status" onPress={onSetStatus} />}
-        <StatusHistory unitId={unit.id} now={now} />
+        <UnitHistory unitId={unit.id} now={now} />
       </ScrollView>
     </View>
   );
