@@ -1,5 +1,5 @@
 import { revalidateLogic } from '@tanstack/react-form';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { dateRangeSchema, type DateRange } from '../../../../domain/figures/dateRange';
@@ -9,7 +9,9 @@ import { LoadingState } from '../../../components/LoadingState';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { useAppForm } from '../../../components/useAppForm';
+import { useDownload } from '../../../hooks/useDownload';
 import { space } from '../../../theme/theme';
+import type * as calendar from './RangeCalendar';
 
 interface RangeSheetProps {
   range: DateRange;
@@ -17,17 +19,17 @@ interface RangeSheetProps {
   onClose: () => void;
 }
 
-function NoCalendar(): ReactElement {
-  return <ErrorState title="The calendar did not download" message="Type the dates instead." />;
-}
-
 // Paper is large, and only this calendar uses it.
-const RangeCalendar = lazy(() =>
-  import('./RangeCalendar').then(
-    (module) => ({ default: module.RangeCalendar }),
-    () => ({ default: NoCalendar }),
-  ),
-);
+const loadCalendar = (): Promise<typeof calendar> => import('./RangeCalendar');
+
+function CalendarOnDemand(props: ComponentProps<typeof calendar.RangeCalendar>): ReactElement {
+  const { code, failed, retry } = useDownload(loadCalendar);
+  if (code) return <code.RangeCalendar {...props} />;
+  if (!failed) return <LoadingState label="Loading the calendar" />;
+  return (
+    <ErrorState title="The calendar did not download" message="Type the dates instead." onRetry={retry} />
+  );
+}
 
 /** A first date alone is a range of one day. */
 const schema = v.pipe(
@@ -81,11 +83,9 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
         ))}
       </Row>
       <View style={styles.calendar}>
-        <Suspense fallback={<LoadingState label="Loading the calendar" />}>
-          <form.Subscribe selector={(state) => state.values}>
-            {(values) => <RangeCalendar range={values} onChange={pick} />}
-          </form.Subscribe>
-        </Suspense>
+        <form.Subscribe selector={(state) => state.values}>
+          {(values) => <CalendarOnDemand range={values} onChange={pick} />}
+        </form.Subscribe>
       </View>
     </Sheet>
   );
