@@ -58,3 +58,9 @@ export function shiftName(zone: Zone, shift: Pick<Shift, 'startAt'>): string {
 export function shiftTimes(zone: Zone, shift: Pick<Shift, 'startAt' | 'endAt'>): string {
   return `${mineTime(zone, shift.startAt)}–${mineTime(zone, shift.endAt)}`;
 }
+
+/** "18:05" today, and "Thu 7 Jan 18:05" on any other day. */
+export function mineMoment(zone: Zone, at: Instant, now: Instant): string {
+  const date = mineDate(zone, at);
+  return date === mineDate(zone, now) ? mineTime(zone, at) : `${formatDate(date)} ${mineTime(zone, at)}`;
+}

@@ -1,8 +1,8 @@
 import { minuteOfDay } from './mineTime';
 import type { Mine, Shift } from './records';
 import type { Records } from './RecordStore';
-import { DAY, HOUR, plus, type Instant } from './time';
-import type { ShiftState } from './vocabulary';
+import { compareInstants, DAY, HOUR, type Instant, plus } from './time';
+import type { Role, ShiftState } from './vocabulary';
 
 export function closesAt(shift: Pick<Shift, 'endAt'>): Instant {
   return plus(shift.endAt, 2 * HOUR);
@@ -12,6 +12,15 @@ export function shiftStateAt(shift: Omit<Shift, 'version'>, now: Instant): Shift
   if (shift.state === 'closed' || (now >= shift.endAt && now >= closesAt(shift))) return 'closed';
   if (!shift.publishedAt) return 'draft';
   return shift.state === 'active' || now >= shift.startAt ? 'active' : 'published';
+}
+
+/** A closed shift is read-only, except to a Manager. */
+export function mayChange(state: ShiftState, role: Role): boolean {
+  return state !== 'closed' || role === 'manager';
+}
+
+export function inShiftOrder(shifts: readonly Shift[]): Shift[] {
+  return [...shifts].sort((a, b) => compareInstants(a.startAt, b.startAt));
 }
 
 export function unclosedShifts(records: Records): Shift[] {
@@ -29,6 +38,11 @@ function firstShift(records: Records, fits: (shift: Shift) => boolean): Shift | 
 /** The shift running at that moment or, in a gap, the next. */
 export function shiftAt(records: Records, at: Instant): Shift | undefined {
   return firstShift(records, (shift) => shift.endAt > at);
+}
+
+/** The running shift or, in a gap, the next. A device that holds neither shows the last that it has. */
+export function currentShift(records: Records, now: Instant): Shift | undefined {
+  return shiftAt(records, now) ?? inShiftOrder(records.all('shift')).pop();
 }
 
 /** People arrive early: within an hour of a shift's start, a clock-in is for that shift. */

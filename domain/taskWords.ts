@@ -10,6 +10,11 @@ export function placeName(records: Records, placeId: string): string {
   return records.get('place', placeId)?.name ?? 'a deleted place';
 }
 
+/** A report can name a unit that has since been deleted. */
+export function unitCode(records: Records, unitId: string): string {
+  return records.get('equipment', unitId)?.code ?? 'a deleted unit';
+}
+
 /** "Muck at L4 Heading 12". */
 export function taskTitle(records: Records, task: Pick<Assignment, 'activity' | 'placeId'>): string {
   return `${label(task.activity)} at ${placeName(records, task.placeId)}`;

@@ -58,3 +58,7 @@ export function isOutOfService(status: EquipmentStatus): boolean {
 export function isFinished(status: TaskStatus): boolean {
   return status === 'done' || status === 'cancelled';
 }
+
+export function isUnderWay(status: TaskStatus): boolean {
+  return status === 'in_progress' || status === 'paused';
+}

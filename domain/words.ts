@@ -70,3 +70,9 @@ export function formatDuration(minutes: number): string {
 export function formatPercent(percent: number | null): string {
   return percent === null ? '–' : `${formatNumber(percent, 1)}%`;
 }
+
+/** Heading 2 comes before Heading 10. */
+export const compareNames: (a: string, b: string) => number = new Intl.Collator('en', {
+  numeric: true,
+  sensitivity: 'base',
+}).compare;

@@ -1,8 +1,8 @@
-import { compareNames } from '../../domain/board/names';
 import type { Task, User } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { shiftAt } from '../../domain/shifts';
 import type { Instant } from '../../domain/time';
+import { compareNames } from '../../domain/words';
 
 export type TestLogin = Pick<User, 'displayName' | 'role'> & { email: string };
 

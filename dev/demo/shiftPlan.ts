@@ -1,8 +1,8 @@
-import { compareNames } from '../../domain/board/names';
 import { derivedId } from '../../domain/ids';
 import type { Equipment, Shift, User } from '../../domain/records';
 import type { Records } from '../../domain/RecordStore';
 import { compareInstants, HOUR, MINUTE, plus, type Instant } from '../../domain/time';
+import { compareNames } from '../../domain/words';
 import { inTurn, seededDice, type Dice } from './dice';
 import type { DemoOptions } from './options';
 import { scheduleJobs, type Job } from './schedule';

@@ -6,18 +6,15 @@ import { mineDate } from '../../domain/mineTime';
 import type { RecordSet, Shift } from '../../domain/records';
 import { RecordStore, type Records } from '../../domain/RecordStore';
 import { recordsOfShift } from '../../domain/retention';
-import { compareInstants, type Instant } from '../../domain/time';
+import { inShiftOrder } from '../../domain/shifts';
+import type { Instant } from '../../domain/time';
 import { FakeFailure, parsed } from './FakeFailure';
 
 export type Query = Record<string, string | undefined>;
 
-function oldestFirst(records: Records): Shift[] {
-  return records.all('shift').sort((a, b) => compareInstants(a.startAt, b.startAt));
-}
-
 export function shiftsIn(records: Records, query: Query): Shift[] {
   const { from, to } = parsed(dateRangeSchema, query);
-  return oldestFirst(records).filter(({ date }) => date >= from && date <= to);
+  return inShiftOrder(records.all('shift')).filter(({ date }) => date >= from && date <= to);
 }
 
 export function withContents(records: Records, shifts: Shift[]): RecordSet {
@@ -34,7 +31,7 @@ export function wholeShift(records: Records, id: string, now: Instant): object {
 }
 
 export function dashboard(records: Records, query: Query, now: Instant): DashboardReply {
-  const counting = oldestFirst(records).filter((shift) => shiftCounts(records, shift, now));
+  const counting = inShiftOrder(records.all('shift')).filter((shift) => shiftCounts(records, shift, now));
   const latestDate =
     counting[counting.length - 1]?.date ?? mineDate(records.all('mine')[0] ?? { utcOffsets: [] }, now);
   const range = query.from || query.to ? parsed(dateRangeSchema, query) : openingRange(latestDate);

@@ -5,8 +5,7 @@ import type { Records } from '../RecordStore';
 import { personName, placeName, taskTitle } from '../taskWords';
 import { minutesBetween, type Instant } from '../time';
 import { isFinished, isOutOfService, type Activity, type EquipmentKind } from '../vocabulary';
-import { counted, formatDuration, label } from '../words';
-import { compareNames } from './names';
+import { compareNames, counted, formatDuration, label } from '../words';
 
 /** The work that needs a person or a unit. */
 export interface Work {

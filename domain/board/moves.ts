@@ -1,10 +1,11 @@
 import { canCarryOver } from '../carryOver';
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
+import { inShiftOrder } from '../shifts';
 import { compareInstants, type Instant } from '../time';
 import { isFinished } from '../vocabulary';
 import type { Holder } from './flag';
-import { inBoardOrder, inShiftOrder, isOnBoard, type BoardScope } from './scope';
+import { inBoardOrder, isOnBoard, type BoardScope } from './scope';
 
 /** Everything that a task's operator or unit still has to do in its shift, that task included. */
 export function workloadWith(records: Records, task: Task, holder: Holder): Task[] {

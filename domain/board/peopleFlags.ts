@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Notice, Shift } from '../records';
 import type { Records } from '../RecordStore';
 import { unclosedShifts } from '../shifts';
@@ -5,7 +6,6 @@ import { personName } from '../taskWords';
 import { compareInstants, earliest, later, MINUTE, plus, type Instant } from '../time';
 import { counted } from '../words';
 import { flag, type Flag, type Watch } from './flag';
-import { groupBy } from './groupBy';
 import { echoesRadioCall, isUnheardOf } from './orders';
 
 /** A device in range answers well within this, so an order that is merely on its way raises no line. */

@@ -1,11 +1,10 @@
 import type { DelayEvent, Task, TaskEntry } from '../records';
 import type { Records } from '../RecordStore';
 import { isRadio, isStep, isSuperseded, logOf } from '../taskLog';
-import { describeChanges, personName } from '../taskWords';
+import { describeChanges, personName, unitCode } from '../taskWords';
 import { compareInstants, minutesBetween, type Instant } from '../time';
 import type { TaskAction } from '../vocabulary';
 import { formatDuration, formatQuantity, label } from '../words';
-import { unitCode } from './names';
 import type { Queued } from './orders';
 import { isInHistory, type BoardScope } from './scope';
 

@@ -1,11 +1,11 @@
 import { stageHistory } from '../figures/stageHistory';
+import { groupBy } from '../groupBy';
 import type { Task, WorkingPlace } from '../records';
 import type { Records } from '../RecordStore';
 import { later, type Instant } from '../time';
 import type { Activity, CycleStage } from '../vocabulary';
+import { compareNames } from '../words';
 import { sieve, type BoardFilter } from './filter';
-import { groupBy } from './groupBy';
-import { compareNames } from './names';
 import type { Queued } from './orders';
 import { boardTasks, tasksAt, type BoardScope } from './scope';
 import { taskLine, type TaskLine } from './taskLine';

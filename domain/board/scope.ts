@@ -1,18 +1,13 @@
-import type { Shift, Task } from '../records';
+import type { Task } from '../records';
 import type { Records } from '../RecordStore';
-import { shiftAt, shiftStateAt, unclosedShifts } from '../shifts';
+import { currentShift, shiftStateAt, unclosedShifts } from '../shifts';
 import { compareInstants, type Instant } from '../time';
-import { isFinished, type Role, type TaskStatus } from '../vocabulary';
+import { isFinished, isUnderWay, type Role, type TaskStatus } from '../vocabulary';
 
 /** What a board is showing. The current shift's board also shows work under way in any other. */
 export interface BoardScope {
   shiftId: string;
   when: 'past' | 'current' | 'future';
-}
-
-/** The running shift or, in a gap, the next. A device that holds neither shows the last that it has. */
-export function currentShift(records: Records, now: Instant): Shift | undefined {
-  return shiftAt(records, now) ?? inShiftOrder(records.all('shift')).pop();
 }
 
 /** The board of a chosen shift; with none chosen it follows the clock from one shift to the next. */
@@ -21,10 +16,6 @@ export function scopeOf(records: Records, chosenId: string | undefined, now: Ins
   if (!chosenId || chosenId === current?.id) return current ? { shiftId: current.id, when: 'current' } : null;
   const startAt = records.get('shift', chosenId)?.startAt;
   return { shiftId: chosenId, when: startAt && startAt > now ? 'future' : 'past' };
-}
-
-export function inShiftOrder(shifts: Shift[]): Shift[] {
-  return shifts.sort((a, b) => compareInstants(a.startAt, b.startAt));
 }
 
 export function isClosed(records: Records, shiftId: string, now: Instant): boolean {
@@ -39,8 +30,11 @@ export function mayCorrect(records: Records, task: Task, role: Role, now: Instan
 
 export function isOnBoard(records: Records, scope: BoardScope, task: Task): boolean {
   if (task.shiftId === scope.shiftId) return true;
-  const started = task.status === 'in_progress' || task.status === 'paused';
-  return scope.when === 'current' && started && records.get('shift', task.shiftId)?.state !== 'closed';
+  return (
+    scope.when === 'current' &&
+    isUnderWay(task.status) &&
+    records.get('shift', task.shiftId)?.state !== 'closed'
+  );
 }
 
 /** The current board tells a place's story as far back as the device holds it; any other, that shift's part. */

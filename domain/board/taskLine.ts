@@ -1,12 +1,11 @@
+import { groupBy } from '../groupBy';
 import { shiftName } from '../mineTime';
 import type { DelayEvent, Task } from '../records';
 import type { Records } from '../RecordStore';
-import { personName } from '../taskWords';
+import { personName, unitCode } from '../taskWords';
 import type { Instant } from '../time';
 import { isFinished, isOutOfService, type EquipmentStatus } from '../vocabulary';
 import { label } from '../words';
-import { groupBy } from './groupBy';
-import { unitCode } from './names';
 import { ordersOn, type Order, type Queued } from './orders';
 import type { BoardScope } from './scope';
 

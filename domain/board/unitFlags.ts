@@ -1,14 +1,13 @@
+import { groupBy } from '../groupBy';
 import type { DelayEvent } from '../records';
 import type { Records } from '../RecordStore';
 import { outageOf } from '../rules/assignment';
-import { personName, placeName } from '../taskWords';
+import { inShiftOrder } from '../shifts';
+import { personName, placeName, unitCode } from '../taskWords';
 import { inEventOrder } from '../unitTimeline';
 import { isOutOfService } from '../vocabulary';
 import { counted, label } from '../words';
 import { flag, type Flag, type Watch } from './flag';
-import { groupBy } from './groupBy';
-import { unitCode } from './names';
-import { inShiftOrder } from './scope';
 
 export function unitsDown({ records, remaining }: Watch): Flag[] {
   return Array.from(groupBy(remaining, (task) => task.equipmentId)).flatMap(([unitId, tasks]) => {

@@ -1,8 +1,8 @@
-import { groupBy } from '../board/groupBy';
-import { compareNames } from '../board/names';
+import { groupBy } from '../groupBy';
 import type { Attendance, Shift, User } from '../records';
 import type { Records } from '../RecordStore';
 import { compareInstants, type Instant } from '../time';
+import { compareNames } from '../words';
 import { attendanceMinutes } from './durations';
 import { isPlanned } from './production';
 import { sumOf } from './sums';

@@ -3,7 +3,7 @@ import type { Records } from '../RecordStore';
 import { shiftStateAt } from '../shifts';
 import { minutesWorked } from '../taskLog';
 import { compareInstants, type Instant } from '../time';
-import { isFinished } from '../vocabulary';
+import { isFinished, isUnderWay } from '../vocabulary';
 
 export interface ShiftTasks {
   shift: Shift;
@@ -28,8 +28,8 @@ function byPriority(a: Task, b: Task): number {
   return a.priority - b.priority || compareInstants(a.createdAt, b.createdAt) || (a.id < b.id ? -1 : 1);
 }
 
-function isUnderWay({ status }: Task): boolean {
-  return status === 'in_progress' || status === 'paused';
+export function runningTask(records: Records, operatorId: string): Task | undefined {
+  return records.where('task', 'operatorId', operatorId).find(({ status }) => status === 'in_progress');
 }
 
 /** Every active shift with work for the operator, their next published one, and any they began early. */
@@ -46,7 +46,10 @@ function shiftsInView(records: Records, operatorId: string, now: Instant): Shift
     }));
   const next = open.find(({ when }) => when === 'next');
   return open
-    .filter((group) => group.when !== 'next' || group === next || group.tasks.some(isUnderWay))
+    .filter(
+      (group) =>
+        group.when !== 'next' || group === next || group.tasks.some(({ status }) => isUnderWay(status)),
+    )
     .sort((a, b) => WHEN_ORDER[a.when] - WHEN_ORDER[b.when]);
 }
 

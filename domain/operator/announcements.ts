@@ -1,3 +1,4 @@
+import type { Notice } from '../records';
 import type { Records } from '../RecordStore';
 import { taskTitle } from '../taskWords';
 import { compareInstants, type Instant } from '../time';
@@ -25,6 +26,14 @@ export interface Announcement<C> {
 /** Whatever stops work in hand is said before whatever adds to it. */
 const URGENCY: NoticeKind[] = ['published', 'assigned', 'changed', 'completed', 'moved', 'cancelled'];
 
+/** Oldest first. */
+export function unacknowledged(records: Records, operatorId: string): Notice[] {
+  return records
+    .where('notice', 'userId', operatorId)
+    .filter((notice) => !notice.acknowledgedAt)
+    .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
+}
+
 /** What waits for an operator's "Got it", most urgent first. */
 export function announcementsOf<C extends Conflict>(
   records: Records,
@@ -45,11 +54,7 @@ export function announcementsOf<C extends Conflict>(
     return news;
   }
 
-  const notices = records
-    .where('notice', 'userId', operatorId)
-    .filter((notice) => !notice.acknowledgedAt)
-    .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
-  for (const notice of notices) {
+  for (const notice of unacknowledged(records, operatorId)) {
     const news = about(notice.taskId ?? notice.id);
     news.kind = notice.kind;
     news.at = notice.createdAt;

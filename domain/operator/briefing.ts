@@ -7,6 +7,7 @@ import { logOf } from '../taskLog';
 import { placeName, taskTitle } from '../taskWords';
 import { isFinished, type CycleStage, type PlaceType } from '../vocabulary';
 import { formatQuantity } from '../words';
+import { unacknowledged } from './announcements';
 import { othersTotal, ownTotal, radioTotal, tallyStep, undoTotal, type TallyStep } from './tally';
 
 export interface Outage {
@@ -56,12 +57,8 @@ function alreadyCounted({ carried, unit }: Task, othersQty: number): string[] {
 }
 
 function newsOf(records: Records, task: Task, operatorId: string): Briefing['news'] {
-  const kinds = records
-    .where('notice', 'userId', operatorId)
-    .filter(
-      ({ acknowledgedAt, taskId, shiftId }) =>
-        !acknowledgedAt && (taskId ? taskId === task.id : shiftId === task.shiftId),
-    )
+  const kinds = unacknowledged(records, operatorId)
+    .filter(({ taskId, shiftId }) => (taskId ? taskId === task.id : shiftId === task.shiftId))
     .map((notice) => notice.kind);
   if (kinds.includes('changed')) return 'Changed';
   return kinds.includes('assigned') || kinds.includes('published') ? 'New' : null;

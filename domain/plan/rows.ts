@@ -1,7 +1,7 @@
-import { compareNames } from '../board/names';
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { compareInstants } from '../time';
+import { compareNames } from '../words';
 import type { PlanWarning } from './warnings';
 
 export interface PlanRow {

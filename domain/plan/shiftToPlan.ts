@@ -1,7 +1,6 @@
-import { currentShift } from '../board/scope';
 import type { Shift } from '../records';
 import type { Records } from '../RecordStore';
-import { clockInShift } from '../shifts';
+import { clockInShift, currentShift } from '../shifts';
 import type { Instant } from '../time';
 
 /** The running shift, unless it has no tasks and the next is about to begin. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../board/groupBy';
+import { groupBy } from '../groupBy';
 import type { Shift, Task } from '../records';
 import type { Records } from '../RecordStore';
 import { outageOf } from '../rules/assignment';

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate, shiftName, shiftTimes } from '../../domain/mineTime';
 import type { Mine, Shift } from '../../domain/records';
-import { shiftStateAt } from '../../domain/shifts';
-import { compareInstants, type Instant } from '../../domain/time';
+import { inShiftOrder, shiftStateAt } from '../../domain/shifts';
+import type { Instant } from '../../domain/time';
 import { label } from '../../domain/words';
 import { space } from '../theme/theme';
 import { AppText } from './AppText';
@@ -52,7 +52,7 @@ export function ShiftPicker({
   listFooter,
 }: ShiftPickerProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const inOrder = [...shifts].sort((a, b) => compareInstants(a.startAt, b.startAt));
+  const inOrder = inShiftOrder(shifts);
   const index = inOrder.findIndex((shift) => shift.id === value);
   const shift = inOrder[index];
   const title = shift ? titleOf(mine, shift) : 'Choose a shift';

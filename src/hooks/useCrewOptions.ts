@@ -1,5 +1,5 @@
-import { compareNames } from '../../domain/board/names';
 import type { Records } from '../../domain/RecordStore';
+import { compareNames } from '../../domain/words';
 import { useRecords } from './useRecords';
 
 type CrewOption = { value: string; label: string };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { unacknowledged } from '../../domain/operator/announcements';
 import { useRecords } from '../hooks/useRecords';
 import { useUser } from '../hooks/useUser';
 import { space, themedStyles } from '../theme/theme';
@@ -8,9 +9,7 @@ import { space, themedStyles } from '../theme/theme';
 export function NoticeCount(): ReactElement | null {
   const styles = useStyles();
   const { id } = useUser();
-  const count = useRecords(
-    (records) => records.where('notice', 'userId', id).filter((notice) => !notice.acknowledgedAt).length,
-  );
+  const count = useRecords((records) => unacknowledged(records, id).length);
   if (count === 0) return null;
   return (
     <View style={styles.bubble}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { shiftStateAt } from '../../../domain/shifts';
+import { mayChange, shiftStateAt } from '../../../domain/shifts';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -23,8 +23,8 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
   const { role } = useUser();
   const chosen = useChosenShift(now);
   const unit = useRecords((records) => records.get('equipment', openId));
-  const closed = !chosen.shift || shiftStateAt(chosen.shift, now) === 'closed';
-  const editable = !closed || role === 'manager';
+  const state = chosen.shift ? shiftStateAt(chosen.shift, now) : 'closed';
+  const editable = mayChange(state, role);
 
   // A phone has no room for the pane, so a tap opens the form. It then stays open if the device is turned.
   const [setting, setSetting] = useState(false);
@@ -39,7 +39,7 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
           <UnitList
             chosen={chosen}
             now={now}
-            closed={closed}
+            closed={state === 'closed'}
             editable={editable}
             openId={openId}
             onOpen={navigation.setParams}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { currentShift } from '../../../domain/board/scope';
 import { shiftToPlan } from '../../../domain/plan/shiftToPlan';
+import { currentShift } from '../../../domain/shifts';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { currentShift } from '../../../domain/board/scope';
+import { currentShift } from '../../../domain/shifts';
 import type { Instant } from '../../../domain/time';
 import { useRecords } from '../../hooks/useRecords';
 import { useShift } from '../../hooks/useShift';

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { csvHeader, csvRows } from '../../../../domain/export/csv';
 import { exportFileName, type ExportKind } from '../../../../domain/export/kinds';
 import type { DateRange } from '../../../../domain/figures/dateRange';
-import { inShiftOrder } from '../../../../domain/board/scope';
+import { inShiftOrder } from '../../../../domain/shifts';
 import { useClock } from '../../../hooks/useClock';
 import { useExportRange } from '../../../hooks/useHistory';
 import { useMine } from '../../../hooks/useMine';

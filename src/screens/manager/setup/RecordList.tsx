@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compareNames } from '../../../../domain/board/names';
 import { matchesSearch } from '../../../../domain/matchesSearch';
+import { compareNames } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Initials } from '../../../components/Initials';
 import { ListRow } from '../../../components/ListRow';
+import { QueuedBadge } from '../../../components/QueuedBadge';
 import { useWaitingFor } from '../../../hooks/useWaiting';
 import type { Listed } from './listings';
 
@@ -14,23 +15,23 @@ interface RecordRowProps {
 }
 
 const BADGES = {
-  Queued: { tone: 'ochre', icon: 'cloud-upload' },
   Invited: { tone: 'teal', icon: 'mail' },
   Archived: { icon: 'archive' },
   Deactivated: { icon: 'ban' },
 } satisfies Record<string, Partial<ComponentProps<typeof Badge>>>;
 
 export function RecordRow({ item, onOpen }: RecordRowProps): ReactElement {
-  const standing = useWaitingFor(item.id).length > 0 ? 'Queued' : item.standing;
+  const { standing } = item;
+  const queued = useWaitingFor(item.id).length > 0;
   return (
     <Card grow style={styles.card}>
       <ListRow
         title={item.title}
         description={item.description}
         icon={item.icon}
-        tone={item.standing === 'Archived' ? 'neutral' : 'brand'}
+        tone={standing === 'Archived' ? 'neutral' : 'brand'}
         leading={<Initials name={item.title} size={44} />}
-        trailing={standing && <Badge label={standing} {...BADGES[standing]} />}
+        trailing={queued ? <QueuedBadge /> : standing && <Badge label={standing} {...BADGES[standing]} />}
         onPress={() => onOpen(item)}
       >
         {!!item.email && (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { compareNames } from '../../../../domain/board/names';
 import { recordName } from '../../../../domain/descriptions';
+import { compareNames } from '../../../../domain/words';
 import { useRecords } from '../../../hooks/useRecords';
 
 interface Option {

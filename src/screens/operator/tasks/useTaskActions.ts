@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { runningTask } from '../../../../domain/operator/agenda';
 import { briefingOf, type Briefing, type Outage } from '../../../../domain/operator/briefing';
 import { startingStep } from '../../../../domain/operator/offeredSteps';
 import type { TotalOwed } from '../../../../domain/operator/totalsOwed';
@@ -40,9 +41,7 @@ export function useTaskActions(): {
     const tap = async (changes: Changes): Promise<void> => setFailure(await save(changes));
 
     function running(records: Records): Briefing | undefined {
-      const task = records
-        .where('task', 'operatorId', operatorId)
-        .find(({ status }) => status === 'in_progress');
+      const task = runningTask(records, operatorId);
       return task && briefingOf(records, task, operatorId);
     }
 

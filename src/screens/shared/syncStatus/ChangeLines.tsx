@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { mineMoment } from '../../../../domain/mineTime';
 import type { Instant } from '../../../../domain/time';
 import { AppText } from '../../../components/AppText';
 import { Stack } from '../../../components/Stack';
 import { useClock } from '../../../hooks/useClock';
 import { useMine } from '../../../hooks/useMine';
-import { moment } from './moment';
 
 interface ChangeLinesProps {
   change: { summary: string; createdAt: Instant };
@@ -18,7 +18,7 @@ export function ChangeLines({ change }: ChangeLinesProps): ReactElement {
   return (
     <Stack gap={4}>
       <AppText variant="strong">{heading}</AppText>
-      <AppText>{[moment(mine, change.createdAt, now()), ...typed].join(' · ')}</AppText>
+      <AppText>{[mineMoment(mine, change.createdAt, now()), ...typed].join(' · ')}</AppText>
     </Stack>
   );
 }

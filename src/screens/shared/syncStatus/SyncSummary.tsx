@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { mineMoment } from '../../../../domain/mineTime';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { formatDuration } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
@@ -10,7 +11,6 @@ import { Row } from '../../../components/Row';
 import { useMine } from '../../../hooks/useMine';
 import { useNow } from '../../../hooks/useNow';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { moment } from './moment';
 import { syncHeadline } from './syncHeadline';
 
 function countdown(to: Instant, now: Instant): string {
@@ -46,12 +46,12 @@ export function SyncSummary(): ReactElement {
       {!!signInBy && (
         <Callout
           tone="ochre"
-          title={`Find signal by ${moment(mine, signInBy, now)}`}
+          title={`Find signal by ${mineMoment(mine, signInBy, now)}`}
           message="After that you must sign in again to go on. Your changes are kept either way."
         />
       )}
       <Button size="glove" icon="sync" label="Sync now" busy={status.busy} onPress={status.syncNow} />
-      <Fact name="Last good sync" value={lastSyncAt ? moment(mine, lastSyncAt, now) : 'Not yet'} />
+      <Fact name="Last good sync" value={lastSyncAt ? mineMoment(mine, lastSyncAt, now) : 'Not yet'} />
       {!!nextTryAt && <Fact name="Next try" value={countdown(nextTryAt, now)} />}
       {!!lastError && <Fact name="Last error" value={lastError} />}
     </Card>

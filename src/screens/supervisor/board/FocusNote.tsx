@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Focus } from '../../../../domain/board/filter';
-import { unitCode } from '../../../../domain/board/names';
 import type { DateRange } from '../../../../domain/figures/dateRange';
 import { formatDate } from '../../../../domain/mineTime';
+import { unitCode } from '../../../../domain/taskWords';
 import { counted, formatDuration } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Callout } from '../../../components/Callout';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { currentShift } from '../../../../domain/board/scope';
 import type { DateRange } from '../../../../domain/figures/dateRange';
 import { addDays, mineDate } from '../../../../domain/mineTime';
 import type { Shift } from '../../../../domain/records';
+import { currentShift } from '../../../../domain/shifts';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Row } from '../../../components/Row';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasArrived } from '../../../../domain/board/orders';
 import type { TaskLine } from '../../../../domain/board/taskLine';
-import { isFinished } from '../../../../domain/vocabulary';
+import { isFinished, isUnderWay } from '../../../../domain/vocabulary';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -20,13 +20,13 @@ interface LineProps {
   line: TaskLine;
 }
 
-function isUnderWay({ status, closed }: TaskLine): boolean {
-  return !closed && (status === 'in_progress' || status === 'paused');
+function isLive({ status, closed }: TaskLine): boolean {
+  return !closed && isUnderWay(status);
 }
 
 /** Only work under way is filled in, so that it stands out from across a room. */
 function Status({ line }: LineProps): ReactElement {
-  return <Badge label={label(line.status)} {...statusLook(line.status)} solid={isUnderWay(line)} />;
+  return <Badge label={label(line.status)} {...statusLook(line.status)} solid={isLive(line)} />;
 }
 
 function Operator({ line }: LineProps): ReactElement {
@@ -127,7 +127,7 @@ export const TaskBlock = memo(function TaskBlock({ line }: LineProps): ReactElem
         <Unit line={line} />
         <Contact line={line} />
       </View>
-      {isUnderWay(line) && <Progress line={line} />}
+      {isLive(line) && <Progress line={line} />}
     </Stack>
   );
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { inShiftOrder } from '../../../../domain/board/scope';
+import { inShiftOrder } from '../../../../domain/shifts';
 import { AppText } from '../../../components/AppText';
 import { CardList } from '../../../components/CardList';
 import { useNow } from '../../../hooks/useNow';

@@ -5,8 +5,8 @@ import { formatDate, shiftName, shiftTimes } from '../../../../domain/mineTime';
 import type { Shift } from '../../../../domain/records';
 import { counted } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { QueuedBadge } from '../../../components/QueuedBadge';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useMine } from '../../../hooks/useMine';
@@ -35,7 +35,7 @@ export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowPr
           <AppText variant="small" soft>
             {dotted(shiftTimes(mine, shift), running && 'now', crewId && counted(people, 'person', 'people'))}
           </AppText>
-          {unsent && <Badge tone="ochre" icon="cloud-upload" label="Queued" />}
+          {unsent && <QueuedBadge />}
         </Stack>
         {/* The list reuses rows, and an open picker must not pass to another shift. */}
         <ShiftCrew key={shift.id} shift={shift} editable label={`Crew for ${title}`} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { mineMoment } from '../../../../domain/mineTime';
 import type { Instant } from '../../../../domain/time';
 import { inEventOrder } from '../../../../domain/unitTimeline';
 import { label } from '../../../../domain/words';
@@ -6,7 +7,6 @@ import { Callout } from '../../../components/Callout';
 import { readWhen } from '../../../components/when';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
-import { moment } from '../../shared/syncStatus/moment';
 import { hasEnd, type StatusValues } from './statusForm';
 
 interface CutShortProps {
@@ -29,7 +29,7 @@ export function CutShort({ unitId, values, now }: CutShortProps): ReactElement |
   return (
     <Callout
       tone="ochre"
-      message={`The unit was set to ${label(next.status)} at ${moment(mine, next.at, now)}. That stands, so this status ends there.`}
+      message={`The unit was set to ${label(next.status)} at ${mineMoment(mine, next.at, now)}. That stands, so this status ends there.`}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { dotted } from '../../../../domain/descriptions';
+import { mineMoment } from '../../../../domain/mineTime';
 import { personName } from '../../../../domain/taskWords';
 import type { Instant } from '../../../../domain/time';
 import { inEventOrder } from '../../../../domain/unitTimeline';
@@ -10,7 +11,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { statusLook } from '../../../components/statusLooks';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
-import { moment } from '../../shared/syncStatus/moment';
 
 const MOST = 20;
 
@@ -34,8 +34,8 @@ export function StatusHistory({ unitId, now }: { unitId: string; now: Instant })
         <ListRow
           key={id}
           {...statusLook(status)}
-          title={dotted(label(status), moment(mine, at, now))}
-          description={dotted(author, lapsedAt && `${ending} ${moment(mine, lapsedAt, now)}`)}
+          title={dotted(label(status), mineMoment(mine, at, now))}
+          description={dotted(author, lapsedAt && `${ending} ${mineMoment(mine, lapsedAt, now)}`)}
         >
           {!!reason && <AppText>{reason}</AppText>}
         </ListRow>

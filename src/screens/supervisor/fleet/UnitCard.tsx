@@ -6,12 +6,12 @@ import type { Equipment } from '../../../../domain/records';
 import type { Instant } from '../../../../domain/time';
 import { formatDuration, formatPercent } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { equipmentIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
+import { QueuedBadge } from '../../../components/QueuedBadge';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { statusLook } from '../../../components/statusLooks';
@@ -63,7 +63,7 @@ export const UnitCard = memo(function UnitCard({
         </Row>
         <Stack gap={8} style={styles.grows}>
           <UnitStatus unit={unit} now={now} reasonLines={2} />
-          {unsent && <Badge tone="ochre" icon="cloud-upload" label="Queued" />}
+          {unsent && <QueuedBadge />}
         </Stack>
         <Divider />
         <Row wrap>

@@ -1,12 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compareNames } from '../../../../domain/board/names';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import type { Equipment } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
 import { EQUIPMENT_STATUSES, isOutOfService, type EquipmentStatus } from '../../../../domain/vocabulary';
-import { formatNumber, label } from '../../../../domain/words';
+import { compareNames, formatNumber, label } from '../../../../domain/words';
 import { Callout } from '../../../components/Callout';
 import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';

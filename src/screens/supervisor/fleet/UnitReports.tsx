@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { dotted } from '../../../../domain/descriptions';
+import { mineMoment } from '../../../../domain/mineTime';
 import { personName } from '../../../../domain/taskWords';
 import { compareInstants, type Instant } from '../../../../domain/time';
 import { label } from '../../../../domain/words';
@@ -9,7 +10,6 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
-import { moment } from '../../shared/syncStatus/moment';
 
 const MOST = 20;
 
@@ -32,7 +32,7 @@ export function UnitReports({ unitId, now }: { unitId: string; now: Instant }): 
           key={id}
           icon={delayIcon(category)}
           tone="ochre"
-          title={dotted(label(category), moment(mine, startAt, now))}
+          title={dotted(label(category), mineMoment(mine, startAt, now))}
           description={author}
         >
           {!!note && <AppText>{note}</AppText>}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { unitCode } from '../../../../domain/board/names';
-import { personName } from '../../../../domain/taskWords';
+import { personName, unitCode } from '../../../../domain/taskWords';
 import { Callout } from '../../../components/Callout';
 import { CanItRun } from '../../../components/CanItRun';
 import { Sheet } from '../../../components/Sheet';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { runningTask } from '../../../../domain/operator/agenda';
 import { offeredSteps } from '../../../../domain/operator/offeredSteps';
 import { othersTotal, ownTotal } from '../../../../domain/operator/tally';
 import type { Step } from '../../../../domain/payloads';
@@ -46,13 +47,11 @@ export function RadioSheet({ task, title, onClose }: OrderSheetProps): ReactElem
   const { give, refusal } = useOrder(onClose);
   const when = useWhen('When', stepBefore(task, step));
   const { name, code, elsewhere } = useRecords((records) => {
-    const running = records
-      .where('task', 'operatorId', operatorId ?? '')
-      .find(({ id, status }) => status === 'in_progress' && id !== task.id);
+    const running = runningTask(records, operatorId ?? '');
     return {
       name: personName(records, operatorId),
       code: records.get('equipment', task.equipmentId)?.code,
-      elsewhere: running && taskTitle(records, running),
+      elsewhere: running && running.id !== task.id && taskTitle(records, running),
     };
   });
   if (!operatorId) return null;

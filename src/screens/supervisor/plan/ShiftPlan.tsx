@@ -5,7 +5,7 @@ import { planRows } from '../../../../domain/plan/rows';
 import { planWarnings } from '../../../../domain/plan/warnings';
 import type { Shift, Task } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
-import { shiftStateAt } from '../../../../domain/shifts';
+import { mayChange, shiftStateAt } from '../../../../domain/shifts';
 import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -44,7 +44,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
   const wide = useWide();
   const state = shiftStateAt(shift, useNow());
   const closed = state === 'closed';
-  const editable = useUser().role === 'manager' || !closed;
+  const editable = mayChange(state, useUser().role);
   const hasPlace = useRecords((records) => records.all('place').some((place) => !place.archived));
   const unfinished = useUnfinishedWork(closed ? null : shift);
   const { rows, warnings, target } = useOverview(

@@ -4,11 +4,11 @@ import { dotted } from '../../../../domain/descriptions';
 import type { PlanRow } from '../../../../domain/plan/rows';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { stageIcon, toneIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
+import { QueuedBadge } from '../../../components/QueuedBadge';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
@@ -37,7 +37,7 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
   );
   const badges = (
     <>
-      {queued && <Badge label="Queued" tone="ochre" icon="cloud-upload" />}
+      {queued && <QueuedBadge />}
       {task.status !== 'planned' && <StatusBadge status={task.status} />}
     </>
   );

@@ -1,13 +1,12 @@
 import { useCallback } from 'react';
 import { rankOperators, rankUnits } from '../../../../domain/board/candidates';
-import { compareNames } from '../../../../domain/board/names';
 import { describePlace, dotted } from '../../../../domain/descriptions';
 import { nextActivity } from '../../../../domain/plan/suggestions';
 import type { Shift, Task } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
 import type { Activity } from '../../../../domain/vocabulary';
-import { counted, label } from '../../../../domain/words';
+import { compareNames, counted, label } from '../../../../domain/words';
 import { choiceOf } from '../../../components/candidateChoice';
 import type { Choice } from '../../../components/Chooser';
 import { stageIcon } from '../../../components/icons';
