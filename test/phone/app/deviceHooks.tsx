@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
 import { act, configure, renderHook, waitFor } from '@testing-library/react-native';
-import { FakeServer } from '../../dev/fake/FakeServer';
-import { FAKE_CODE } from '../../dev/fake/FakeSignIn';
-import { localPushChannel } from '../../dev/fake/localPushChannel';
-import { DeviceProvider } from '../../src/hooks/DeviceProvider';
-import { useDashboard, useExportRange, useOlderShift, useOlderShifts } from '../../src/hooks/useHistory';
-import { useRecords } from '../../src/hooks/useRecords';
-import { useSend } from '../../src/hooks/useSend';
-import { Device } from '../../src/services/Device';
-import { systemClock } from '../../src/services/device/systemClock';
-import { TestStorage } from '../support/deviceStorage';
+import { FakeServer } from '../../../dev/fake/FakeServer';
+import { FAKE_CODE } from '../../../dev/fake/FakeSignIn';
+import { localPushChannel } from '../../../dev/fake/localPushChannel';
+import { DeviceProvider } from '../../../src/hooks/DeviceProvider';
+import { useDashboard, useExportRange, useOlderShift, useOlderShifts } from '../../../src/hooks/useHistory';
+import { useRecords } from '../../../src/hooks/useRecords';
+import { useSend } from '../../../src/hooks/useSend';
+import { Device } from '../../../src/services/Device';
+import { systemClock } from '../../../src/services/device/systemClock';
+import { TestStorage } from '../../support/deviceStorage';
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp } from './support/renderApp';
+import { press, renderApp } from '../support/renderApp';
 
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp } from './support/renderApp';
+import { press, renderApp } from '../support/renderApp';
 
 test('a supervisor with no signal moves work off a broken unit, and the order goes when signal returns', async () => {
   const { records, send, setSignal } = await renderApp({ as: 'supervisor', demo: { places: 5 } });

@@ -1,15 +1,15 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, ScrollView, View } from 'react-native';
-import { FAKE_CODE } from '../../dev/fake/FakeSignIn';
-import { AppText } from '../../src/components/AppText';
-import { Button } from '../../src/components/Button';
-import { CrashBoundary } from '../../src/components/CrashBoundary';
-import { KitProvider } from '../../src/components/KitProvider';
-import { Sheet } from '../../src/components/Sheet';
-import { TextField } from '../../src/components/TextField';
-import { MyTasksScreen } from '../../src/screens/operator/MyTasksScreen';
-import { press, renderApp } from './support/renderApp';
+import { FAKE_CODE } from '../../../dev/fake/FakeSignIn';
+import { AppText } from '../../../src/components/AppText';
+import { Button } from '../../../src/components/Button';
+import { CrashBoundary } from '../../../src/components/CrashBoundary';
+import { KitProvider } from '../../../src/components/KitProvider';
+import { Sheet } from '../../../src/components/Sheet';
+import { TextField } from '../../../src/components/TextField';
+import { MyTasksScreen } from '../../../src/screens/operator/MyTasksScreen';
+import { press, renderApp } from '../support/renderApp';
 
 const tabNames = () => screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel);
 const renderInKit = (content) => render(<KitProvider themeChoice="dark">{content}</KitProvider>);

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp } from './support/renderApp';
+import { press, renderApp } from '../support/renderApp';
 
 test('the Dashboard draws its figures, takes dates from the calendar and shares a CSV file', async () => {
   const app = await renderApp({ as: 'manager' });

@@ -3,8 +3,8 @@ import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { logOf } from '../../domain/taskLog';
-import { press, renderApp } from './support/renderApp';
+import { logOf } from '../../../domain/taskLog';
+import { press, renderApp } from '../support/renderApp';
 
 const MUCK = 'Muck at North Drive';
 
