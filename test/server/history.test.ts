@@ -187,4 +187,4 @@ it("a closed shift's stored figures always equal a recomputation from all the re
 
   await fc.assert(holds, { seed: 2027, numRuns: 4, endOnFailure: true });
   expect(server.complaints()).toEqual([]);
-}, 180_000);
+});

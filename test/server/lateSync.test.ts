@@ -70,4 +70,4 @@ it('settles late changes as the rules would with every record at hand, though it
   });
   await fc.assert(property, { seed: 7, numRuns: 5, endOnFailure: true });
   expect(server.complaints()).toEqual([]);
-}, 180_000);
+});

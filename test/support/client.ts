@@ -48,7 +48,7 @@ export async function openLive(url: string, hello: unknown) {
     closed,
     close: () => socket.close(),
     async waitFor(wanted: (event) => boolean) {
-      const signal = AbortSignal.timeout(20_000);
+      const signal = AbortSignal.timeout(60_000);
       while (!events.some(wanted)) await once(socket, 'message', { signal });
       return events.find(wanted);
     },

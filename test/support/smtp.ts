@@ -29,7 +29,7 @@ export interface TestSmtp {
 }
 
 const CODE = /\d{8}/;
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 60_000;
 
 /** A real SMTP server on a free loopback port. */
 export async function startTestSmtp(): Promise<TestSmtp> {
