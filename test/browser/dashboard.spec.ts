@@ -17,30 +17,6 @@ async function muck(mine: TestMine, qty: number, note = '') {
   return taskId;
 }
 
-test('acceptance 5: a 10-minute pause for ventilation appears in the Pareto', async ({
-  mine,
-  open,
-  advance,
-}) => {
-  await mine.addTask();
-  await mine.publish();
-  const a = await open(mine.a);
-  const synced = a.getByRole('button', { name: /^Sync status: All synced/ });
-  await a.getByRole('button', { name: /^Start/ }).click();
-  await a.getByRole('button', { name: 'Pause' }).click();
-  await a.getByRole('button', { name: 'Ventilation' }).click();
-  await expect(a.getByRole('button', { name: /^Resume/ })).toBeVisible();
-  await expect(synced).toBeVisible();
-  await advance(10 * MINUTE);
-  await a.getByRole('button', { name: /^Resume/ }).click();
-
-  const s = await open(mine.supervisor, { path: '/dashboard' });
-  await expect(s.getByRole('group', { name: 'Delay Pareto' }).getByRole('listitem')).toHaveText([
-    /Ventilation1 delay · 100% cumulative10 min/,
-  ]);
-  await expectAccessible(s);
-});
-
 test('the Dashboard starts empty, keeps itself current, and a tile opens the board behind it', async ({
   mine,
   open,
@@ -74,7 +50,7 @@ test('the last figures stay readable with no signal, and say how old they are', 
   advance,
 }) => {
   await muck(mine, 85);
-  let s = await open(mine.supervisor, { path: '/dashboard' });
+  let s = await open(mine.supervisor, { path: '/dashboard', serviceWorkers: 'allow' });
   await expect(tile(s, 'Tonnes moved')).toContainText('85 t');
   await waitUntilInstalled(s);
   await s.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"pareto"')));

@@ -14,11 +14,7 @@ async function typeTime(page: Page, field: string, time: string) {
   await page.getByLabel(`${field}: time`).fill(time);
 }
 
-test('acceptance 9: a unit set down for 2 h of a 10 h shift shows 80% availability', async ({
-  mine,
-  open,
-  advance,
-}) => {
+test('a unit set down for 2 h of a 10 h shift shows 80% availability', async ({ mine, open, advance }) => {
   await mine.manager.send('mine', 'update', mine.manager.records.all('mine')[0]!.id, { shiftHours: 10 });
   await advance(3 * HOUR);
   const s = await open(mine.supervisor, { path: '/fleet' });

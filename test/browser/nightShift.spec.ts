@@ -48,7 +48,7 @@ test('a whole night shift with no signal and two restarts arrives with every ton
   });
   await mine.publish(shiftId);
 
-  let page: Page = await open(mine.a, { colorScheme: 'dark' });
+  let page: Page = await open(mine.a, { colorScheme: 'dark', serviceWorkers: 'allow' });
   await waitUntilInstalled(page);
   await expectBanner(page, 'All synced');
   await signal(page, 'off');

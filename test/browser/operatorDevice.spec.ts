@@ -26,7 +26,7 @@ const test = base.extend<{ underground: { page: Page; id: string } }>({
   async underground({ mine, open, signal }, provide) {
     const id = await mine.addTask();
     await mine.publish();
-    const page = await open(mine.a);
+    const page = await open(mine.a, { serviceWorkers: 'allow' });
     await start(page, MUCK);
     await expectBanner(page, 'All synced');
     await waitUntilInstalled(page);
@@ -194,7 +194,8 @@ test('twelve hours past the token’s expiry sign-in is required, and the waitin
   await expect(page.getByText(/^Find signal by 08:0/)).toBeVisible();
 
   await advance(HOUR);
-  await expect(page.getByLabel('Work email')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible();
+  await expect(field(page, 'Work email')).toHaveValue(mine.a.user.email!);
   await expect(page.getByText('2 changes are waiting')).toBeVisible();
   await signal(page, 'on');
   await signInOnScreen(page, server, mine.a.user.email!);

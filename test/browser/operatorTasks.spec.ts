@@ -37,8 +37,11 @@ test('a pause for ventilation, resumed after ten minutes, is a ten-minute delay 
       .all('delay')
       .map(({ category, startAt, endAt }) => [category, endAt && Math.round(minutesBetween(startAt, endAt))]),
   ).toEqual([['ventilation', 10]]);
-  const { body } = await mine.supervisor.get('/history/dashboard');
-  expect(body.pareto).toMatchObject([{ category: 'ventilation', count: 1, minutes: expect.closeTo(10, 0) }]);
+  const dashboard = await open(mine.supervisor, { path: '/dashboard' });
+  await expect(card(dashboard, 'Delay Pareto').getByRole('listitem')).toHaveText([
+    /Ventilation1 delay · 100% cumulative10 min/,
+  ]);
+  await expectAccessible(dashboard);
 });
 
 test('Complete refuses an empty or negative quantity, asks about 1,200, and confirms 400 t against 100', async ({

@@ -13,7 +13,7 @@ test('the service worker opens any screen with no signal, leaves the API alone, 
   open,
   signal,
 }) => {
-  let page = await open(mine.supervisor, { path: '/more' });
+  let page = await open(mine.supervisor, { path: '/more', serviceWorkers: 'allow' });
   await waitUntilInstalled(page);
 
   // Nothing may come from the browser's ordinary cache.

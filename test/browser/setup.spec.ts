@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 import { DAY } from '../../domain/time';
 import { expectAccessible } from './support/accessibility';
 import { button, dialog, field, onServer } from './support/finders';
+import { openTab } from './support/operator';
 import { signInOnScreen } from './support/signIn';
 import { expect, test } from './support/test';
-
-const goTo = (page: Page, step: string) => page.getByRole('tab', { name: step }).click();
 
 async function paste(page: Page, text: string) {
   await button(page, 'Paste list').click();
@@ -40,7 +39,7 @@ test('a new Manager is asked for a first working place, which shows on the board
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
 
-  await goTo(page, 'Shift Board');
+  await openTab(page, 'Shift Board');
   await expect(button(page, /L4 Heading 12/)).toContainText(/idle/i);
 });
 
@@ -87,7 +86,7 @@ test('a unit can be edited and deleted, but one with tasks only archived', async
   await mine.addTask();
   await mine.manager.create('equipment', { code: 'TR-09', kind: 'truck' });
   const page = await open(mine.manager, { path: '/setup' });
-  await goTo(page, 'Units');
+  await openTab(page, 'Units');
   await button(page, /TR-09/).click();
   await field(page, 'Capacity').fill('14,500');
   await button(page, 'Save').click();
@@ -130,7 +129,7 @@ test('deleting an unused mine frees someone who signed in before their invitatio
   const email = 'early@mine.example';
   const page = await open(email, { path: '/setup' });
   await mine.manager.create('user', { email, displayName: 'Early', role: 'operator' });
-  await goTo(page, 'Mine');
+  await openTab(page, 'Mine');
   await button(page, /Delete this mine/).click();
   await button(page, 'Delete mine').click();
   await signInOnScreen(page, server, email);
@@ -142,7 +141,7 @@ test('a new zone and pattern lay the shifts out again, and overlapping ones are 
   mine,
 }) => {
   const page = await open(mine.manager, { path: '/setup' });
-  await goTo(page, 'Mine');
+  await openTab(page, 'Mine');
   await button(page, /Shift pattern/).click();
   await button(dialog(page, 'Edit mine'), /Time zone/).click();
   await page.getByPlaceholder('Search').fill('australia western');
@@ -155,14 +154,14 @@ test('a new zone and pattern lay the shifts out again, and overlapping ones are 
   await field(page, 'Shift length').fill('8');
   await button(page, 'Save').click();
 
-  await goTo(page, 'Plan');
+  await openTab(page, 'Plan');
   await expect(button(page, /^Shift: Afternoon shift/)).toContainText('15:00–23:00 · now');
 });
 
 test('a deactivated person is signed out, and the last Manager cannot step down', async ({ open, mine }) => {
   const phone = await open(mine.a);
   const page = await open(mine.manager, { path: '/setup' });
-  await goTo(page, 'People');
+  await openTab(page, 'People');
   await button(page, /Abena/).click();
   await button(page, 'Deactivate').click();
   await button(dialog(page, 'Deactivate Abena?'), 'Deactivate').click();

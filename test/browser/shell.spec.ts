@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { button, dialog, field } from './support/finders';
+import { button, dialog, field, tab } from './support/finders';
 import { expect, test } from './support/test';
-
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function expectAt(page: Page, url: string, title: string) {
   await expect(page).toHaveURL(url);
@@ -115,7 +113,7 @@ test('a screen whose code could not be fetched says so, and opens on the next tr
   mine,
   open,
 }) => {
-  const page = await open(mine.supervisor, { path: '/more', serviceWorkers: 'block' });
+  const page = await open(mine.supervisor, { path: '/more' });
   await page.route('**/plannerScreens-*.js', (route) => route.abort(), { times: 1 });
   await tab(page, 'Fleet').click();
   await expect(page.getByText('This screen has not downloaded yet')).toBeVisible();

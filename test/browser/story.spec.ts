@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
+import { placeRow } from './support/board';
 import { notificationsOn, reopen, waitUntilInstalled } from './support/devices';
+import { button, tab } from './support/finders';
+import { syncStrip } from './support/operator';
 import { signInOnScreen } from './support/signIn';
 import { expect, test } from './support/test';
 
@@ -11,11 +14,7 @@ const B = { name: 'Rudo Dube', email: 'rudo@mine.example', role: 'Operator' };
 /** Sooner than the 15 s poll could bring it, so only /live can have. */
 const LIVE = { timeout: 5000 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const task = (page: Page, activity: string) => page.getByRole('group', { name: `${activity} at ${PLACE}` });
-const boardRow = (page: Page) => button(page, new RegExp(`^${PLACE}`));
-const syncStatus = (page: Page) => button(page, /^Sync status/);
 
 interface Answers {
   type?: Record<string, string>;
@@ -48,7 +47,7 @@ test('a new mine plans a task, works it with no signal and reassigns another liv
   test.slow();
 
   async function arrive(email: string, size: 'phone' | 'desk') {
-    const page = await open(null, { size });
+    const page = await open(null, { size, serviceWorkers: 'allow' });
     await signInOnScreen(page, server, email);
     await waitUntilInstalled(page);
     return page;
@@ -74,7 +73,7 @@ test('a new mine plans a task, works it with no signal and reassigns another liv
   await test.step('the new place is idle on the Shift Board', async () => {
     await tab(manager, 'Shift Board').click();
     await expect(manager.getByRole('banner')).toContainText('Manager');
-    await expect(boardRow(manager)).toContainText('Idle');
+    await expect(placeRow(manager)).toContainText('Idle');
     await tab(manager, 'Fleet').click();
     await expect(button(manager, /^LH-07/)).toContainText('Available');
   });
@@ -92,7 +91,7 @@ test('a new mine plans a task, works it with no signal and reassigns another liv
       type: { Target: '255' },
     });
     await fillSheet(supervisor, 'Add task', { select: { Activity: 'Scale' }, choose, type: { Target: '4' } });
-    await expect(syncStatus(supervisor)).toContainText('All synced');
+    await expect(syncStrip(supervisor)).toContainText('All synced');
     await expect(task(a, 'Muck')).toBeHidden();
   });
 
@@ -112,15 +111,15 @@ test('a new mine plans a task, works it with no signal and reassigns another liv
 
   await test.step('Start shows on the Shift Board at once, and puts the loader in use', async () => {
     await tab(supervisor, 'Shift Board').click();
-    await expect(boardRow(supervisor)).toContainText('Planned');
+    await expect(placeRow(supervisor)).toContainText('Planned');
     await button(a, `Start Muck at ${PLACE}`).click();
-    await expect(boardRow(supervisor)).toContainText('In progress', LIVE);
+    await expect(placeRow(supervisor)).toContainText('In progress', LIVE);
     await expect(task(a, 'Muck')).toContainText('In progress');
     await expect(button(manager, /^LH-07/)).toContainText('In use');
   });
 
   await test.step('a task completed with no signal outlasts closing the app', async () => {
-    await expect(syncStatus(a)).toContainText('All synced');
+    await expect(syncStrip(a)).toContainText('All synced');
     await signal(a, 'off');
     await button(a, 'Complete').click();
     await a.getByRole('textbox', { name: 'Quantity' }).fill('252');
@@ -128,23 +127,23 @@ test('a new mine plans a task, works it with no signal and reassigns another liv
       .getByRole('dialog')
       .getByRole('button', { name: /^Complete/ })
       .click();
-    await expect(syncStatus(a)).toContainText('1 unsynced change');
+    await expect(syncStrip(a)).toContainText('1 unsynced change');
 
     a = await reopen(a);
-    await expect(syncStatus(a)).toContainText('1 unsynced change');
+    await expect(syncStrip(a)).toContainText('1 unsynced change');
     await button(a, 'Show 1 finished task').click();
     await expect(task(a, 'Muck')).toContainText('Done');
-    await expect(boardRow(supervisor)).toContainText('In progress');
+    await expect(placeRow(supervisor)).toContainText('In progress');
   });
 
   await test.step('with signal again it syncs by itself', async () => {
     await signal(a, 'on');
-    await expect(syncStatus(a)).toContainText('All synced');
-    await expect(boardRow(supervisor)).toContainText(/Done.*252 \/ 255 t/);
+    await expect(syncStrip(a)).toContainText('All synced');
+    await expect(placeRow(supervisor)).toContainText(/Done.*252 \/ 255 t/);
   });
 
   await test.step('moving the second task changes both phones', async () => {
-    await boardRow(supervisor).click();
+    await placeRow(supervisor).click();
     await button(supervisor, /^Reassign operator/).click();
     await supervisor.getByRole('radio', { name: B.name }).click();
     await button(supervisor, 'Confirm').click();

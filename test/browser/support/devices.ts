@@ -83,7 +83,7 @@ export class Devices {
   }
 }
 
-/** Waits until the service worker has cached the app, so that it can open with no signal. */
+/** Waits until the service worker has cached the app, on a device opened with `serviceWorkers: 'allow'`. */
 export async function waitUntilInstalled(page: Page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 }

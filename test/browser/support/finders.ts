@@ -7,6 +7,7 @@ type Within = Page | Locator;
 export const button = (within: Within, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
 export const field = (within: Within, name: string) => within.getByRole('textbox', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 export const dialog = (within: Within, name: string | RegExp) => within.getByRole('dialog', { name });
 
 /** Waits for what this person pulls from the server to match. */

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import type { TestMine } from '../../support/mine';
-import { button, dialog, field } from './finders';
+import { button, dialog, field, tab } from './finders';
 
 export const MUCK = 'Muck at L4 Heading 12';
 export const DRILL = 'Drill at L5 Stope 3';
 
 export const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const syncStrip = (page: Page) => button(page, /^Sync status/);
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const openTab = (page: Page, name: string) => tab(page, name).click();
 export const addLoad = (page: Page) => button(page, /^\+ 1 load/).click();
 
 export function expectBanner(page: Page, words: string) {
