@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { toneIcon } from './icons';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { Stretch } from './Stretch';
 import { useSpoken } from './useSpoken';
 
 interface CalloutProps {
@@ -42,17 +43,19 @@ export function Callout({
     >
       <Row gap={4} align={flush ? 'center' : 'flex-start'}>
         <Row grow wrap gap={12} style={styles.main}>
-          <Row align="flex-start" style={[styles.words, flush && styles.besideAction]}>
-            <Icon name={icon} size={22} tone={tone} />
-            <Stack gap={0} grow>
-              {!!title && (
-                <AppText variant="strong" tone={tone}>
-                  {title}
-                </AppText>
-              )}
-              {!!message && <AppText>{message}</AppText>}
-            </Stack>
-          </Row>
+          <Stretch from={flush ? 130 : 190}>
+            <Row align="flex-start">
+              <Icon name={icon} size={22} tone={tone} />
+              <Stack gap={0} grow>
+                {!!title && (
+                  <AppText variant="strong" tone={tone}>
+                    {title}
+                  </AppText>
+                )}
+                {!!message && <AppText>{message}</AppText>}
+              </Stack>
+            </Row>
+          </Stretch>
           {action && <Button {...action} tone={tone} />}
         </Row>
         {onDismiss && (
@@ -70,7 +73,5 @@ const styles = StyleSheet.create({
   callout: { padding: space[12], borderRadius: radius.card, borderWidth: 1 },
   flush: { paddingLeft: space[16], borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   main: { justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexBasis: 190 },
-  besideAction: { flexBasis: 130 },
   dismiss: { margin: -space[12], marginLeft: 0 },
 });

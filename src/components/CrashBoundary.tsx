@@ -1,6 +1,6 @@
 import { Component, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { themedStyles } from '../theme/theme';
+import { ScrollView } from 'react-native';
+import { space, themedStyles } from '../theme/theme';
 import { ErrorState } from './ErrorState';
 import { Gutter } from './Gutter';
 
@@ -32,14 +32,14 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
 
 function Crashed(props: ComponentProps<typeof ErrorState>): ReactElement {
   return (
-    <View style={useStyles().page}>
+    <ScrollView contentContainerStyle={useStyles().page}>
       <Gutter>
         <ErrorState {...props} />
       </Gutter>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(({ color }) => ({
-  page: { flex: 1, justifyContent: 'center', backgroundColor: color.page },
+  page: { flexGrow: 1, paddingVertical: space[16], justifyContent: 'center', backgroundColor: color.page },
 }));

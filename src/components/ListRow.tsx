@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
+import { Stretch } from './Stretch';
 import { Tappable } from './Tappable';
 
 interface ListRowProps {
@@ -34,7 +35,7 @@ export function ListRow({
     <>
       {icon ? roomForTile && <IconTile icon={icon} tone={tone} /> : leading}
       <Row grow wrap>
-        <View style={styles.words}>
+        <Stretch from={104}>
           <AppText variant="strong">{title}</AppText>
           {!!description && (
             <AppText variant="small" soft>
@@ -42,7 +43,7 @@ export function ListRow({
             </AppText>
           )}
           {children}
-        </View>
+        </Stretch>
         {trailing}
       </Row>
     </>
@@ -67,5 +68,4 @@ const styles = StyleSheet.create({
     // The card around the rows would clip a focus ring drawn outside them.
     outlineOffset: -3,
   },
-  words: { flexGrow: 1, flexBasis: 104, gap: 2 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, View, type ScrollView } from 'react-native';
 import { space, themedStyles, useTheme } from '../theme/theme';
+import { Pinned } from './AppText';
 import { FormScroll } from './FormScroll';
 import { Gutter, PageWidthContext, type PageWidth } from './Gutter';
 import { KeyboardSafe } from './KeyboardSafe';
@@ -50,7 +51,9 @@ export function Screen({
         )}
         {!!footer && (
           <View style={styles.footer}>
-            <Gutter style={styles.footerContent}>{footer}</Gutter>
+            <Gutter style={styles.footerContent}>
+              <Pinned>{footer}</Pinned>
+            </Gutter>
           </View>
         )}
       </KeyboardSafe>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { space, useWide } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
 import { Divider } from './Divider';
 import { FormScroll } from './FormScroll';
@@ -60,7 +60,7 @@ export function Sheet({
         <>
           <Divider />
           <Stack gap={8} style={styles.footer}>
-            {footer}
+            <Pinned>{footer}</Pinned>
           </Stack>
         </>
       )}

@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 12, grow, style, ...view }: StackProps): ReactElement {
-  return <View {...view} style={[{ gap }, grow && styles.grow, style]} />;
+  return <View {...view} style={[styles.stack, { gap }, grow && styles.grow, style]} />;
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ stack: { maxWidth: '100%' }, grow: { flex: 1 } });

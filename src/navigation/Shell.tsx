@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Role } from '../../domain/vocabulary';
+import { Pinned } from '../components/AppText';
 import { useNotificationTap } from '../hooks/useNotificationTap';
 import { MissingRecordsBanner } from '../screens/shared/MissingRecordsBanner';
 import { NotificationBanner } from '../screens/shared/NotificationBanner';
@@ -69,8 +70,10 @@ export function Shell({ role, routes, titleOf, dispatch, children }: ShellProps)
         </OnBand>
         <View role="main" style={styles.column}>
           {children}
-          <MissingRecordsBanner />
-          <NotificationBanner />
+          <Pinned>
+            <MissingRecordsBanner />
+            <NotificationBanner />
+          </Pinned>
         </View>
         {!rail && tabBar}
       </View>

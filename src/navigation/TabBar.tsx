@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Mark } from '../components/Mark';
 import { Tappable } from '../components/Tappable';
-import { radius, space, themedStyles, touch } from '../theme/theme';
+import { radius, space, themedStyles, touch, useTight } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 import { TABS, type TabName } from './destinations';
 import { NoticeCount } from './NoticeCount';
@@ -23,6 +23,7 @@ const ROOM_FOR_MARK = 420;
 export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const tight = useTight();
   const { height } = useWindowDimensions();
   return (
     <View role="navigation" style={rail ? styles.rail : [styles.bar, { paddingBottom: bottom }]}>
@@ -50,7 +51,14 @@ export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactEleme
                 <Icon name={active ? activeIcon : icon} size={22} tone={tone} soft />
                 {name === 'MyTasks' && <NoticeCount />}
               </View>
-              <AppText {...BAR_TEXT} adjustsFontSizeToFit tone={tone} soft style={styles.title}>
+              <AppText
+                {...BAR_TEXT}
+                {...(tight && { maxFontSizeMultiplier: 1.1 })}
+                adjustsFontSizeToFit
+                tone={tone}
+                soft
+                style={styles.title}
+              >
                 {title}
               </AppText>
             </Tappable>

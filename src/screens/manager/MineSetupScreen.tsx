@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Pinned } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useRecords } from '../../hooks/useRecords';
@@ -29,7 +30,11 @@ export function MineSetupScreen({ navigation }: ScreenProps<'MineSetup'>): React
     />
   );
   const footer = hasPlace && !hasPlan && wayOn;
-  const tabs = <StepTabs value={step} onChange={setStep} />;
+  const tabs = (
+    <Pinned>
+      <StepTabs value={step} onChange={setStep} />
+    </Pinned>
+  );
 
   return step === 'mine' ? (
     <Screen width="full" hero={tabs} footer={footer}>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import * as v from 'valibot';
 import { idField, noteField } from '../../../domain/fields';
 import { agendaOf } from '../../../domain/operator/agenda';
@@ -18,6 +18,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
+import { Stretch } from '../../components/Stretch';
 import { useToast } from '../../components/Toast';
 import { useAppForm } from '../../components/useAppForm';
 import { useAskBeforeUnload } from '../../components/useAskBeforeUnload';
@@ -111,16 +112,16 @@ export function ReportScreen(): ReactElement {
       <ReportList title="Still open" reports={open} now={now} />
       {open.length > 0 && <SectionHeading title="New report" />}
       <Row wrap align="flex-start">
-        <View style={styles.unit}>
+        <Stretch from={110} share={2}>
           <form.AppField name="equipmentId">
             {(field) => <field.Picker label="Unit" placeholder="No unit" options={units} />}
           </form.AppField>
-        </View>
-        <View style={styles.place}>
+        </Stretch>
+        <Stretch from={170} share={3}>
           <form.AppField name="placeId">
             {(field) => <field.Picker label="Place" placeholder="No place" options={places} />}
           </form.AppField>
-        </View>
+        </Stretch>
       </Row>
       <form.AppField name="category">
         {({ state, handleChange }) => (
@@ -144,8 +145,3 @@ export function ReportScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  unit: { flexGrow: 2, flexBasis: 110 },
-  place: { flexGrow: 3, flexBasis: 170 },
-});

@@ -8,6 +8,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { LoadingState } from '../../../components/LoadingState';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
+import { Stretch } from '../../../components/Stretch';
 import { useAppForm } from '../../../components/useAppForm';
 import { useDownload } from '../../../hooks/useDownload';
 import { space } from '../../../theme/theme';
@@ -68,7 +69,7 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
     >
       <Row wrap gap={12} align="flex-start">
         {FIELDS.map(({ name, label }) => (
-          <View key={name} style={styles.field}>
+          <Stretch key={name} from={130}>
             <form.AppField name={name}>
               {(field) => (
                 <field.Text
@@ -79,7 +80,7 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
                 />
               )}
             </form.AppField>
-          </View>
+          </Stretch>
         ))}
       </Row>
       <View style={styles.calendar}>
@@ -92,7 +93,6 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 130 },
   // A week of days needs the whole width of the narrowest phone.
   calendar: { height: 380, marginHorizontal: -space[16], marginBottom: -space[16] },
 });

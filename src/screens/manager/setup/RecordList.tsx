@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import { compareNames } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
@@ -8,6 +7,7 @@ import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { Stretch } from '../../../components/Stretch';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useWide } from '../../../theme/theme';
@@ -74,9 +74,9 @@ export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
           <Row wrap>
             {buttons}
             {(all.length > SEARCH_ABOVE || typed !== '') && (
-              <View style={styles.search}>
+              <Stretch from={280} share={8}>
                 <SearchField label={`Search ${plural}`} value={typed} onChangeText={setTyped} />
-              </View>
+              </Stretch>
             )}
           </Row>
         )}
@@ -89,5 +89,3 @@ export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 8, flexBasis: 280 } });

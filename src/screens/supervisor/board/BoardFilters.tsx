@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BoardFilter } from '../../../../domain/board/filter';
 import { levelsOf } from '../../../../domain/board/rows';
 import { levelName } from '../../../../domain/descriptions';
@@ -11,7 +11,9 @@ import { optionsOf } from '../../../components/options';
 import { PickerField } from '../../../components/PickerField';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { Stretch } from '../../../components/Stretch';
 import { useOverview } from '../../../hooks/useOverview';
+import { useTextScale } from '../../../theme/theme';
 
 export type Narrowing = Pick<BoardFilter, 'search' | 'status' | 'activity' | 'level'>;
 
@@ -33,6 +35,7 @@ const levelOptions = (records: Records): { value: string; label: string }[] =>
 
 export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): ReactElement {
   const levels = useOverview(levelOptions);
+  const textScale = useTextScale();
   const [unfolded, setUnfolded] = useState(false);
   const { search, status, activity, level } = value;
   const chosen = [status, activity, level].filter((each) => each !== null).length;
@@ -40,13 +43,13 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
 
   return (
     <Row wrap>
-      <View style={styles.search}>
+      <Stretch from={150}>
         <SearchField
           label={inline ? 'Search places, people, units' : 'Search'}
           value={search}
           onChangeText={(search) => change({ search })}
         />
-      </View>
+      </Stretch>
       {!inline && (
         <Chip
           icon="options"
@@ -56,8 +59,8 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
         />
       )}
       {(inline || unfolded) && (
-        <Row wrap align="flex-start" style={inline ? styles.beside : styles.below}>
-          <View style={styles.picker}>
+        <Row wrap align="flex-start" style={inline ? { flexBasis: 520 * textScale } : styles.below}>
+          <Stretch from={140}>
             <PickerField
               hideLabel
               label="Status"
@@ -66,8 +69,8 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               value={status}
               onChange={(status) => change({ status })}
             />
-          </View>
-          <View style={styles.picker}>
+          </Stretch>
+          <Stretch from={140}>
             <PickerField
               hideLabel
               label="Activity"
@@ -76,8 +79,8 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               value={activity}
               onChange={(activity) => change({ activity })}
             />
-          </View>
-          <View style={styles.picker}>
+          </Stretch>
+          <Stretch from={140}>
             <PickerField
               hideLabel
               label="Level"
@@ -86,7 +89,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               value={level === '' ? NO_LEVEL : level}
               onChange={(picked) => change({ level: picked && picked.trim() })}
             />
-          </View>
+          </Stretch>
         </Row>
       )}
     </Row>
@@ -94,8 +97,5 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 150 },
-  beside: { flexBasis: 520 },
   below: { width: '100%' },
-  picker: { flexGrow: 1, flexBasis: 140 },
 });

@@ -5,11 +5,11 @@ export const GRID_FROM = 800;
 
 /** The grid's columns, shared by its headings and its rows. */
 export const columns = StyleSheet.create({
-  place: { width: '23%' },
-  task: { width: 72 },
-  status: { flex: 4, minWidth: 108 },
-  operator: { flex: 5 },
-  unit: { width: '11%' },
+  place: { width: '22%' },
+  task: { flexGrow: 1, flexBasis: 68 },
+  status: { flexGrow: 4, flexBasis: 108 },
+  operator: { flexGrow: 3, flexShrink: 1, flexBasis: 170 },
+  unit: { width: '10%', minWidth: 52 },
   progress: { width: '14%', minWidth: 96 },
   updated: { width: '8%', textAlign: 'right' },
 });

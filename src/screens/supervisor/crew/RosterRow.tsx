@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { dotted } from '../../../../domain/descriptions';
 import { formatDate, shiftName, shiftTimes } from '../../../../domain/mineTime';
 import type { Shift } from '../../../../domain/records';
@@ -8,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { QueuedBadge } from '../../../components/QueuedBadge';
 import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
+import { Stretch } from '../../../components/Stretch';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { useWaitingFor } from '../../../hooks/useWaiting';
@@ -30,18 +29,16 @@ export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowPr
   return (
     <Card grow edge={crewId ? 'moss' : 'neutral'} label={title}>
       <Row wrap>
-        <Stack gap={4} style={styles.words}>
+        <Stretch from={220} gap={4}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="small" soft>
             {dotted(shiftTimes(mine, shift), running && 'now', crewId && counted(people, 'person', 'people'))}
           </AppText>
           {unsent && <QueuedBadge />}
-        </Stack>
+        </Stretch>
         {/* The list reuses rows, and an open picker must not pass to another shift. */}
         <ShiftCrew key={shift.id} shift={shift} editable label={`Crew for ${title}`} />
       </Row>
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 } });

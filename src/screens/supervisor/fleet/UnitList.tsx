@@ -12,6 +12,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { Stretch } from '../../../components/Stretch';
 import { useOverview } from '../../../hooks/useOverview';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { NotSetUp } from '../NotSetUp';
@@ -109,9 +110,9 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
       )}
       {(units.length > FILTER_ABOVE || query !== '' || status !== 'all') && (
         <Row wrap gap={12}>
-          <View style={styles.search}>
+          <Stretch from={200}>
             <SearchField label="Search units" value={query} onChangeText={setQuery} />
-          </View>
+          </Stretch>
           <View style={styles.statuses}>
             <ChipGroup label="Show" hideLabel scroll options={statuses} value={status} onChange={setStatus} />
           </View>
@@ -131,6 +132,5 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 200 },
   statuses: { maxWidth: '100%' },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Holder } from '../../../../domain/board/flag';
 import type { TaskLine } from '../../../../domain/board/taskLine';
 import { describeUnit, dotted } from '../../../../domain/descriptions';
@@ -14,6 +13,7 @@ import { Initials } from '../../../components/Initials';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { statusLook } from '../../../components/statusLooks';
+import { Stretch } from '../../../components/Stretch';
 import { UnitCode } from '../../../components/UnitCode';
 import { useRecords } from '../../../hooks/useRecords';
 import { useBoard } from '../board/BoardContext';
@@ -55,26 +55,24 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
         ) : (
           <IconTile icon="person-add" tone="ochre" size={40} />
         )}
-        <View style={styles.words}>
+        <Stretch from={84}>
           <AppText variant="strong">{line.operator ?? 'No operator'}</AppText>
           {!!task.operatorId && <LastHeard userId={task.operatorId} />}
-        </View>
+        </Stretch>
         {reassign('operatorId', 'operator')}
       </Row>
       <Row wrap>
         <IconTile icon={unit ? equipmentIcon(unit.kind) : 'remove'} tone={trouble ?? 'neutral'} size={40} />
-        <View style={styles.words}>
+        <Stretch from={84}>
           {unit ? <UnitCode code={unit.code} tone={trouble} /> : <AppText variant="strong">No unit</AppText>}
           {unit && (
             <AppText variant="small" soft tone={trouble} numberOfLines={3}>
               {trouble ? dotted(label(unit.status), unit.statusReason) : describeUnit(unit)}
             </AppText>
           )}
-        </View>
+        </Stretch>
         {reassign('equipmentId', 'unit')}
       </Row>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 84 } });

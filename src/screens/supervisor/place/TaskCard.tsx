@@ -92,7 +92,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }): ReactE
               <AppText variant="small" soft>
                 {ORDER_WORDS[order.kind] ?? 'Order'} for {order.to}
               </AppText>
-              <Row gap={4}>
+              <Row wrap gap={4}>
                 <OrderBadge order={order} />
                 <AppText variant="small" soft>
                   {mineTime(mine, order.since)}

@@ -1,6 +1,5 @@
 import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usualUnitId } from '../../../../domain/plan/suggestions';
 import type { Shift, Task } from '../../../../domain/records';
 import { isWorkFixed, outageOf } from '../../../../domain/rules/assignment';
@@ -8,6 +7,7 @@ import { ACTIVITIES, MEASURES } from '../../../../domain/vocabulary';
 import { Callout } from '../../../components/Callout';
 import { optionsOf, PRIORITY_OPTIONS } from '../../../components/options';
 import { Row } from '../../../components/Row';
+import { Stretch } from '../../../components/Stretch';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { withForm } from '../../../components/useAppForm';
 import { useNow } from '../../../hooks/useNow';
@@ -67,14 +67,14 @@ export const TaskFields = withForm({
               {(field) => <field.Picker label="Activity" options={optionsOf(ACTIVITIES)} />}
             </form.AppField>
             <Row wrap gap={12} align="flex-start">
-              <View style={styles.half}>
+              <Stretch from={130}>
                 <form.AppField name="targetQty">{(field) => <field.Number label="Target" />}</form.AppField>
-              </View>
-              <View style={styles.half}>
+              </Stretch>
+              <Stretch from={130}>
                 <form.AppField name="unit" listeners={{ onChange: suggest }}>
                   {(field) => <field.Picker label="Measured in" options={optionsOf(MEASURES)} />}
                 </form.AppField>
-              </View>
+              </Stretch>
             </Row>
           </>
         )}
@@ -113,5 +113,3 @@ export const TaskFields = withForm({
     );
   },
 });
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

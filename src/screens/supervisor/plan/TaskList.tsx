@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { matchesSearch } from '../../../../domain/matchesSearch';
 import { inPlanOrder, type PlanRow } from '../../../../domain/plan/rows';
 import type { Task } from '../../../../domain/records';
@@ -11,6 +10,7 @@ import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { Stretch } from '../../../components/Stretch';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Navigation } from '../../../navigation/routes';
 import { TaskRow } from './TaskRow';
@@ -60,9 +60,9 @@ export function TaskList({ rows, onEdit, hero, children }: TaskListProps): React
       {children}
       {(rows.length > SEARCH_ABOVE || typed !== '' || warnedOnly) && (
         <Row wrap>
-          <View style={styles.search}>
+          <Stretch from={140}>
             <SearchField label="Search tasks" value={typed} onChangeText={setTyped} />
-          </View>
+          </Stretch>
           <Chip
             label="Warnings"
             icon="warning"
@@ -80,5 +80,3 @@ export function TaskList({ rows, onEdit, hero, children }: TaskListProps): React
     </CardList>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 140 } });
