@@ -36,6 +36,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
       {!data && !error && <LoadingState label="Adding up the shifts…" />}
       {!data && !!error && (
         <ErrorState
+          noSignal={noSignal}
           title={noSignal ? 'No signal' : 'The figures could not be loaded'}
           message={
             noSignal

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Callout } from '../../components/Callout';
 import { ChipGroup } from '../../components/ChipGroup';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { AttendanceList } from './crew/AttendanceList';
 import { Roster } from './crew/Roster';
@@ -13,7 +14,7 @@ const VIEWS = [
 export function CrewScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('attendance');
   const showRoster = (): void => setView('roster');
-  const top = (
+  const top = (beside?: ReactElement): ReactElement => (
     <>
       <Callout
         tone="ochre"
@@ -21,12 +22,15 @@ export function CrewScreen(): ReactElement {
         title="This is not the mine’s tag board"
         message="It must not be used for blast clearance. Clock-ins can arrive late."
       />
-      <ChipGroup label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
+      <Row wrap spread gap={12}>
+        <ChipGroup label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
+        {beside}
+      </Row>
     </>
   );
   return (
     <Screen width="full" scroll={false}>
-      {view === 'roster' ? <Roster top={top} /> : <AttendanceList top={top} onShowRoster={showRoster} />}
+      {view === 'roster' ? <Roster top={top()} /> : <AttendanceList top={top} onShowRoster={showRoster} />}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ interface Drawing extends Scale {
   paths: Record<'band' | 'plan' | 'line' | 'soFar' | 'dots', string>;
 }
 
-const PLOT_HEIGHT = 110;
+const PLOT_HEIGHT = 96;
 const SIDE = 8;
 /** Points closer together than this would blur into a block. */
 const POINT_SPACING = 4;

@@ -94,6 +94,7 @@ function NoShift({ read, onLeave }: { read: Read<Records>; onLeave?: () => void 
         <LoadingState label="Loading the shift…" />
       ) : (
         <ErrorState
+          noSignal={read.noSignal}
           title="This shift could not be loaded"
           message={failure ?? 'The mine has no such shift.'}
           onRetry={read.refetch}

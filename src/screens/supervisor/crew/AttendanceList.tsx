@@ -19,7 +19,7 @@ import { useChosenShift } from '../useChosenShift';
 import { PersonRow } from './PersonRow';
 
 interface AttendanceListProps {
-  top: ReactNode;
+  top: (chooser: ReactElement) => ReactNode;
   onShowRoster: () => void;
 }
 
@@ -62,8 +62,7 @@ export function AttendanceList({ top, onShowRoster }: AttendanceListProps): Reac
       onRefresh={syncNow}
       renderItem={(item) => ('user' in item ? <PersonRow person={item} /> : <SectionHeading {...item} />)}
     >
-      {top}
-      <ShiftChooser shift={shift} onChoose={chosen.choose} />
+      {top(<ShiftChooser shift={shift} onChoose={chosen.choose} />)}
       <ShiftPending chosen={chosen} />
       {people.length > 0 && (
         <StatStrip

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { dotted } from '../../../../domain/descriptions';
 import type { PlanRow } from '../../../../domain/plan/rows';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
@@ -15,7 +15,9 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { statusLook } from '../../../components/statusLooks';
 import { UnitCode } from '../../../components/UnitCode';
 import { useWaitingFor } from '../../../hooks/useWaiting';
-import { space, useWide, type Tone } from '../../../theme/theme';
+import { space, useTextScale, type Tone } from '../../../theme/theme';
+
+const ONE_LINE_FROM = 760;
 
 export function warningTone({ blocking }: { blocking: boolean }): Tone {
   return blocking ? 'brick' : 'ochre';
@@ -26,7 +28,7 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
   const queued = useWaitingFor(task.id).length > 0;
   const target = formatQuantity(task.targetQty, task.unit);
   const amount = task.actualQty === null ? target : `${formatNumber(task.actualQty)} of ${target}`;
-  const wide = useWide();
+  const wide = useWindowDimensions().width >= ONE_LINE_FROM * useTextScale();
   const edge = warnings[0] ? warningTone(warnings[0]) : statusLook(task.status).tone;
   const tile = <IconTile icon={stageIcon(task.activity)} />;
   const name = <AppText variant="heading">{place}</AppText>;
