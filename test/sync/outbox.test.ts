@@ -143,6 +143,25 @@ test('what the rules refuse goes back to the form, and none of its batch is queu
   expect(desk.records.all('place')).toHaveLength(1);
 });
 
+test('a task for a place that has just been deleted goes back to the form', async ({ deviceOf, mine }) => {
+  const placeId = await mine.manager.create('place', place('Stope 9').payload);
+  await mine.manager.send('place', 'delete', placeId, {});
+  const desk = await deviceOf(mine.supervisor);
+  const payload = {
+    shiftId: mine.shiftId,
+    placeId,
+    activity: 'muck',
+    targetQty: 90,
+    unit: 't',
+    priority: 3,
+  } as const;
+
+  expect(await desk.send({ entity: 'task', op: 'create', payload })).toMatchObject({
+    ok: false,
+    reason: expect.stringContaining('place was not found'),
+  });
+});
+
 test('a total for a task that has left the device is sent, and counts', async ({ tablet, mine, taskId }) => {
   await tablet.act(taskId, { action: 'start' });
   await tablet.pass(10 * MINUTE);

@@ -1,6 +1,7 @@
 import { changeWords } from '../../../domain/operator/changeWords';
 import type { Records } from '../../../domain/RecordStore';
 import type { Instant } from '../../../domain/time';
+import { STEP_ACTIONS } from '../../../domain/vocabulary';
 import type { PushItem, Verdict } from '../../../domain/wire';
 import type { Context } from '../Context';
 import { DEVICE_KEYS } from '../device/storageKeys';
@@ -15,11 +16,15 @@ const NOT_STORED = 'This change was not saved: the device’s storage is full. F
 /** Given as a function, it is worked out in its turn, after every earlier change is in the records. */
 type Lazy<T> = T | ((records: Records) => T);
 
+function isPlanning({ entity, payload }: PushItem): boolean {
+  return entity === 'task' && !STEP_ACTIONS.some((step) => step === (payload as { action?: string }).action);
+}
+
 function firstRefusal(items: PushItem[], verdicts: Verdict[]): SendResult | null {
   for (const [index, item] of items.entries()) {
     const verdict = verdicts[index];
-    // A record that is not here may still be on the server, as with a total for a task that was moved.
-    if (verdict?.status === 'rejected' && verdict.code !== 'not_found') {
+    // A report's record may still be on the server, as with a task that was moved. A planner lacks only what is gone.
+    if (verdict?.status === 'rejected' && (verdict.code !== 'not_found' || isPlanning(item))) {
       return { ok: false, code: verdict.code, reason: verdict.reason, index };
     }
     if (!fitsInBatch(item)) return { ok: false, code: 'limit', reason: 'This is too long to send', index };
