@@ -1,6 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { OnBand, radius, space, themedStyles, useTextScale, useTight, useWide } from '../theme/theme';
+import {
+  OnBand,
+  radius,
+  space,
+  themedStyles,
+  useRail,
+  useTextScale,
+  useTight,
+  useWide,
+} from '../theme/theme';
 import { AppText } from './AppText';
 import { Gutter } from './Gutter';
 import { Row } from './Row';
@@ -22,11 +31,12 @@ const OVERLAP = space[32];
 export function Hero({ title, subtitle, badge, action, stats, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
+  const rail = useRail();
   const tight = useTight();
   const flexBasis = (wide ? 260 : 130) * useTextScale();
   return (
     <View>
-      <View style={[styles.band, !wide && styles.rounded, stats && styles.overlapped]}>
+      <View style={[styles.band, !rail && styles.rounded, stats && styles.overlapped]}>
         <OnBand>
           <Gutter style={styles.content}>
             <Row wrap gap={12}>

@@ -6,14 +6,14 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Role } from '../../domain/vocabulary';
 import { Pinned } from '../components/AppText';
 import { useNotificationTap } from '../hooks/useNotificationTap';
 import { MissingRecordsBanner } from '../screens/shared/MissingRecordsBanner';
 import { NotificationBanner } from '../screens/shared/NotificationBanner';
-import { OnBand, themedStyles, useWide } from '../theme/theme';
+import { OnBand, themedStyles, useRail } from '../theme/theme';
 import { homeOf, openTo, TABS, type TabName } from './destinations';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
@@ -30,12 +30,6 @@ interface ShellProps {
 function tabOf(route: Route<string> | undefined): string | undefined {
   if (route?.name === 'Tabs') return getFocusedRouteNameFromRoute(route);
   return route?.name === 'PlaceDetail' ? 'ShiftBoard' : 'More';
-}
-
-/** A phone on its side, or a zoomed browser, has no height to spare for tabs along the bottom. */
-function useRail(): boolean {
-  const { width, height } = useWindowDimensions();
-  return useWide() || (width >= 560 && height < 480);
 }
 
 /** What stays around every screen: the header with the unsynced strip, and the tabs. */

@@ -66,7 +66,13 @@ export function useTight(): boolean {
   return useWindowDimensions().width < TIGHT_BELOW;
 }
 
-/** True where there is room for a side rail, and for a list beside its detail. */
+/** True where there is room for a list beside its detail. */
 export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** A phone on its side, or a zoomed browser, has no height to spare for tabs along the bottom. */
+function useRail(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useWide() || (width >= 560 && height < 480);
 }

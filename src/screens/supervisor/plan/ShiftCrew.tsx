@@ -42,4 +42,4 @@ export function ShiftCrew({
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, width: 220, maxWidth: '100%' } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, minWidth: 180, maxWidth: '100%' } });
