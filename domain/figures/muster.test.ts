@@ -7,6 +7,7 @@ it('lists who clocked in with their hours, and who is expected but absent', () =
   const shiftId = mine.shift.id;
   const crewId = mine.create(mine.manager, 'crew', { name: 'A crew' });
   const [cara, , eve] = ['Cara', 'Dov', 'Eve'].map((name) => mine.person(name, 'operator', { crewId }));
+  mine.person('Gus', 'supervisor', { crewId });
   mine.send(mine.manager, 'user', 'update', eve!, { active: false });
   mine.send(mine.supervisor, 'shift', 'update', shiftId, { crewId });
   const roll = () =>

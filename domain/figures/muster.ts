@@ -19,7 +19,7 @@ export interface Mustered {
   worked: boolean;
 }
 
-/** Expected are the shift's crew and whoever has a task in its published plan. By name. */
+/** Expected are the operators of the shift's crew and whoever has a task in its published plan. By name. */
 export function muster(records: Records, shift: Shift, now: Instant): Mustered[] {
   const tasks = records.where('task', 'shiftId', shift.id);
   const attendances = groupBy(records.where('attendance', 'shiftId', shift.id), ({ userId }) => userId);
@@ -29,7 +29,7 @@ export function muster(records: Records, shift: Shift, now: Instant): Mustered[]
   );
   // Crews keep no history, so a past shift leaves out at least those who had not yet joined the mine.
   const crew = (shift.crewId ? records.where('user', 'crewId', shift.crewId) : []).filter(
-    ({ joinedAt }) => (joinedAt ?? now) < shift.endAt,
+    ({ role, joinedAt }) => role === 'operator' && (joinedAt ?? now) < shift.endAt,
   );
   const expected = [...crew, ...assigned].filter((user) => user.active).map(({ id }) => id);
 
