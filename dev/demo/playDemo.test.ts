@@ -23,6 +23,7 @@ describe('the demo mine', () => {
     expect(new Set(records.all('place').map(({ level }) => level)).size).toBe(4);
     expect(records.all('shift').filter(({ publishedAt }) => publishedAt)).toHaveLength(29);
     expect(records.all('equipment').map(({ status }) => status)).toContain('down');
+    expect(records.all('shift').filter(({ startAt, crewId }) => startAt > NOON && !crewId)).toEqual([]);
   });
 
   test.each(['05:59', '06:00', '06:20', '08:01', '12:45', '17:40'])(

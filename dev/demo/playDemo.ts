@@ -58,7 +58,7 @@ export async function playDemo(
     played = true;
   }
   player.waitUntil(now);
-  if (played) await player.enter(rosterTaps(records, now));
+  if (played) await player.enter(rosterTaps(await site.read(manager), now));
   if (played && shift?.state === 'draft')
     await player.enter(planTaps(planShift(records, shift, 'draft', options), now));
   return { logins: testLogins(records, manager, now), refusals: player.refusals };
