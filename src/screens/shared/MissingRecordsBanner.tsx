@@ -11,7 +11,7 @@ export function MissingRecordsBanner(): ReactElement | null {
       flush
       tone="ochre"
       title="Some records are missing"
-      message="This device could not store them all. Lists and totals may be short until the next sync."
+      message="Lists and totals may be short until the next sync."
     />
   );
 }
