@@ -59,11 +59,16 @@ function lastStarted(tasks: readonly Task[]): Activity | undefined {
 }
 
 /** A place's stage now or, for a shift that is over, the stage that the shift took it to. */
-export function placeStage(scope: BoardScope, place: WorkingPlace, tasks: readonly Task[]): PlaceStage {
+export function placeStage(
+  records: Records,
+  scope: BoardScope,
+  place: WorkingPlace,
+  tasks: readonly Task[],
+): PlaceStage {
   if (scope.when === 'past') return { stage: lastStarted(tasks) ?? 'idle', since: null, lastDone: null };
   const lastDone = place.cycleStage === 'idle' ? (place.lastWork?.activity ?? null) : null;
   // A truck that joins a loader at work does not start the stage anew.
-  const spell = stageHistory(tasks, place.stageSince).find(
+  const spell = stageHistory(records.where('task', 'placeId', place.id), place.stageSince).find(
     (each) =>
       each.activity === place.cycleStage && each.tasks.some((task) => task.startedAt === place.stageSince),
   );
@@ -79,7 +84,7 @@ export function placeRow(
   const place = records.get('place', placeId);
   if (!place) return null;
   const tasks = tasksAt(records, scope, placeId);
-  const stage = placeStage(scope, place, tasks);
+  const stage = placeStage(records, scope, place, tasks);
   return {
     name: place.name,
     ...stage,

@@ -24,7 +24,7 @@ export function FleetHero({ chosen, units, times = {} }: FleetHeroProps): ReactE
   const out = units.filter((unit) => !unit.archived && isOutOfService(unit.status)).length;
   const stats: Stat[] = [
     {
-      label: 'Out now',
+      label: 'Down now',
       value: formatNumber(out),
       detail: `/ ${formatNumber(units.length)}`,
       tone: out > 0 ? 'brick' : undefined,

@@ -52,7 +52,7 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
         place,
         tasks,
         left: leftOver(records, scope, placeId, now),
-        ...placeStage(scope, place, tasks),
+        ...placeStage(records, scope, place, tasks),
       }
     );
   }, from);
