@@ -10,6 +10,7 @@ import { deviceRoutes } from './devices';
 import { answerFailures, notFound } from './failures';
 import { historyRoutes } from './history';
 import { jsonBody } from './jsonBody';
+import { smallRequestsFirst } from './smallRequestsFirst';
 import { syncRoutes } from './sync';
 import { webAppRoutes } from './webApp';
 
@@ -53,7 +54,7 @@ export function createApp(
   const app = express().set('trust proxy', settings.trustProxy).set('etag', false);
 
   if (before) app.use(before);
-  app.use(securityHeaders(publicUrl, isHttps));
+  app.use(smallRequestsFirst(), securityHeaders(publicUrl, isHttps));
   app.use(API_PATHS, compression(QUICKLY), ...jsonBody, (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
