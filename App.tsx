@@ -1,14 +1,14 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { CrashBoundary } from './src/components/feedback/CrashBoundary';
 import { KitProvider } from './src/components/KitProvider';
 import { DeviceProvider } from './src/hooks/DeviceProvider';
 import { usePreference } from './src/hooks/usePreference';
 import { RootNavigation } from './src/navigation/RootNavigation';
 import { CrashGuard } from './src/screens/shared/CrashGuard';
 import type { Services } from './src/services/Services';
-import { ThemeProvider } from './src/theme/theme';
+import { ChosenTheme } from './src/theme/theme';
 
 // The splash stays up while the stored session and records are read.
 void SplashScreen.preventAutoHideAsync();
@@ -26,7 +26,7 @@ export function App({ services, tools }: AppProps): ReactElement {
   }
 
   return (
-    <ThemeProvider choice="system">
+    <ChosenTheme choice="system">
       <CrashBoundary
         title="Caplamp could not start"
         message="It could not read this device’s storage. Nothing was deleted. In a browser, allow this site to store data."
@@ -36,7 +36,7 @@ export function App({ services, tools }: AppProps): ReactElement {
           <ThemedApp tools={tools} />
         </DeviceProvider>
       </CrashBoundary>
-    </ThemeProvider>
+    </ChosenTheme>
   );
 }
 

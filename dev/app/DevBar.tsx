@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip } from '../../src/components/Chip';
+import { Chip } from '../../src/components/form/Chip';
 import { useSession } from '../../src/hooks/useSession';
 import { themedStyles } from '../../src/theme/theme';
 import type { DevSwitch } from './DevSwitch';

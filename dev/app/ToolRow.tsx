@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-import { Row } from '../../src/components/Row';
+import { HStack } from '../../src/components/layout/HStack';
 import { space } from '../../src/theme/theme';
 
 export function ToolRow({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <Row wrap role="group" aria-label={title} style={styles.row}>
+    <HStack wrap role="group" aria-label={title} style={styles.row}>
       <AppText variant="caps" soft>
         {title}
       </AppText>
       {children}
-    </Row>
+    </HStack>
   );
 }
 

@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { BROWSER_TEXT_SCALE } from '../theme/browserTextScale';
-import { lettering, useTheme, type Tone } from '../theme/theme';
+import { lettering, useAppTheme, type Tone } from '../theme/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof lettering;
@@ -11,7 +11,7 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Type that is large already grows less with the system's text size, or it would split words. */
-const MOST_GROWTH: Partial<Record<keyof typeof lettering, number>> = { display: 1.4, title: 1.6 };
+const MOST_GROWTH: Partial<Record<keyof typeof lettering, number>> = { largeTitle: 1.4, title: 1.6 };
 
 const MOST_GROWTH_PINNED = 1.4;
 const PinnedContext = createContext(false);
@@ -26,7 +26,7 @@ function enlarged({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle
 }
 
 export function AppText({
-  variant = 'body',
+  variant = 'regular',
   tone,
   soft,
   center,
@@ -34,7 +34,7 @@ export function AppText({
   maxFontSizeMultiplier,
   ...text
 }: AppTextProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const color = tone ? theme.tone[tone].solid : theme.color[soft ? 'inkSoft' : 'ink'];
   const look = [styles.wraps, styles[variant], { color }, center && styles.center, style];
   const most = maxFontSizeMultiplier ?? (use(PinnedContext) ? MOST_GROWTH_PINNED : MOST_GROWTH[variant]);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, signalOf, space, useTheme, type Tone } from '../theme/theme';
+import { radius, signalOf, space, useAppTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Row';
+import { HStack } from './layout/HStack';
 
 interface BadgeProps {
   label: string;
@@ -13,20 +13,20 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, solid }: BadgeProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const colors = theme.tone[tone];
   const signal = signalOf(theme, tone);
   const color = solid ? signal.onSolid : colors.solid;
   // The outer row keeps the badge at its own width inside a column.
   return (
-    <Row>
-      <Row gap={4} style={[styles.badge, { backgroundColor: solid ? signal.solid : colors.tint }]}>
+    <HStack>
+      <HStack gap={4} style={[styles.badge, { backgroundColor: solid ? signal.solid : colors.tint }]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <AppText variant="smallStrong" style={{ color }}>
           {label}
         </AppText>
-      </Row>
-    </Row>
+      </HStack>
+    </HStack>
   );
 }
 

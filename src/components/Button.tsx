@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, touch, useTheme, type Tone } from '../theme/theme';
+import { radius, space, touch, useAppTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -35,7 +35,7 @@ export function Button({
   style,
   ...press
 }: ButtonProps): ReactElement {
-  const { solid, onSolid } = useTheme().tone[tone];
+  const { solid, onSolid } = useAppTheme().tone[tone];
   const color = kind === 'solid' ? onSolid : solid;
   const glove = size === 'glove';
   return (

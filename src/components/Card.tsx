@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, signalOf, space, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { radius, signalOf, space, themedStyles, useAppTheme, type Tone } from '../theme/theme';
 import { AppText } from './AppText';
-import { Row } from './Row';
+import { HStack } from './layout/HStack';
 import { Tappable } from './Tappable';
 
 interface CardProps {
@@ -30,17 +30,17 @@ export function Card({
   style,
   children,
 }: CardProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const styles = useStyles();
   const frame = [styles.card, edge && styles.edged, selected && styles.selected, grow && styles.grow, style];
   const content = (
     <>
       {edge && <View style={[styles.edge, { backgroundColor: signalOf(theme, edge).solid }]} />}
       {!!title && (
-        <Row wrap spread>
+        <HStack wrap spread>
           <AppText variant="heading">{title}</AppText>
           {badge}
-        </Row>
+        </HStack>
       )}
       {children}
     </>

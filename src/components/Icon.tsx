@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme, type Tone } from '../theme/theme';
+import { useAppTheme, type Tone } from '../theme/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,7 +16,7 @@ interface IconProps {
 
 /** Decoration: a glyph would otherwise be read out as part of its control's name. */
 export function Icon({ name, size = 20, tone, soft, color }: IconProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const themed = tone ? theme.tone[tone].solid : theme.color[soft ? 'inkSoft' : 'ink'];
   return (
     <View aria-hidden style={{ width: size, height: size }}>

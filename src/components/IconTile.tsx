@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme, type Tone } from '../theme/theme';
+import { useAppTheme, type Tone } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
@@ -10,7 +10,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'brand', size = 44 }: IconTileProps): ReactElement {
-  const backgroundColor = useTheme().tone[tone].tint;
+  const backgroundColor = useAppTheme().tone[tone].tint;
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor }]}>
       <Icon name={icon} size={size / 2} tone={tone} />

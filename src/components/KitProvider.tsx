@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ThemeProvider, type ThemeChoice } from '../theme/theme';
+import { ChosenTheme, type ThemeChoice } from '../theme/theme';
+import { ToastProvider } from './feedback/Toast';
 import { PressGuard } from './PressGuard';
-import { ToastProvider } from './Toast';
 
 /** Everything that the shared components expect above them. */
 export function KitProvider({
@@ -14,11 +14,11 @@ export function KitProvider({
 }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeProvider choice={themeChoice}>
+      <ChosenTheme choice={themeChoice}>
         <PressGuard>
           <ToastProvider>{children}</ToastProvider>
         </PressGuard>
-      </ThemeProvider>
+      </ChosenTheme>
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, signalOf, themedStyles, useTheme, type Tone } from '../theme/theme';
+import { radius, signalOf, themedStyles, useAppTheme, type Tone } from '../theme/theme';
 
 interface ProgressBarProps {
   value: number;
@@ -25,7 +25,7 @@ export function ProgressBar({
   thick,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const backgroundColor = signalOf(useTheme(), tone).solid;
+  const backgroundColor = signalOf(useAppTheme(), tone).solid;
   const filled = max > 0 ? percent(value / max) : 0;
   return (
     <View

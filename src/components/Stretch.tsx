@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTextScale, type Gap } from '../theme/theme';
-import { Stack } from './Stack';
+import { VStack } from './layout/VStack';
 
 interface StretchProps {
   /** The least width that it needs at the usual text size. */
@@ -14,8 +14,8 @@ interface StretchProps {
 /** Fills the spare width of a wrapping `Row`, and takes a line of its own when there is too little. */
 export function Stretch({ from, share = 1, gap = 0, children }: StretchProps): ReactElement {
   return (
-    <Stack gap={gap} style={{ flexGrow: share, flexBasis: from * useTextScale() }}>
+    <VStack gap={gap} style={{ flexGrow: share, flexBasis: from * useTextScale() }}>
       {children}
-    </Stack>
+    </VStack>
   );
 }

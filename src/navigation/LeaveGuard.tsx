@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { DiscardDialog } from '../components/DiscardDialog';
-import { UnsavedContext } from '../components/useUnsaved';
+import { UnsavedContext } from '../components/form/useUnsaved';
+import { DiscardDialog } from '../components/sheets/DiscardDialog';
 
 /** Asks before its screen is closed, by a tab or any Back button, with something typed and not saved. */
 export function LeaveGuard({ children }: { children: ReactNode }): ReactElement {

@@ -4,11 +4,11 @@ import { label } from '../../domain/words';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { Initials } from '../components/Initials';
-import { Row } from '../components/Row';
+import { HStack } from '../components/layout/HStack';
 import { Tappable } from '../components/Tappable';
 import { useMine } from '../hooks/useMine';
 import { useUser } from '../hooks/useUser';
-import { SyncStrip } from '../screens/shared/SyncStatusStrip';
+import { SyncStrip } from '../screens/shared/SyncStrip';
 import { radius, space, themedStyles } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 
@@ -23,7 +23,7 @@ export function TopBar({ title, onBack, onOpen }: TopBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="banner" style={styles.bar}>
-      <Row gap={4} grow>
+      <HStack gap={4} grow>
         {title === undefined ? (
           <SignedInAs onPress={() => onOpen('Profile')} />
         ) : (
@@ -34,7 +34,7 @@ export function TopBar({ title, onBack, onOpen }: TopBarProps): ReactElement {
             </AppText>
           </>
         )}
-      </Row>
+      </HStack>
       <View style={styles.strip}>
         <SyncStrip onPress={() => onOpen('SyncStatus')} />
       </View>

@@ -1,7 +1,7 @@
 import { createElement, type ComponentType } from 'react';
-import { ErrorState } from '../components/ErrorState';
-import { LoadingState } from '../components/LoadingState';
-import { Screen } from '../components/Screen';
+import { ErrorState } from '../components/feedback/ErrorState';
+import { LoadingState } from '../components/feedback/LoadingState';
+import { Screen } from '../components/layout/Screen';
 import { useDownload } from '../hooks/useDownload';
 import type * as plannerScreens from './plannerScreens';
 

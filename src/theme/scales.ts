@@ -8,11 +8,11 @@ export const radius = { control: 8, card: 12, chip: 20 } as const;
 export const touch = { normal: 48, glove: 64 } as const;
 
 export const lettering = {
-  display: { fontSize: 32, lineHeight: 38, fontWeight: '900', letterSpacing: -0.6 },
+  largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '900', letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '900', letterSpacing: -0.3 },
   heading: { fontSize: 19, lineHeight: 25, fontWeight: '800', letterSpacing: -0.1 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
-  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  regular: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   small: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
   smallStrong: { fontSize: 14, lineHeight: 19, fontWeight: '700' },
   caps: { fontSize: 12, lineHeight: 16, fontWeight: '800', letterSpacing: 0.7, textTransform: 'uppercase' },

@@ -15,7 +15,7 @@ const TIGHT_BELOW = 360;
 const SchemeContext = createContext<'light' | 'dark'>('light');
 const GroundContext = createContext<'page' | 'band'>('page');
 
-export function ThemeProvider({
+export function ChosenTheme({
   choice,
   children,
 }: {
@@ -37,7 +37,7 @@ export function OnPage({ children }: { children: ReactNode }): ReactElement {
   return <GroundContext value="page">{children}</GroundContext>;
 }
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   return PALETTES[use(SchemeContext)][use(GroundContext)];
 }
 
@@ -52,7 +52,7 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return styles;
   }
   return function useStyles() {
-    return stylesFor(useTheme());
+    return stylesFor(useAppTheme());
   };
 }
 

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Focus } from '../../../domain/board/filter';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { Screen } from '../../components/layout/Screen';
 import { useDashboard } from '../../hooks/useHistory';
 import { useMine } from '../../hooks/useMine';
 import { useNow } from '../../hooks/useNow';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Pinned } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { MineStep } from './setup/MineStep';
 import { RecordList } from './setup/RecordList';
-import { StepTabs } from './setup/StepTabs';
 import { STEPS, type StepId } from './setup/steps';
+import { StepTabs } from './setup/StepTabs';
 
 export function MineSetupScreen({ navigation }: ScreenProps<'MineSetup'>): ReactElement {
   const [step, setStep] = useState<StepId>('place');

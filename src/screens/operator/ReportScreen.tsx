@@ -9,19 +9,19 @@ import { ownReports } from '../../../domain/operator/ownReports';
 import { delayCreate } from '../../../domain/payloads';
 import type { DelayCategory } from '../../../domain/vocabulary';
 import { Button } from '../../components/Button';
-import { CanItRun } from '../../components/CanItRun';
-import { Field } from '../../components/Field';
-import { Hero } from '../../components/Hero';
-import { NotSaved } from '../../components/NotSaved';
-import { ReasonTiles } from '../../components/ReasonTiles';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Sheet } from '../../components/Sheet';
+import { NotSaved } from '../../components/feedback/NotSaved';
+import { useToast } from '../../components/feedback/Toast';
+import { LabelledField } from '../../components/form/LabelledField';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useAskBeforeUnload } from '../../components/form/useAskBeforeUnload';
+import { Hero } from '../../components/layout/Hero';
+import { HStack } from '../../components/layout/HStack';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { CanItRun } from '../../components/mine/CanItRun';
+import { ReasonTiles } from '../../components/mine/ReasonTiles';
+import { Sheet } from '../../components/sheets/Sheet';
 import { Stretch } from '../../components/Stretch';
-import { useToast } from '../../components/Toast';
-import { useAppForm } from '../../components/useAppForm';
-import { useAskBeforeUnload } from '../../components/useAskBeforeUnload';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
@@ -111,7 +111,7 @@ export function ReportScreen(): ReactElement {
     >
       <ReportList title="Still open" reports={open} now={now} />
       {open.length > 0 && <SectionHeading title="New report" />}
-      <Row wrap align="flex-start">
+      <HStack wrap align="flex-start">
         <Stretch from={110} share={2}>
           <form.AppField name="equipmentId">
             {(field) => <field.Picker label="Unit" placeholder="No unit" options={units} />}
@@ -122,12 +122,12 @@ export function ReportScreen(): ReactElement {
             {(field) => <field.Picker label="Place" placeholder="No place" options={places} />}
           </form.AppField>
         </Stretch>
-      </Row>
+      </HStack>
       <form.AppField name="category">
         {({ state, handleChange }) => (
-          <Field label="Reason for the delay or fault" error={state.meta.errors[0]?.message}>
+          <LabelledField label="Reason for the delay or fault" error={state.meta.errors[0]?.message}>
             <ReasonTiles value={state.value as DelayCategory | null} onChoose={handleChange} />
-          </Field>
+          </LabelledField>
         )}
       </form.AppField>
       <form.AppField name="note">

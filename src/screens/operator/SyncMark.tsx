@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { HStack } from '../../components/layout/HStack';
 import { useOutcomes } from '../../hooks/useOutcomes';
 import { useWaitingFor } from '../../hooks/useWaiting';
 
@@ -19,11 +19,11 @@ export function SyncMark({ recordId }: { recordId: string }): ReactElement {
   );
   const { words, icon, tone } = MARKS[refused ? 'refused' : waiting ? 'waiting' : 'sent'];
   return (
-    <Row gap={4}>
+    <HStack gap={4}>
       <Icon name={icon} tone={tone} />
       <AppText variant="strong" tone={tone}>
         {words}
       </AppText>
-    </Row>
+    </HStack>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { CrashBoundary } from '../../components/CrashBoundary';
+import { CrashBoundary } from '../../components/feedback/CrashBoundary';
 import { useCrashReport } from '../../hooks/useCrashReport';
 
 /** Contains and reports a crash in its children. The Outbox and sync live above it, and carry on. */

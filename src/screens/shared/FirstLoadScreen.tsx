@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { LoadingState } from '../../components/LoadingState';
+import { LoadingState } from '../../components/feedback/LoadingState';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Portal } from './signIn/Portal';
 import { StepHeading } from './signIn/StepHeading';

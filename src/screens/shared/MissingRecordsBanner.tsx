@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/feedback/Callout';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 /** After a restart with no signal, on a device that had no room for everything. */

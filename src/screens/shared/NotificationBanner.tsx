@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/feedback/Callout';
 import { useNotifications } from '../../hooks/useNotifications';
 import { usePreference } from '../../hooks/usePreference';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { SwitchRow } from '../../components/SwitchRow';
+import { Callout } from '../../components/feedback/Callout';
+import { SwitchRow } from '../../components/form/SwitchRow';
+import { Divider } from '../../components/layout/Divider';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Screen } from '../../components/layout/Screen';
 import { useNotifications } from '../../hooks/useNotifications';
 import { usePreference } from '../../hooks/usePreference';
 

@@ -6,15 +6,15 @@ import { label } from '../../../domain/words';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useToast } from '../../components/feedback/Toast';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useUnsaved } from '../../components/form/useUnsaved';
 import { Initials } from '../../components/Initials';
-import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
-import { useToast } from '../../components/Toast';
-import { useAppForm } from '../../components/useAppForm';
-import { useUnsaved } from '../../components/useUnsaved';
+import { HStack } from '../../components/layout/HStack';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Screen } from '../../components/layout/Screen';
+import { VStack } from '../../components/layout/VStack';
 import { useMine } from '../../hooks/useMine';
 import { useRecords } from '../../hooks/useRecords';
 import { useSend } from '../../hooks/useSend';
@@ -53,15 +53,15 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <Card>
-        <Row gap={16}>
+        <HStack gap={16}>
           <Initials name={user.displayName} size={64} />
-          <Stack gap={0} grow>
+          <VStack gap={0} grow>
             <AppText variant="title">{user.displayName}</AppText>
             <AppText soft>
               {label(user.role)} · {mine.name}
             </AppText>
-          </Stack>
-        </Row>
+          </VStack>
+        </HStack>
       </Card>
       <Card>
         <form.AppField name="name" validators={{ onSubmit: nameRule }}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { counted } from '../../../domain/words';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/feedback/Callout';
 import { useSession } from '../../hooks/useSession';
 import { CodeStep } from './signIn/CodeStep';
 import { EmailStep } from './signIn/EmailStep';

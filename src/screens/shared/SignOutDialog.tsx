@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { counted } from '../../../domain/words';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Callout } from '../../components/feedback/Callout';
+import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
 import { useAuth } from '../../hooks/useAuth';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 

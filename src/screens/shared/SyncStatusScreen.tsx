@@ -5,10 +5,10 @@ import { dotted } from '../../../domain/descriptions';
 import { counted } from '../../../domain/words';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Gutter } from '../../components/Gutter';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Stack } from '../../components/Stack';
+import { Gutter } from '../../components/layout/Gutter';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { VStack } from '../../components/layout/VStack';
 import { useOutcomes } from '../../hooks/useOutcomes';
 import { useWaiting } from '../../hooks/useWaiting';
 import type { WaitingItem } from '../../services/sync/changes';
@@ -30,14 +30,14 @@ function section(title: string, lines: Line[]): Line[] {
 const WaitingCard = memo(function WaitingCard({ change }: { change: WaitingItem }): ReactElement {
   return (
     <Card>
-      <Stack gap={4}>
+      <VStack gap={4}>
         <ChangeLines change={change} />
         <AppText variant="small" soft>
           {change.tries === 0
             ? 'Not tried yet'
             : dotted(counted(change.tries, 'try', 'tries'), change.lastError)}
         </AppText>
-      </Stack>
+      </VStack>
     </Card>
   );
 });

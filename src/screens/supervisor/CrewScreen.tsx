@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { ChipGroup } from '../../components/ChipGroup';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
+import { Callout } from '../../components/feedback/Callout';
+import { ChipGroup } from '../../components/form/ChipGroup';
+import { HStack } from '../../components/layout/HStack';
+import { Screen } from '../../components/layout/Screen';
 import { AttendanceList } from './crew/AttendanceList';
 import { Roster } from './crew/Roster';
 
@@ -22,10 +22,10 @@ export function CrewScreen(): ReactElement {
         title="This is not the mine’s tag board"
         message="It must not be used for blast clearance. Clock-ins can arrive late."
       />
-      <Row wrap spread gap={12}>
+      <HStack wrap spread gap={12}>
         <ChipGroup label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
         {beside}
-      </Row>
+      </HStack>
     </>
   );
   return (

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { mayChange, shiftStateAt } from '../../../domain/shifts';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
+import { HStack } from '../../components/layout/HStack';
+import { Screen } from '../../components/layout/Screen';
+import { VStack } from '../../components/layout/VStack';
+import { Sheet } from '../../components/sheets/Sheet';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWide } from '../../theme/theme';
-import { useChosenShift } from './useChosenShift';
-import { UnitHistory } from './fleet/UnitHistory';
 import { StatusSheet } from './fleet/StatusSheet';
+import { UnitHistory } from './fleet/UnitHistory';
 import { UnitList } from './fleet/UnitList';
 import { UnitPane } from './fleet/UnitPane';
 import { UnitStatus } from './fleet/UnitStatus';
+import { useChosenShift } from './useChosenShift';
 
 export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactElement {
   const openId = route.params?.equipmentId;
@@ -34,8 +34,8 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
   const close = (): void => navigation.setParams({ equipmentId: undefined });
   return (
     <Screen width="full" scroll={false}>
-      <Row grow gap={0} align="stretch">
-        <Stack grow>
+      <HStack grow gap={0} align="stretch">
+        <VStack grow>
           <UnitList
             chosen={chosen}
             now={now}
@@ -44,7 +44,7 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
             openId={openId}
             onOpen={navigation.setParams}
           />
-        </Stack>
+        </VStack>
         {unit && wide && (
           <UnitPane
             unit={unit}
@@ -53,7 +53,7 @@ export function FleetScreen({ route, navigation }: ScreenProps<'Fleet'>): ReactE
             onClose={close}
           />
         )}
-      </Row>
+      </HStack>
       {showsForm && (
         <StatusSheet
           key={unit.id}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { useUser } from '../../hooks/useUser';
 import type { Navigation } from '../../navigation/routes';

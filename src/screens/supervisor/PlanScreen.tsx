@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { shiftToPlan } from '../../../domain/plan/shiftToPlan';
 import { currentShift } from '../../../domain/shifts';
-import { Hero } from '../../components/Hero';
-import { Screen } from '../../components/Screen';
+import { Hero } from '../../components/layout/Hero';
+import { Screen } from '../../components/layout/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useShift } from '../../hooks/useShift';
 import type { ScreenProps } from '../../navigation/routes';
-import { ShiftChooser } from './board/ShiftChooser';
 import { ShiftPlan, type PlanSheet } from './plan/ShiftPlan';
+import { ShiftChooser } from './ShiftChooser';
 import { ShiftPending } from './ShiftPending';
 
 export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactElement {

@@ -4,10 +4,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 import { FOCUSES } from '../../../domain/board/filter';
 import { dateRangeSchema } from '../../../domain/figures/dateRange';
-import { Gutter } from '../../components/Gutter';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
+import { Gutter } from '../../components/layout/Gutter';
+import { HStack } from '../../components/layout/HStack';
+import { Screen } from '../../components/layout/Screen';
+import { VStack } from '../../components/layout/VStack';
 import type { ScreenProps } from '../../navigation/routes';
 import { space, themedStyles, useTextScale, useWide } from '../../theme/theme';
 import { Attention } from './board/Attention';
@@ -62,7 +62,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
   return (
     <BoardProvider shiftId={shiftId} onFollowClock={() => chooseShift(undefined)}>
       <Screen scroll={false} width="full" hero={wall && hero}>
-        <Row grow gap={0} align="stretch">
+        <HStack grow gap={0} align="stretch">
           {wall && (
             <ScrollView
               tabIndex={0}
@@ -72,7 +72,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
               {attention}
             </ScrollView>
           )}
-          <Stack grow>
+          <VStack grow>
             <PlaceList
               // A Dashboard figure opens at the top, free of any earlier search.
               key={focus}
@@ -91,7 +91,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
               onOpen={openPlace}
               onClearFocus={clearFocus}
             />
-          </Stack>
+          </VStack>
           {!!besideId && (
             <View role="region" aria-label="Place Detail" style={styles.detail}>
               <PlaceDetail
@@ -101,7 +101,7 @@ export function ShiftBoardScreen({ route, navigation }: ScreenProps<'ShiftBoard'
               />
             </View>
           )}
-        </Row>
+        </HStack>
       </Screen>
     </BoardProvider>
   );

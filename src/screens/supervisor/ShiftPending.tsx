@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingState } from '../../components/feedback/LoadingState';
 import type { ShiftRead } from '../../hooks/useShift';
 
 /** Stands in for an older shift until it has come from the server. */

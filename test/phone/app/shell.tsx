@@ -4,10 +4,10 @@ import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, ScrollView, Vie
 import { FAKE_CODE } from '../../../dev/fake/FakeSignIn';
 import { AppText } from '../../../src/components/AppText';
 import { Button } from '../../../src/components/Button';
-import { CrashBoundary } from '../../../src/components/CrashBoundary';
+import { CrashBoundary } from '../../../src/components/feedback/CrashBoundary';
+import { TextField } from '../../../src/components/form/TextField';
 import { KitProvider } from '../../../src/components/KitProvider';
-import { Sheet } from '../../../src/components/Sheet';
-import { TextField } from '../../../src/components/TextField';
+import { Sheet } from '../../../src/components/sheets/Sheet';
 import { MyTasksScreen } from '../../../src/screens/operator/MyTasksScreen';
 import { press, renderApp } from '../support/renderApp';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { radius, space, useTheme, type Tone } from '../../../theme/theme';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { radius, space, useAppTheme, type Tone } from '../../../theme/theme';
 
 /** A piece of the bar, from where the one before it ends to this percentage of the width. */
 interface Bar {
@@ -25,10 +25,10 @@ interface BarRowProps {
 const THICKNESS = 6;
 
 export function BarRow({ icon, title, detail, value, tone, bars }: BarRowProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   return (
-    <Stack role="listitem" accessible gap={4}>
-      <Row align="flex-start">
+    <VStack role="listitem" accessible gap={4}>
+      <HStack align="flex-start">
         {icon && <Icon name={icon} soft />}
         <View style={styles.words}>
           <AppText variant="strong" style={styles.title}>
@@ -39,7 +39,7 @@ export function BarRow({ icon, title, detail, value, tone, bars }: BarRowProps):
           </AppText>
         </View>
         <AppText variant="strong">{value}</AppText>
-      </Row>
+      </HStack>
       <View aria-hidden style={styles.bar}>
         <Svg width="100%" height={THICKNESS}>
           <Rect width="100%" height={THICKNESS} fill={theme.color.well} />
@@ -58,7 +58,7 @@ export function BarRow({ icon, title, detail, value, tone, bars }: BarRowProps):
           })}
         </Svg>
       </View>
-    </Stack>
+    </VStack>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Stack } from '../../../components/Stack';
+import { VStack } from '../../../components/layout/VStack';
 
 interface BreakdownProps {
   title: string;
@@ -15,18 +15,18 @@ interface BreakdownProps {
 export function Breakdown({ title, summary, whenEmpty, children }: BreakdownProps): ReactElement {
   return (
     <Card grow label={title}>
-      <Stack gap={0}>
+      <VStack gap={0}>
         <AppText role="heading" aria-level={2} variant="heading">
           {title}
         </AppText>
         <AppText variant="small" soft>
           {children.length > 0 ? summary : whenEmpty}
         </AppText>
-      </Stack>
+      </VStack>
       {children.length > 0 && (
-        <Stack role="list" gap={8}>
+        <VStack role="list" gap={8}>
           {children}
-        </Stack>
+        </VStack>
       )}
     </Card>
   );

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { openingRange, type DateRange } from '../../../../domain/figures/dateRange';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Hero } from '../../../components/Hero';
+import { ChipGroup } from '../../../components/form/ChipGroup';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
+import { Hero } from '../../../components/layout/Hero';
+import { HStack } from '../../../components/layout/HStack';
 import { useWide } from '../../../theme/theme';
 import { ExportSheet } from './ExportSheet';
 import { formatRange, PRESETS, type RangeChoice } from './ranges';
@@ -39,7 +39,7 @@ export function DashboardHero({ choice, range, today, onChoose }: DashboardHeroP
       title="Dashboard"
       subtitle={range ? formatRange(range) : 'The last 7 days'}
       action={
-        <Row wrap>
+        <HStack wrap>
           {wide && presets}
           <Action
             kind="outline"
@@ -48,7 +48,7 @@ export function DashboardHero({ choice, range, today, onChoose }: DashboardHeroP
             onPress={() => setSheet('dates')}
           />
           <Action kind="outline" icon="download-outline" label="Export" onPress={() => setSheet('export')} />
-        </Row>
+        </HStack>
       }
     >
       {!wide && presets}

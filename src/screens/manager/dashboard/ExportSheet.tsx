@@ -3,11 +3,11 @@ import { EXPORT_KINDS, type ExportKind } from '../../../../domain/export/kinds';
 import type { DateRange } from '../../../../domain/figures/dateRange';
 import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import type { IconName } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { Sheet } from '../../../components/Sheet';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { formatRange } from './ranges';
 import { useCsvExport } from './useCsvExport';
 

@@ -3,7 +3,7 @@ import type { Focus } from '../../../../domain/board/filter';
 import type { DashboardReply } from '../../../../domain/figures/dashboard';
 import { mineTime } from '../../../../domain/mineTime';
 import { AppText } from '../../../components/AppText';
-import { Grid } from '../../../components/Grid';
+import { Grid } from '../../../components/layout/Grid';
 import { useMine } from '../../../hooks/useMine';
 import { DelayPareto } from './DelayPareto';
 import { KPIS } from './kpis';

@@ -4,8 +4,8 @@ import type { DashboardReply } from '../../../../domain/figures/dashboard';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { space, useWide } from '../../../theme/theme';
 import type { Kpi } from './kpis';
 
@@ -19,22 +19,22 @@ export function KpiTile({ kpi, reply, onPress }: KpiTileProps): ReactElement {
   const aside = kpi.aside?.(reply);
   return (
     <Card grow onPress={onPress} style={styles.tile}>
-      <Row>
+      <HStack>
         <Icon name={kpi.icon} tone={kpi.tone} />
-        <Stack grow>
+        <VStack grow>
           <AppText variant="smallStrong">{kpi.title}</AppText>
-        </Stack>
+        </VStack>
         <Icon name="chevron-forward" size={14} soft />
-      </Row>
-      <Stack gap={4}>
-        <Row wrap align="baseline" style={styles.figure}>
-          <AppText variant={useWide() ? 'display' : 'title'}>{kpi.format(reply.totals)}</AppText>
+      </HStack>
+      <VStack gap={4}>
+        <HStack wrap align="baseline" style={styles.figure}>
+          <AppText variant={useWide() ? 'largeTitle' : 'title'}>{kpi.format(reply.totals)}</AppText>
           {!!aside && <AppText variant="smallStrong">{aside}</AppText>}
-        </Row>
+        </HStack>
         <AppText variant="small" soft>
           {kpi.explanation}
         </AppText>
-      </Stack>
+      </VStack>
     </Card>
   );
 }

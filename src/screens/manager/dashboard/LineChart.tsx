@@ -4,9 +4,9 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import type { ShiftKpis } from '../../../../domain/figures/dashboard';
 import { formatNumber } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { lettering, useTextScale, useTheme } from '../../../theme/theme';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { lettering, useTextScale, useAppTheme } from '../../../theme/theme';
 import type { Kpi } from './kpis';
 import { areaPath, axisTop, bandPath, dotsPath, linePath, runsOf, type Scale } from './plot';
 import { shortDate } from './ranges';
@@ -61,7 +61,7 @@ function draw(kpi: Kpi, shifts: readonly ShiftKpis[], ended: number, width: numb
 }
 
 export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: LineChartProps): ReactElement {
-  const { color, tone } = useTheme();
+  const { color, tone } = useAppTheme();
   const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   // Half a line of text, so that the outer rules run through the middle of their labels.
@@ -81,8 +81,8 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
   const dated = shifts.length === 1 ? [0.5] : roomForMiddle ? [0, 0.5, 1] : [0, 1];
 
   return (
-    <Stack gap={4}>
-      <Row gap={4} align="flex-start">
+    <VStack gap={4}>
+      <HStack gap={4} align="flex-start">
         <View style={[styles.valueAxis, { height }]}>
           {ticks.map((tick) => (
             <AppText key={tick} variant="small" soft>
@@ -90,7 +90,7 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
             </AppText>
           ))}
         </View>
-        <Stack gap={0} grow>
+        <VStack gap={0} grow>
           <View
             role="img"
             aria-label={`Line chart of ${kpi.title.toLowerCase()}`}
@@ -132,7 +132,7 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
               </Svg>
             </View>
           </View>
-          <Row spread style={dated.length === 1 && styles.centered}>
+          <HStack spread style={dated.length === 1 && styles.centered}>
             {dated.map((share) => {
               const shift = shiftAtShare(share);
               return (
@@ -141,15 +141,15 @@ export function LineChart({ kpi, shifts, ended, marked, withYear, onMark }: Line
                 </AppText>
               );
             })}
-          </Row>
-        </Stack>
-      </Row>
+          </HStack>
+        </VStack>
+      </HStack>
       {binSize > 1 && (
         <AppText variant="small" soft>
           {`Median of each ${binSize} shifts; shaded from lowest to highest.`}
         </AppText>
       )}
-    </Stack>
+    </VStack>
   );
 }
 

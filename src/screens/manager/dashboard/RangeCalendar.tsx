@@ -7,7 +7,7 @@ import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import type { DateRange } from '../../../../domain/figures/dateRange';
 import { Icon } from '../../../components/Icon';
-import { lettering, useTheme, type Theme } from '../../../theme/theme';
+import { lettering, useAppTheme, type Theme } from '../../../theme/theme';
 
 interface RangeCalendarProps {
   /** As typed so far: either date may be empty or unfinished. */
@@ -39,7 +39,7 @@ function paperTheme({ dark, color, tone: { brand } }: Theme): MD3Theme {
     },
     fonts: {
       ...base.fonts,
-      bodySmall: { ...font, ...lettering.body },
+      bodySmall: { ...font, ...lettering.regular },
       titleSmall: { ...font, ...lettering.strong },
     },
   };
@@ -56,7 +56,7 @@ function dateOf(day: Date | undefined): string {
 }
 
 export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { width } = useWindowDimensions();
   return (
     <PaperProvider theme={useMemo(() => paperTheme(theme), [theme])} settings={SETTINGS}>

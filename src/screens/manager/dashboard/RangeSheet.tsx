@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { dateRangeSchema, type DateRange } from '../../../../domain/figures/dateRange';
 import { Button } from '../../../components/Button';
-import { ErrorState } from '../../../components/ErrorState';
-import { LoadingState } from '../../../components/LoadingState';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { LoadingState } from '../../../components/feedback/LoadingState';
+import { useAppForm } from '../../../components/form/useAppForm';
+import { HStack } from '../../../components/layout/HStack';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { Stretch } from '../../../components/Stretch';
-import { useAppForm } from '../../../components/useAppForm';
 import { useDownload } from '../../../hooks/useDownload';
 import { space } from '../../../theme/theme';
 import type * as calendar from './RangeCalendar';
@@ -67,7 +67,7 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
       onClose={onClose}
       footer={<Button label="Show these dates" onPress={submit} />}
     >
-      <Row wrap gap={12} align="flex-start">
+      <HStack wrap gap={12} align="flex-start">
         {FIELDS.map(({ name, label }) => (
           <Stretch key={name} from={130}>
             <form.AppField name={name}>
@@ -82,7 +82,7 @@ export function RangeSheet({ range, onChoose, onClose }: RangeSheetProps): React
             </form.AppField>
           </Stretch>
         ))}
-      </Row>
+      </HStack>
       <View style={styles.calendar}>
         <form.Subscribe selector={(state) => state.values}>
           {(values) => <CalendarOnDemand range={values} onChange={pick} />}

@@ -4,11 +4,11 @@ import type { ShiftKpis } from '../../../../domain/figures/dashboard';
 import { shiftName } from '../../../../domain/mineTime';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Grid } from '../../../components/Grid';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Stack } from '../../../components/Stack';
-import { Stepper } from '../../../components/Stepper';
+import { Stepper } from '../../../components/form/Stepper';
+import { Grid } from '../../../components/layout/Grid';
+import { HStack } from '../../../components/layout/HStack';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { VStack } from '../../../components/layout/VStack';
 import { useMine } from '../../../hooks/useMine';
 import { KPIS } from './kpis';
 import { LineChart } from './LineChart';
@@ -55,14 +55,14 @@ export const ShiftCharts = memo(function ShiftCharts({
       <Grid narrowest={300}>
         {KPIS.map((kpi) => (
           <Card key={kpi.focus} grow label={`${kpi.title} by shift`}>
-            <Stack gap={0}>
-              <Row wrap spread align="baseline">
+            <VStack gap={0}>
+              <HStack wrap spread align="baseline">
                 <AppText variant="strong">{kpi.title}</AppText>
                 <AppText variant="heading" tone={kpi.tone}>
                   {kpi.format(marked)}
                 </AppText>
-              </Row>
-              <Row wrap spread>
+              </HStack>
+              <HStack wrap spread>
                 <AppText variant="small" soft>
                   {dotted(name, index >= ended && 'so far')}
                 </AppText>
@@ -71,8 +71,8 @@ export const ShiftCharts = memo(function ShiftCharts({
                     Dashed: planned
                   </AppText>
                 )}
-              </Row>
-            </Stack>
+              </HStack>
+            </VStack>
             <LineChart
               kpi={kpi}
               shifts={shifts}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDate, mineDate, mineTime } from '../../../../domain/mineTime';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { formatDuration } from '../../../../domain/words';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import type { Read } from '../../../hooks/useHistory';
 import { useMine } from '../../../hooks/useMine';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';

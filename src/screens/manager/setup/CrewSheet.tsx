@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { crewFields } from '../../../../domain/payloads';
-import { SaveButtons } from '../../../components/SaveButtons';
-import { useAppForm } from '../../../components/useAppForm';
+import { SaveButtons } from '../../../components/form/SaveButtons';
+import { useAppForm } from '../../../components/form/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
 import { useRecordForm, type RecordFormProps } from './useRecordForm';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Callout } from '../../../components/Callout';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Callout } from '../../../components/feedback/Callout';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useAuth } from '../../../hooks/useAuth';
 
 export function DeleteMineDialog({ name, onCancel }: { name: string; onCancel: () => void }): ReactElement {

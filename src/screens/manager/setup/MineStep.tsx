@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { counted } from '../../../../domain/words';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { Stack } from '../../../components/Stack';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { VStack } from '../../../components/layout/VStack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { DeleteMineDialog } from './DeleteMineDialog';
@@ -18,7 +18,7 @@ export function MineStep(): ReactElement {
   const close = (): void => setOpen(null);
   const pattern = `${counted(mine.shiftHours, 'hour')}, starting at ${mine.shiftStarts.join(', ')}`;
   return (
-    <Stack style={styles.column}>
+    <VStack style={styles.column}>
       <RefusedChange entity="mine" />
       <RowGroup>
         <ListRow icon="business" title="Name" description={mine.name} onPress={edit} />
@@ -43,7 +43,7 @@ export function MineStep(): ReactElement {
       )}
       {open === 'edit' && <MineSheet onClose={close} />}
       {open === 'delete' && <DeleteMineDialog name={mine.name} onCancel={close} />}
-    </Stack>
+    </VStack>
   );
 }
 

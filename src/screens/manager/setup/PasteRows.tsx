@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { PastePreview, PreviewRow } from '../../../../domain/paste/preview';
 import { counted, formatNumber } from '../../../../domain/words';
 import { Badge } from '../../../components/Badge';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import { Icon, type IconName } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { PagedRows } from '../../../components/PagedRows';
-import { Row } from '../../../components/Row';
+import { HStack } from '../../../components/layout/HStack';
+import { ListRow } from '../../../components/layout/ListRow';
+import { PagedRows } from '../../../components/layout/PagedRows';
 import type { Tone } from '../../../theme/theme';
 
 interface Group {
@@ -37,7 +37,7 @@ export function PasteRows({ preview }: { preview: PastePreview }): ReactElement 
   })).filter((group) => group.rows.length > 0);
   return (
     <>
-      <Row wrap role="status" aria-live="polite">
+      <HStack wrap role="status" aria-live="polite">
         {groups.map(({ status, title, tone, icon, rows: { length } }) => (
           <Badge
             key={status}
@@ -46,7 +46,7 @@ export function PasteRows({ preview }: { preview: PastePreview }): ReactElement 
             label={`${formatNumber(length)} ${title.toLowerCase()}`}
           />
         ))}
-      </Row>
+      </HStack>
       {unusedColumns.length > 0 && (
         <Callout tone="ochre" message={`Columns left out:  ${someOf(unusedColumns)}`} />
       )}

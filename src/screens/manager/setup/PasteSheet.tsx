@@ -5,10 +5,10 @@ import { pasteChanges, previewPaste, type PreviewRow } from '../../../../domain/
 import { RecordStore } from '../../../../domain/RecordStore';
 import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import { useToast } from '../../../components/Toast';
+import { Callout } from '../../../components/feedback/Callout';
+import { useToast } from '../../../components/feedback/Toast';
+import { TextField } from '../../../components/form/TextField';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSend } from '../../../hooks/useSend';
 import { PasteRows } from './PasteRows';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { placeFields } from '../../../../domain/payloads';
 import { PLACE_TYPES } from '../../../../domain/vocabulary';
-import { optionsOf } from '../../../components/options';
-import { SaveButtons } from '../../../components/SaveButtons';
-import { useAppForm } from '../../../components/useAppForm';
+import { optionsOf } from '../../../components/form/options';
+import { SaveButtons } from '../../../components/form/SaveButtons';
+import { useAppForm } from '../../../components/form/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
 import { useRecordForm, type RecordFormProps } from './useRecordForm';
 

@@ -3,10 +3,10 @@ import { matchesSearch } from '../../../../domain/matchesSearch';
 import { compareNames } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { CardList } from '../../../components/CardList';
-import { EmptyState } from '../../../components/EmptyState';
-import { Row } from '../../../components/Row';
-import { SearchField } from '../../../components/SearchField';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { SearchField } from '../../../components/form/SearchField';
+import { CardList } from '../../../components/layout/CardList';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
@@ -71,14 +71,14 @@ export function RecordList({ entity }: { entity: ListedEntity }): ReactElement {
         {isBare ? (
           <EmptyState {...empty}>{buttons}</EmptyState>
         ) : (
-          <Row wrap>
+          <HStack wrap>
             {buttons}
             {(all.length > SEARCH_ABOVE || typed !== '') && (
               <Stretch from={280} share={8}>
                 <SearchField label={`Search ${plural}`} value={typed} onChangeText={setTyped} />
               </Stretch>
             )}
-          </Row>
+          </HStack>
         )}
         {found.length === 0 && all.length > 0 && (
           <AppText soft>Nothing matches “{query.trim()}”. Try fewer letters.</AppText>

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { QueuedBadge } from '../../../components/feedback/QueuedBadge';
 import { Initials } from '../../../components/Initials';
-import { ListRow } from '../../../components/ListRow';
-import { QueuedBadge } from '../../../components/QueuedBadge';
+import { ListRow } from '../../../components/layout/ListRow';
 import { useWaitingFor } from '../../../hooks/useWaiting';
 import type { Listed } from './listings';
 

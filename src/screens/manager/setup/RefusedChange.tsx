@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Callout } from '../../../components/Callout';
-import { useToast } from '../../../components/Toast';
+import { Callout } from '../../../components/feedback/Callout';
+import { useToast } from '../../../components/feedback/Toast';
 import { useOutcomes } from '../../../hooks/useOutcomes';
 import { useSend } from '../../../hooks/useSend';
 import { archiving, type Removal } from './removals';

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { recordName } from '../../../../domain/descriptions';
 import type { RecordTypes } from '../../../../domain/records';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Divider } from '../../../components/Divider';
-import { Row } from '../../../components/Row';
-import { useToast } from '../../../components/Toast';
+import { Callout } from '../../../components/feedback/Callout';
+import { useToast } from '../../../components/feedback/Toast';
+import { Divider } from '../../../components/layout/Divider';
+import { HStack } from '../../../components/layout/HStack';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useSend } from '../../../hooks/useSend';
 import { removalsOf, type Removal } from './removals';
 import type { ListedEntity } from './steps';
@@ -46,7 +46,7 @@ export function RemoveButtons({ record, onDone }: RemoveButtonsProps): ReactElem
   return (
     <>
       <Divider />
-      <Row wrap>
+      <HStack wrap>
         {[setAside, deletion].map(
           (removal) =>
             removal && (
@@ -61,7 +61,7 @@ export function RemoveButtons({ record, onDone }: RemoveButtonsProps): ReactElem
               />
             ),
         )}
-      </Row>
+      </HStack>
       {asked && (
         <ConfirmDialog
           title={asked.title}

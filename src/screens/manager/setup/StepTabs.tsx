@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatNumber } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Gutter } from '../../../components/Gutter';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
+import { Gutter } from '../../../components/layout/Gutter';
+import { HStack } from '../../../components/layout/HStack';
 import { Tappable } from '../../../components/Tappable';
 import { useRecords } from '../../../hooks/useRecords';
 import { space, themedStyles, useWide } from '../../../theme/theme';
@@ -23,7 +23,7 @@ export function StepTabs({ value, onChange }: StepTabsProps): ReactElement {
     <View style={styles.bar}>
       <Gutter style={styles.gutter}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
-          <Row role="tablist" aria-label="Parts of the mine" gap={0} align="stretch" style={styles.fill}>
+          <HStack role="tablist" aria-label="Parts of the mine" gap={0} align="stretch" style={styles.fill}>
             {STEPS.map(({ id, title, icon }, i) => {
               const tone = id === value ? 'brand' : undefined;
               const count = counts[i] ? formatNumber(counts[i]) : '';
@@ -37,21 +37,21 @@ export function StepTabs({ value, onChange }: StepTabsProps): ReactElement {
                   onPress={() => onChange(id)}
                   style={[styles.tab, wide && styles.inLine, tone && styles.current]}
                 >
-                  <Row gap={4}>
+                  <HStack gap={4}>
                     <Icon name={icon} tone={tone} soft />
                     {!!count && (
                       <AppText variant="smallStrong" tone={tone} soft>
                         {count}
                       </AppText>
                     )}
-                  </Row>
+                  </HStack>
                   <AppText variant="smallStrong" tone={tone}>
                     {title}
                   </AppText>
                 </Tappable>
               );
             })}
-          </Row>
+          </HStack>
         </ScrollView>
       </Gutter>
     </View>

@@ -4,9 +4,9 @@ import { capacityField } from '../../../../domain/fields';
 import { equipmentFields } from '../../../../domain/payloads';
 import { asTyped, typedNumber } from '../../../../domain/typedNumber';
 import { EQUIPMENT_KINDS } from '../../../../domain/vocabulary';
-import { optionsOf } from '../../../components/options';
-import { SaveButtons } from '../../../components/SaveButtons';
-import { useAppForm } from '../../../components/useAppForm';
+import { optionsOf } from '../../../components/form/options';
+import { SaveButtons } from '../../../components/form/SaveButtons';
+import { useAppForm } from '../../../components/form/useAppForm';
 import { RemoveButtons } from './RemoveButtons';
 import { useRecordForm, type RecordFormProps } from './useRecordForm';
 

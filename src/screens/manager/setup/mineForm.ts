@@ -3,7 +3,7 @@ import { shiftHoursField, shiftStartsField } from '../../../../domain/fields';
 import { mineFields } from '../../../../domain/payloads';
 import { shiftsOverlap } from '../../../../domain/shifts';
 import { typedNumber } from '../../../../domain/typedNumber';
-import { parseTimeOfDay } from '../../../components/when';
+import { parseTimeOfDay } from '../../../components/form/when';
 
 /** "6, 18", "0600 1800" and "6 am and 6 pm" are all 06:00 and 18:00. What cannot be read is left for the schema. */
 function timesIn(typed: string): string[] {

@@ -1,6 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { dotted } from '../../../../domain/descriptions';
-import type { Choice } from '../../../components/Chooser';
+import type { Choice } from '../../../components/form/Chooser';
 
 const spaced = (zone: string): string => zone.replace(/_/g, ' ');
 

@@ -6,7 +6,7 @@ import { changedFields } from '../../../../domain/changedFields';
 import { recordName } from '../../../../domain/descriptions';
 import type { ChangeRequest } from '../../../../domain/payloads';
 import type { RecordTypes } from '../../../../domain/records';
-import { useToast } from '../../../components/Toast';
+import { useToast } from '../../../components/feedback/Toast';
 import { useSend } from '../../../hooks/useSend';
 import type { ListedEntity } from './steps';
 

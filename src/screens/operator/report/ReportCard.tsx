@@ -9,9 +9,9 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { useToast } from '../../../components/Toast';
+import { useToast } from '../../../components/feedback/Toast';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { SyncMark } from '../SyncMark';
@@ -51,13 +51,13 @@ export function ReportCard({ report, now }: { report: DelayEvent; now: Instant }
       }
     >
       {!!(subject || note) && (
-        <Stack gap={4}>
+        <VStack gap={4}>
           {!!subject && <AppText variant="strong">{subject}</AppText>}
           {!!note && <AppText>{note}</AppText>}
-        </Stack>
+        </VStack>
       )}
-      <Row wrap spread>
-        <Stack gap={4}>
+      <HStack wrap spread>
+        <VStack gap={4}>
           <AppText soft>
             {dotted(
               endAt ? `${from}–${mineTime(mine, endAt)}` : `Since ${from}`,
@@ -65,7 +65,7 @@ export function ReportCard({ report, now }: { report: DelayEvent; now: Instant }
             )}
           </AppText>
           <SyncMark recordId={id} />
-        </Stack>
+        </VStack>
         {!endAt && (
           <Button
             size="glove"
@@ -76,7 +76,7 @@ export function ReportCard({ report, now }: { report: DelayEvent; now: Instant }
             onPress={end}
           />
         )}
-      </Row>
+      </HStack>
     </Card>
   );
 }

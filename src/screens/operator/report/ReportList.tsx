@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DelayEvent } from '../../../../domain/records';
 import type { Instant } from '../../../../domain/time';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { ReportCard } from './ReportCard';
 
 interface ReportListProps {

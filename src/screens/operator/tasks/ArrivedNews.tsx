@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { compareInstants } from '../../../../domain/time';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import { useRecords } from '../../../hooks/useRecords';
 
 /** Inside a sheet, the orders on its task that have arrived since it opened. */

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Gutter } from '../../../components/Gutter';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { space, useTextScale, useTheme, type Tone } from '../../../theme/theme';
+import { Gutter } from '../../../components/layout/Gutter';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { space, useTextScale, useAppTheme, type Tone } from '../../../theme/theme';
 
 interface DockProps {
   title: string;
@@ -23,7 +23,7 @@ const LARGE_TEXT = 1.4;
 
 /** A message under the list: always in view, and its coming and going moves no button. */
 export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockProps): ReactElement {
-  const { solid, tint } = useTheme().tone[tone];
+  const { solid, tint } = useAppTheme().tone[tone];
   const { height } = useWindowDimensions();
   const beside = useTextScale() < LARGE_TEXT;
   return (
@@ -34,22 +34,22 @@ export function Dock({ title, tone, icon, more = 0, onGotIt, children }: DockPro
     >
       <Gutter style={[styles.content, beside && styles.row]}>
         <ScrollView tabIndex={0} style={[beside && styles.words, { maxHeight: height * MOST_OF_SCREEN }]}>
-          <Row gap={4}>
+          <HStack gap={4}>
             <Icon name={icon} tone={tone} />
             <AppText variant="strong" tone={tone}>
               {title}
             </AppText>
-          </Row>
+          </HStack>
           {children}
         </ScrollView>
-        <Stack gap={4} style={beside && styles.answer}>
+        <VStack gap={4} style={beside && styles.answer}>
           {more > 0 && (
             <AppText variant="smallStrong" tone={tone} center>
               {more} more
             </AppText>
           )}
           <Button size="glove" tone={tone} label="Got it" onPress={onGotIt} />
-        </Stack>
+        </VStack>
       </Gutter>
     </View>
   );

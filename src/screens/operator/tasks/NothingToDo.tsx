@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 
 export function NothingToDo({ anyFinished }: { anyFinished: boolean }): ReactElement {

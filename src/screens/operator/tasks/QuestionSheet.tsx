@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { startingStep } from '../../../../domain/operator/offeredSteps';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import type { Change } from '../../../services/sync/changes';
 import { clockOutOf, stepOn } from './changes';
 import { PauseSheet } from './PauseSheet';

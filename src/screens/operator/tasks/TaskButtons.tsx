@@ -5,10 +5,10 @@ import { offeredSteps } from '../../../../domain/operator/offeredSteps';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { formatDuration, formatQuantity, label } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import { delayIcon } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import type { TaskActions } from './useTaskActions';
 
 interface RunningButtonsProps {
@@ -25,8 +25,8 @@ function RunningButtons({ briefing, actions }: RunningButtonsProps): ReactElemen
   const { task, step, undoTo } = briefing;
   const ask = (kind: 'progress' | 'pause' | 'complete'): void => actions.ask({ kind, of: briefing });
   return (
-    <Stack gap={8}>
-      <Row wrap align="stretch">
+    <VStack gap={8}>
+      <HStack wrap align="stretch">
         {step ? (
           <Button grow repeatable size="glove" label={step.words} onPress={() => actions.addOne(task.id)} />
         ) : (
@@ -41,8 +41,8 @@ function RunningButtons({ briefing, actions }: RunningButtonsProps): ReactElemen
           disabled={undoTo === null}
           onPress={() => actions.undo(task.id)}
         />
-      </Row>
-      <Row wrap align="stretch">
+      </HStack>
+      <HStack wrap align="stretch">
         <Button
           grow
           size="glove"
@@ -61,8 +61,8 @@ function RunningButtons({ briefing, actions }: RunningButtonsProps): ReactElemen
           label="Complete"
           onPress={() => ask('complete')}
         />
-      </Row>
-    </Stack>
+      </HStack>
+    </VStack>
   );
 }
 
@@ -74,7 +74,7 @@ export function TaskButtons({ briefing, leads, now, actions }: TaskButtonsProps)
 
   const word = steps.includes('start') ? 'Start' : 'Resume';
   return (
-    <Stack gap={8}>
+    <VStack gap={8}>
       {pause && (
         <Callout
           tone="ochre"
@@ -91,6 +91,6 @@ export function TaskButtons({ briefing, leads, now, actions }: TaskButtonsProps)
         name={`${word} ${title}`}
         onPress={() => actions.begin(briefing)}
       />
-    </Stack>
+    </VStack>
   );
 }

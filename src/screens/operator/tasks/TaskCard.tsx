@@ -7,14 +7,14 @@ import { isFinished } from '../../../../domain/vocabulary';
 import { formatDuration, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { CycleTrack } from '../../../components/CycleTrack';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { StatusBadge } from '../../../components/StatusBadge';
-import { statusLook } from '../../../components/statusLooks';
-import { UnitCode } from '../../../components/UnitCode';
+import { Callout } from '../../../components/feedback/Callout';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { CycleTrack } from '../../../components/mine/CycleTrack';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { StatusTag } from '../../../components/mine/StatusTag';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { SyncMark } from '../SyncMark';
 import { TaskButtons } from './TaskButtons';
 import { TaskProgress } from './TaskProgress';
@@ -38,9 +38,7 @@ const Cycle = memo(CycleTrack);
 function TaskBadge({ briefing: { task, news } }: { briefing: Briefing }): ReactElement {
   if (news && task.status === 'planned')
     return <Badge solid tone="brand" icon="notifications" label={news} />;
-  return (
-    <StatusBadge status={task.status} label={task.pausedBy === 'handover' ? 'Handed over' : undefined} />
-  );
+  return <StatusTag status={task.status} label={task.pausedBy === 'handover' ? 'Handed over' : undefined} />;
 }
 
 export const TaskCard = memo(function TaskCard({
@@ -63,13 +61,13 @@ export const TaskCard = memo(function TaskCard({
   );
   return (
     <Card label={briefing.title} edge={statusLook(task.status).tone} selected={highlighted}>
-      <Stack gap={4}>
-        <Row wrap spread gap={4}>
+      <VStack gap={4}>
+        <HStack wrap spread gap={4}>
           <AppText role="heading" aria-level={inHand ? 2 : 3} variant="heading">
             {briefing.place}
           </AppText>
           <TaskBadge briefing={briefing} />
-        </Row>
+        </HStack>
         <AppText soft>
           <AppText variant="strong">{label(task.activity)}</AppText>
           {' · '}
@@ -77,7 +75,7 @@ export const TaskCard = memo(function TaskCard({
           {` · Priority ${task.priority}\n`}
           {briefing.whereabouts}
         </AppText>
-      </Stack>
+      </VStack>
       {!buttonsFirst && cycle}
       <TaskProgress
         briefing={briefing}
@@ -94,10 +92,10 @@ export const TaskCard = memo(function TaskCard({
       {inHand && warnings}
       {buttonsFirst && cycle}
       {(briefing.reported || !!task.startedAt) && (
-        <Row wrap spread>
+        <HStack wrap spread>
           <AppText soft>Worked {formatDuration(minutesWorked(task, now))}</AppText>
           {briefing.reported && <SyncMark recordId={task.id} />}
-        </Row>
+        </HStack>
       )}
     </Card>
   );

@@ -4,9 +4,9 @@ import type { Briefing } from '../../../../domain/operator/briefing';
 import { formatNumber, formatQuantity } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
 import { touch } from '../../../theme/theme';
 
 interface TaskProgressProps {
@@ -19,13 +19,13 @@ export function TaskProgress({ briefing: { task }, large, onType }: TaskProgress
   const done = task.actualQty ?? 0;
   const reached = done > 0 && done >= task.targetQty;
   // Sized by the target, so that a growing total does not wrap and push the buttons down.
-  const largest = task.targetQty < 1000 ? 'display' : 'title';
+  const largest = task.targetQty < 1000 ? 'largeTitle' : 'title';
   return (
-    <Row gap={12} style={large && styles.large}>
-      <Stack gap={4} grow>
+    <HStack gap={12} style={large && styles.large}>
+      <VStack gap={4} grow>
         <AppText variant={large ? largest : 'heading'}>
           {formatNumber(done)}
-          <AppText variant={large ? 'heading' : 'body'} soft>
+          <AppText variant={large ? 'heading' : 'regular'} soft>
             {` of ${formatQuantity(task.targetQty, task.unit)}`}
           </AppText>
         </AppText>
@@ -36,9 +36,9 @@ export function TaskProgress({ briefing: { task }, large, onType }: TaskProgress
           thick={large}
           tone={reached ? 'moss' : 'brand'}
         />
-      </Stack>
+      </VStack>
       {onType && <IconButton kind="outline" icon="keypad" label="Type my total" onPress={onType} />}
-    </Row>
+    </HStack>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Task } from '../../../../domain/records';
 import { formatQuantity } from '../../../../domain/words';
-import { Callout } from '../../../components/Callout';
-import { QuantitySheet } from '../../../components/QuantitySheet';
+import { Callout } from '../../../components/feedback/Callout';
+import { QuantitySheet } from '../../../components/mine/QuantitySheet';
 import { useSave } from '../useSave';
 import { ArrivedNews } from './ArrivedNews';
 import { stepOn } from './changes';

@@ -6,7 +6,7 @@ import type { Task } from '../../../../domain/records';
 import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
 import { formatDuration, formatNumber } from '../../../../domain/words';
-import type { Stat } from '../../../components/StatStrip';
+import type { Stat } from '../../../components/layout/StatStrip';
 import { useRecords } from '../../../hooks/useRecords';
 import { useUser } from '../../../hooks/useUser';
 import { useRecordsWaiting } from '../../../hooks/useWaiting';

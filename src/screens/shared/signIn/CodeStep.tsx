@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import type { Failure } from '../../../../domain/wire';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { TextField } from '../../../components/TextField';
+import { Callout } from '../../../components/feedback/Callout';
+import { TextField } from '../../../components/form/TextField';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { useAuth } from '../../../hooks/useAuth';
 import { InvitationStep } from './InvitationStep';
 import { StepHeading } from './StepHeading';
@@ -88,13 +88,13 @@ export function CodeStep({
       />
       {trouble}
       {resent && <Callout tone="moss" message="A new code is on its way. Use the latest one." />}
-      <Stack gap={4}>
+      <VStack gap={4}>
         <Button size="glove" label="Sign in" busy={busy === 'verifying'} onPress={() => verify()} />
-        <Row wrap gap={0}>
+        <HStack wrap gap={0}>
           <Button grow kind="plain" label="Resend code" busy={busy === 'resending'} onPress={resend} />
           <Button grow kind="plain" label="Change email" onPress={onChangeEmail} />
-        </Row>
-      </Stack>
+        </HStack>
+      </VStack>
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import { emailField } from '../../../../domain/fields';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Stack } from '../../../components/Stack';
-import { useAppForm } from '../../../components/useAppForm';
+import { Callout } from '../../../components/feedback/Callout';
+import { useAppForm } from '../../../components/form/useAppForm';
+import { VStack } from '../../../components/layout/VStack';
 import { useAuth } from '../../../hooks/useAuth';
 
 interface EmailStepProps {
@@ -50,12 +50,12 @@ export function EmailStep({ email, onContinue }: EmailStepProps): ReactElement {
         )}
       </form.AppField>
       {!!failure && <Callout tone="brick" message={failure} />}
-      <Stack gap={4}>
+      <VStack gap={4}>
         <form.Subscribe selector={(state) => state.isSubmitting}>
           {(busy) => <Button size="glove" label="Send code" busy={busy} onPress={() => submit(false)} />}
         </form.Subscribe>
         <Button kind="plain" label="I already have a code" onPress={() => submit(true)} />
-      </Stack>
+      </VStack>
     </>
   );
 }

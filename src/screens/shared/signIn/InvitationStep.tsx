@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
-import { Chooser } from '../../../components/Chooser';
-import { Stack } from '../../../components/Stack';
+import { Chooser } from '../../../components/form/Chooser';
+import { VStack } from '../../../components/layout/VStack';
 import { StepHeading } from './StepHeading';
 
 interface InvitationStepProps {
@@ -33,7 +33,7 @@ export function InvitationStep({
         onChoose={setOrgId}
       />
       {children}
-      <Stack gap={4}>
+      <VStack gap={4}>
         <Button
           size="glove"
           label="Join"
@@ -42,7 +42,7 @@ export function InvitationStep({
           onPress={() => orgId && onJoin(orgId)}
         />
         <Button kind="plain" label="Change email" onPress={onChangeEmail} />
-      </Stack>
+      </VStack>
     </>
   );
 }

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { FormScroll } from '../../../components/FormScroll';
-import { KeyboardSafe } from '../../../components/KeyboardSafe';
+import { FormScroll } from '../../../components/layout/FormScroll';
+import { KeyboardSafe } from '../../../components/layout/KeyboardSafe';
+import { VStack } from '../../../components/layout/VStack';
 import { Mark } from '../../../components/Mark';
-import { Stack } from '../../../components/Stack';
 import { DRIVE_GRADIENT, OnBand, OnPage, radius, space, useWide } from '../../../theme/theme';
 import { DriveArches } from './DriveArches';
 
@@ -20,7 +20,7 @@ export function Portal({ footnote, children }: { footnote?: string; children: Re
         <FormScroll contentContainerStyle={styles.page}>
           <SafeAreaView style={[styles.layout, wide && styles.sideBySide]}>
             <OnBand>
-              <Stack gap={4} style={styles.half}>
+              <VStack gap={4} style={styles.half}>
                 <DriveArches farthestRadius={wide ? 240 : 144} />
                 <View style={styles.mark}>
                   <Mark size={wide ? 176 : 88} />
@@ -28,15 +28,15 @@ export function Portal({ footnote, children }: { footnote?: string; children: Re
                 <AppText
                   role="heading"
                   aria-level={1}
-                  variant="display"
+                  variant="largeTitle"
                   center
                   style={wide && styles.wideName}
                 >
                   Caplamp
                 </AppText>
                 <AppText center>The whole shift, from face to surface</AppText>
-              </Stack>
-              <Stack gap={16} style={styles.half}>
+              </VStack>
+              <VStack gap={16} style={styles.half}>
                 <OnPage>
                   <Card style={styles.card}>{children}</Card>
                 </OnPage>
@@ -45,7 +45,7 @@ export function Portal({ footnote, children }: { footnote?: string; children: Re
                     {footnote}
                   </AppText>
                 )}
-              </Stack>
+              </VStack>
             </OnBand>
           </SafeAreaView>
         </FormScroll>

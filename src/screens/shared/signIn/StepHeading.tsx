@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
-import { Stack } from '../../../components/Stack';
+import { VStack } from '../../../components/layout/VStack';
 
 export function StepHeading({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <Stack gap={4}>
+    <VStack gap={4}>
       <AppText role="heading" aria-level={2} variant="title">
         {title}
       </AppText>
       <AppText soft>{children}</AppText>
-    </Stack>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { mineMoment } from '../../../../domain/mineTime';
 import type { Instant } from '../../../../domain/time';
 import { AppText } from '../../../components/AppText';
-import { Stack } from '../../../components/Stack';
+import { VStack } from '../../../components/layout/VStack';
 import { useClock } from '../../../hooks/useClock';
 import { useMine } from '../../../hooks/useMine';
 
@@ -16,9 +16,9 @@ export function ChangeLines({ change }: ChangeLinesProps): ReactElement {
   const now = useClock();
   const [heading, ...typed] = change.summary.split('\n');
   return (
-    <Stack gap={4}>
+    <VStack gap={4}>
       <AppText variant="strong">{heading}</AppText>
       <AppText>{[mineMoment(mine, change.createdAt, now()), ...typed].join(' · ')}</AppText>
-    </Stack>
+    </VStack>
   );
 }

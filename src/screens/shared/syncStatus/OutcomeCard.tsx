@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
+import { Divider } from '../../../components/layout/Divider';
 import { useOutcomes } from '../../../hooks/useOutcomes';
 import type { Outcome } from '../../../services/sync/Outcomes';
 import { ChangeLines } from './ChangeLines';

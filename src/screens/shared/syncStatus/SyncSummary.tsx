@@ -4,10 +4,10 @@ import { minutesBetween, type Instant } from '../../../../domain/time';
 import { formatDuration } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
+import { Callout } from '../../../components/feedback/Callout';
 import { IconTile } from '../../../components/IconTile';
-import { Row } from '../../../components/Row';
+import { HStack } from '../../../components/layout/HStack';
 import { useMine } from '../../../hooks/useMine';
 import { useNow } from '../../../hooks/useNow';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -21,10 +21,10 @@ function countdown(to: Instant, now: Instant): string {
 
 function Fact({ name, value }: { name: string; value: string }): ReactElement {
   return (
-    <Row accessible wrap spread>
+    <HStack accessible wrap spread>
       <AppText soft>{name}</AppText>
       <AppText variant="strong">{value}</AppText>
-    </Row>
+    </HStack>
   );
 }
 
@@ -36,12 +36,12 @@ export function SyncSummary(): ReactElement {
   const { title, advice, tone, icon } = syncHeadline(status);
   return (
     <Card label="Sync">
-      <Row gap={12}>
+      <HStack gap={12}>
         <IconTile icon={icon} tone={tone} />
         <AppText role="heading" aria-level={2} variant="title">
           {title}
         </AppText>
-      </Row>
+      </HStack>
       <AppText>{advice}</AppText>
       {!!signInBy && (
         <Callout

@@ -3,11 +3,11 @@ import { needsAttention } from '../../../../domain/board/attention';
 import type { Records } from '../../../../domain/RecordStore';
 import { formatNumber } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { ListRow } from '../../../components/ListRow';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { VStack } from '../../../components/layout/VStack';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRememberedIds } from '../../../hooks/useRememberedIds';
 import { useUser } from '../../../hooks/useUser';
@@ -57,7 +57,7 @@ export const Attention = memo(function Attention({
   const unseen = count - shown;
 
   return (
-    <Stack role="region" aria-label="Needs attention" gap={8}>
+    <VStack role="region" aria-label="Needs attention" gap={8}>
       <SectionHeading
         title="Needs attention"
         count={count || undefined}
@@ -77,7 +77,7 @@ export const Attention = memo(function Attention({
           <FlagRow key={flag.key} flag={flag} large={large} onOpenPlace={onOpenPlace} onWaveOff={waveOff} />
         ))}
         {(unseen > 0 || (more > 0 && count > atFirst)) && (
-          <Row>
+          <HStack>
             {unseen > 0 && (
               <Button
                 grow
@@ -90,9 +90,9 @@ export const Attention = memo(function Attention({
             {more > 0 && (
               <Button grow kind="plain" icon="chevron-up" label="Fewer" onPress={() => setMore(0)} />
             )}
-          </Row>
+          </HStack>
         )}
       </RowGroup>
-    </Stack>
+    </VStack>
   );
 });

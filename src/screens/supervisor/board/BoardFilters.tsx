@@ -6,11 +6,11 @@ import { levelName } from '../../../../domain/descriptions';
 import type { Records } from '../../../../domain/RecordStore';
 import { ACTIVITIES, TASK_STATUSES } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
-import { Chip } from '../../../components/Chip';
-import { optionsOf } from '../../../components/options';
-import { PickerField } from '../../../components/PickerField';
-import { Row } from '../../../components/Row';
-import { SearchField } from '../../../components/SearchField';
+import { Chip } from '../../../components/form/Chip';
+import { optionsOf } from '../../../components/form/options';
+import { PickerField } from '../../../components/form/PickerField';
+import { SearchField } from '../../../components/form/SearchField';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
 import { useOverview } from '../../../hooks/useOverview';
 import { useTextScale } from '../../../theme/theme';
@@ -42,7 +42,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
   const change = (part: Partial<Narrowing>): void => onChange({ ...value, ...part });
 
   return (
-    <Row wrap>
+    <HStack wrap>
       <Stretch from={150}>
         <SearchField
           label={inline ? 'Search places, people, units' : 'Search'}
@@ -59,7 +59,7 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
         />
       )}
       {(inline || unfolded) && (
-        <Row wrap align="flex-start" style={inline ? { flexBasis: 520 * textScale } : styles.below}>
+        <HStack wrap align="flex-start" style={inline ? { flexBasis: 520 * textScale } : styles.below}>
           <Stretch from={140}>
             <PickerField
               hideLabel
@@ -90,9 +90,9 @@ export function BoardFilters({ value, inline, onChange }: BoardFiltersProps): Re
               onChange={(picked) => change({ level: picked && picked.trim() })}
             />
           </Stretch>
-        </Row>
+        </HStack>
       )}
-    </Row>
+    </HStack>
   );
 }
 

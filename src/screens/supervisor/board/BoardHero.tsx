@@ -9,14 +9,14 @@ import { shiftStateAt } from '../../../../domain/shifts';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { counted, formatDuration, formatNumber } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Hero } from '../../../components/Hero';
-import { StatStrip, type Stat } from '../../../components/StatStrip';
-import { StatusBadge } from '../../../components/StatusBadge';
+import { Hero } from '../../../components/layout/Hero';
+import { StatStrip, type Stat } from '../../../components/layout/StatStrip';
+import { StatusTag } from '../../../components/mine/StatusTag';
 import { useOverview } from '../../../hooks/useOverview';
 import { useWide } from '../../../theme/theme';
+import { ShiftChooser } from '../ShiftChooser';
 import { NowContext, useBoard } from './BoardContext';
 import { Freshness } from './Freshness';
-import { ShiftChooser } from './ShiftChooser';
 
 interface BoardHeroProps {
   range: DateRange | undefined;
@@ -81,7 +81,7 @@ export function BoardHero({ range, wall, onChooseShift }: BoardHeroProps): React
         !shift.publishedAt && 'Not published',
         !wide && !!unitsDown && `${counted(unitsDown, 'unit')} down`,
       )}
-      badge={shiftStateAt(shift, now) === 'closed' ? <StatusBadge status="closed" /> : <Freshness />}
+      badge={shiftStateAt(shift, now) === 'closed' ? <StatusTag status="closed" /> : <Freshness />}
       stats={wall ? undefined : stats}
       action={
         <>

@@ -5,11 +5,11 @@ import type { Flag, FlagKind } from '../../../../domain/board/flag';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { Tappable } from '../../../components/Tappable';
 import type { Navigation } from '../../../navigation/routes';
-import { space, useTextScale, useTheme, type Tone } from '../../../theme/theme';
+import { space, useTextScale, useAppTheme, type Tone } from '../../../theme/theme';
 import { useBoard } from './BoardContext';
 import { Elapsed } from './timeWords';
 
@@ -51,15 +51,15 @@ export const FlagRow = memo(function FlagRow({
   const { key, text, detail, since, placeId, remedy, waveOff } = flag;
   const { icon, tone } = LOOKS[flag.kind];
   const urgent = tone === 'brick';
-  const { tint } = useTheme().tone[tone];
+  const { tint } = useAppTheme().tone[tone];
 
   // The wider the buttons or the longer the words, the sooner the buttons go under them.
   const crowded = (remedy && waveOff) || text.length + (detail?.length ?? 0) > LONG_WORDS;
   const wordsStyle = [styles.words, { flexBasis: (crowded ? 260 : 150) * useTextScale() }];
   const words = (
-    <Row align="flex-start">
+    <HStack align="flex-start">
       <Icon name={icon} size={22} tone={tone} />
-      <Stack gap={0} grow>
+      <VStack gap={0} grow>
         <AppText variant={large ? 'heading' : 'strong'}>{text}</AppText>
         {!!(since ?? detail) && (
           <AppText variant="small" soft numberOfLines={3}>
@@ -71,12 +71,12 @@ export const FlagRow = memo(function FlagRow({
             {since && detail ? ` · ${detail}` : detail}
           </AppText>
         )}
-      </Stack>
-    </Row>
+      </VStack>
+    </HStack>
   );
 
   return (
-    <Row role="group" aria-label={text} wrap style={[styles.row, urgent && { backgroundColor: tint }]}>
+    <HStack role="group" aria-label={text} wrap style={[styles.row, urgent && { backgroundColor: tint }]}>
       {placeId ? (
         <Tappable onPress={() => onOpenPlace(placeId)} style={wordsStyle}>
           {words}
@@ -84,7 +84,7 @@ export const FlagRow = memo(function FlagRow({
       ) : (
         <View style={wordsStyle}>{words}</View>
       )}
-      <Row wrap gap={4}>
+      <HStack wrap gap={4}>
         {!!waveOff && (
           <Button
             kind={remedy ? 'plain' : 'outline'}
@@ -105,8 +105,8 @@ export const FlagRow = memo(function FlagRow({
             }
           />
         )}
-      </Row>
-    </Row>
+      </HStack>
+    </HStack>
   );
 });
 

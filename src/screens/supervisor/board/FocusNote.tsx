@@ -6,9 +6,9 @@ import { formatDate } from '../../../../domain/mineTime';
 import { unitCode } from '../../../../domain/taskWords';
 import { counted, formatDuration } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Callout } from '../../../components/Callout';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
+import { Callout } from '../../../components/feedback/Callout';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
 import { useRecords } from '../../../hooks/useRecords';
 import type { Navigation } from '../../../navigation/routes';
 

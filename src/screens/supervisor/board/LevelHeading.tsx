@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { levelName } from '../../../../domain/descriptions';
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { HStack } from '../../../components/layout/HStack';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { radius, space, themedStyles } from '../../../theme/theme';
 import { columns } from './columns';
 
@@ -23,21 +23,21 @@ export const LevelHeading = memo(function LevelHeading({
   const heading = <SectionHeading title={levelName(level) || 'No level'} count={count} />;
   if (!grid) return <View style={styles.plain}>{heading}</View>;
   return (
-    <Row style={styles.grid}>
+    <HStack style={styles.grid}>
       <View style={columns.place}>
         <View style={styles.outdent}>{heading}</View>
       </View>
-      <Row aria-hidden grow>
+      <HStack aria-hidden grow>
         {TASK_COLUMNS.map((name) => (
           <AppText key={name} variant="caps" soft style={columns[name]}>
             {name}
           </AppText>
         ))}
-      </Row>
+      </HStack>
       <AppText aria-hidden variant="caps" soft style={columns.updated}>
         Updated
       </AppText>
-    </Row>
+    </HStack>
   );
 });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Order, OrderState } from '../../../../domain/board/orders';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
+import { HStack } from '../../../components/layout/HStack';
 import type { Tone } from '../../../theme/theme';
 
 const LOOKS: Record<OrderState, { label: string; tone: Tone; icon: IconName }> = {
@@ -16,11 +16,11 @@ const LOOKS: Record<OrderState, { label: string; tone: Tone; icon: IconName }> =
 export function OrderBadge({ order, named }: { order: Order; named?: boolean }): ReactElement {
   const { label, tone, icon } = LOOKS[order.state];
   return (
-    <Row gap={4}>
+    <HStack gap={4}>
       <Icon name={icon} size={16} tone={tone} />
       <AppText variant="smallStrong" tone={tone}>
         {named ? `${order.to}: ${label.toLowerCase()}` : label}
       </AppText>
-    </Row>
+    </HStack>
   );
 }

@@ -6,15 +6,15 @@ import { foldLines } from '../../../../domain/board/taskLine';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { stageIcon } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { statusLook } from '../../../components/statusLooks';
+import { Divider } from '../../../components/layout/Divider';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { statusLook } from '../../../components/mine/statusLooks';
 import { Tappable } from '../../../components/Tappable';
 import { useRecords } from '../../../hooks/useRecords';
-import { signalOf, space, themedStyles, useTheme, type Tone } from '../../../theme/theme';
+import { signalOf, space, themedStyles, useAppTheme, type Tone } from '../../../theme/theme';
 import { useBoard } from './BoardContext';
 import { columns } from './columns';
 import { TaskBlock, TaskCells } from './TaskCells';
@@ -47,7 +47,7 @@ function edgeOf({ tasks }: PlaceRow): Tone | undefined {
 
 function Stage({ stage, since, lastDone }: PlaceStage): ReactElement {
   return (
-    <Row gap={4} style={styles.shrinks}>
+    <HStack gap={4} style={styles.shrinks}>
       <Icon name={stageIcon(stage)} size={16} soft tone={stage === 'idle' ? undefined : 'brand'} />
       <AppText variant="small" soft>
         <AppText variant="smallStrong" soft={stage === 'idle'}>
@@ -56,7 +56,7 @@ function Stage({ stage, since, lastDone }: PlaceStage): ReactElement {
         {!!since && <Elapsed since={since} />}
         {!!lastDone && `, after ${label(lastDone).toLowerCase()}`}
       </AppText>
-    </Row>
+    </HStack>
   );
 }
 
@@ -67,7 +67,7 @@ const PlaceView = memo(function PlaceView({
   selected,
   onOpen,
 }: PlaceItemProps & { row: PlaceRow }): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const themed = useStyles();
   const edge = edgeOf(row);
   const { lines, others } = foldLines(row.tasks);
@@ -109,19 +109,19 @@ const PlaceView = memo(function PlaceView({
       style={[themed.row, edge === 'brick' && themed.stopped, selected && themed.selected]}
     >
       {edge && <View style={[styles.edge, { backgroundColor: signalOf(theme, edge).solid }]} />}
-      <Row wrap gap={0} style={columns.place}>
+      <HStack wrap gap={0} style={columns.place}>
         <AppText variant="heading" style={styles.name}>
           {row.name}
         </AppText>
         <Stage {...row} />
-      </Row>
-      <Stack gap={0} grow>
+      </HStack>
+      <VStack gap={0} grow>
         {lines.map((line, i) => (
           <TaskCells key={i} line={line} />
         ))}
         {lines.length === 0 && <AppText soft>No tasks</AppText>}
         {rest}
-      </Stack>
+      </VStack>
       <AppText variant="small" soft style={columns.updated}>
         {!!row.updatedAt && <Ago at={row.updatedAt} />}
       </AppText>

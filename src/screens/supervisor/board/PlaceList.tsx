@@ -12,9 +12,9 @@ import {
 import { StyleSheet } from 'react-native';
 import { NO_FILTER, type Focus } from '../../../../domain/board/filter';
 import type { DateRange } from '../../../../domain/figures/dateRange';
-import { EmptyState } from '../../../components/EmptyState';
-import { Gutter } from '../../../components/Gutter';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Gutter } from '../../../components/layout/Gutter';
+import { usePullToRefresh } from '../../../components/layout/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { space } from '../../../theme/theme';

@@ -6,11 +6,11 @@ import { isFinished, isUnderWay } from '../../../../domain/vocabulary';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { statusLook } from '../../../components/statusLooks';
-import { UnitCode } from '../../../components/UnitCode';
 import { space } from '../../../theme/theme';
 import { columns } from './columns';
 import { OrderBadge } from './OrderBadge';
@@ -32,7 +32,7 @@ function Status({ line }: LineProps): ReactElement {
 function Operator({ line }: LineProps): ReactElement {
   const missing = !line.operator && !isFinished(line.status);
   return (
-    <AppText variant={missing ? 'strong' : 'body'} tone={missing ? 'ochre' : undefined}>
+    <AppText variant={missing ? 'strong' : 'regular'} tone={missing ? 'ochre' : undefined}>
       {line.operator ?? 'No operator'}
     </AppText>
   );
@@ -113,14 +113,14 @@ function Activity({ line }: LineProps): ReactElement {
 /** A task on a phone's card. */
 export const TaskBlock = memo(function TaskBlock({ line }: LineProps): ReactElement {
   return (
-    <Stack gap={4}>
-      <Row wrap spread>
-        <Row wrap>
+    <VStack gap={4}>
+      <HStack wrap spread>
+        <HStack wrap>
           <Activity line={line} />
           <Status line={line} />
-        </Row>
+        </HStack>
         <Quantity line={line} />
-      </Row>
+      </HStack>
       <PauseWords line={line} />
       <View style={styles.run}>
         <Operator line={line} />
@@ -128,14 +128,14 @@ export const TaskBlock = memo(function TaskBlock({ line }: LineProps): ReactElem
         <Contact line={line} />
       </View>
       {isLive(line) && <Progress line={line} />}
-    </Stack>
+    </VStack>
   );
 });
 
 /** A task as one line of the grid. */
 export const TaskCells = memo(function TaskCells({ line }: LineProps): ReactElement {
   return (
-    <Row style={styles.line}>
+    <HStack style={styles.line}>
       <View style={columns.task}>
         <Activity line={line} />
       </View>
@@ -154,7 +154,7 @@ export const TaskCells = memo(function TaskCells({ line }: LineProps): ReactElem
         <Quantity line={line} />
         <Progress line={line} />
       </View>
-    </Row>
+    </HStack>
   );
 });
 

@@ -7,8 +7,8 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Initials } from '../../../components/Initials';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 
@@ -22,28 +22,28 @@ export const PersonRow = memo(function PersonRow({ person }: { person: Mustered 
   );
   return (
     <Card grow label={user.displayName}>
-      <Row gap={12} align="flex-start">
+      <HStack gap={12} align="flex-start">
         <Initials name={user.displayName} />
-        <Stack gap={4} grow>
-          <Stack gap={0}>
+        <VStack gap={4} grow>
+          <VStack gap={0}>
             <AppText variant="strong">{user.displayName}</AppText>
             <AppText variant="small" soft>
               {dotted(label(user.role), crew)}
             </AppText>
-          </Stack>
+          </VStack>
           {!absent && (
-            <Row wrap spread gap={4}>
+            <HStack wrap spread gap={4}>
               <AppText>{times.join('\n')}</AppText>
               <AppText variant="strong">{formatDuration(minutes)}</AppText>
-            </Row>
+            </HStack>
           )}
           {visits.some(({ autoClosed }) => autoClosed) && (
             <Badge tone="ochre" icon="flag" label="Automatic clock-out" />
           )}
           {absent && worked && <Badge tone="teal" icon="hammer" label="Has reported work" />}
           {absent && user.invited && <Badge icon="mail" label="Has not signed in yet" />}
-        </Stack>
-      </Row>
+        </VStack>
+      </HStack>
     </Card>
   );
 });

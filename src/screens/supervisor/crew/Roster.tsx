@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { inShiftOrder } from '../../../../domain/shifts';
 import { AppText } from '../../../components/AppText';
-import { CardList } from '../../../components/CardList';
+import { CardList } from '../../../components/layout/CardList';
 import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';

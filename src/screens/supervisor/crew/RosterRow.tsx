@@ -5,13 +5,13 @@ import type { Shift } from '../../../../domain/records';
 import { counted } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { QueuedBadge } from '../../../components/QueuedBadge';
-import { Row } from '../../../components/Row';
+import { QueuedBadge } from '../../../components/feedback/QueuedBadge';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { useWaitingFor } from '../../../hooks/useWaiting';
-import { ShiftCrew } from '../plan/ShiftCrew';
+import { ShiftCrew } from '../ShiftCrew';
 
 interface RosterRowProps {
   shift: Shift;
@@ -28,7 +28,7 @@ export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowPr
   const title = dotted(formatDate(shift.date), shiftName(mine, shift));
   return (
     <Card grow edge={crewId ? 'moss' : 'neutral'} label={title}>
-      <Row wrap>
+      <HStack wrap>
         <Stretch from={220} gap={4}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="small" soft>
@@ -38,7 +38,7 @@ export const RosterRow = memo(function RosterRow({ shift, running }: RosterRowPr
         </Stretch>
         {/* The list reuses rows, and an open picker must not pass to another shift. */}
         <ShiftCrew key={shift.id} shift={shift} editable label={`Crew for ${title}`} />
-      </Row>
+      </HStack>
     </Card>
   );
 });

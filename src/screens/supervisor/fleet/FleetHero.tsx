@@ -8,9 +8,9 @@ import {
 import type { Equipment } from '../../../../domain/records';
 import { isOutOfService } from '../../../../domain/vocabulary';
 import { formatNumber, formatPercent } from '../../../../domain/words';
-import { Hero } from '../../../components/Hero';
-import type { Stat } from '../../../components/StatStrip';
-import { ShiftChooser } from '../board/ShiftChooser';
+import { Hero } from '../../../components/layout/Hero';
+import type { Stat } from '../../../components/layout/StatStrip';
+import { ShiftChooser } from '../ShiftChooser';
 import type { ChosenShift } from '../useChosenShift';
 
 interface FleetHeroProps {

@@ -6,9 +6,9 @@ import type { Instant } from '../../../../domain/time';
 import { inEventOrder } from '../../../../domain/unitTimeline';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { statusLook } from '../../../components/statusLooks';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { statusLook } from '../../../components/mine/statusLooks';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 

@@ -7,15 +7,15 @@ import type { Instant } from '../../../../domain/time';
 import { formatDuration, formatPercent } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
+import { QueuedBadge } from '../../../components/feedback/QueuedBadge';
 import { Icon } from '../../../components/Icon';
 import { equipmentIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
-import { QueuedBadge } from '../../../components/QueuedBadge';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { statusLook } from '../../../components/statusLooks';
-import { UnitCode } from '../../../components/UnitCode';
+import { Divider } from '../../../components/layout/Divider';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { UnitStatus } from './UnitStatus';
 
 export type OpenUnit = (unit: { equipmentId: string | undefined }) => void;
@@ -50,33 +50,33 @@ export const UnitCard = memo(function UnitCard({
       selected={selected}
       onPress={() => onOpen({ equipmentId: unit.id })}
     >
-      <Stack gap={8} style={styles.grows}>
-        <Row gap={12}>
+      <VStack gap={8} style={styles.grows}>
+        <HStack gap={12}>
           <IconTile icon={equipmentIcon(unit.kind)} />
-          <Stack gap={0} grow>
+          <VStack gap={0} grow>
             <UnitCode code={unit.code} variant="heading" />
             <AppText variant="small" soft>
               {dotted(describeUnit(unit), unit.archived && 'Archived')}
             </AppText>
-          </Stack>
+          </VStack>
           <Icon name="chevron-forward" soft />
-        </Row>
-        <Stack gap={8} style={styles.grows}>
+        </HStack>
+        <VStack gap={8} style={styles.grows}>
           <UnitStatus unit={unit} now={now} reasonLines={2} />
           {unsent && <QueuedBadge />}
-        </Stack>
+        </VStack>
         <Divider />
-        <Row wrap>
+        <HStack wrap>
           {Object.entries(HOURS).map(([name, format]) => (
-            <Stack key={name} gap={0} style={styles.figure}>
+            <VStack key={name} gap={0} style={styles.figure}>
               <AppText variant="small" soft>
                 {name}
               </AppText>
               <AppText variant="strong">{time && format(time)}</AppText>
-            </Stack>
+            </VStack>
           ))}
-        </Row>
-      </Stack>
+        </HStack>
+      </VStack>
     </Card>
   );
 });

@@ -6,12 +6,12 @@ import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
 import { EQUIPMENT_STATUSES, isOutOfService, type EquipmentStatus } from '../../../../domain/vocabulary';
 import { compareNames, formatNumber, label } from '../../../../domain/words';
-import { Callout } from '../../../components/Callout';
-import { CardList } from '../../../components/CardList';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { EmptyState } from '../../../components/EmptyState';
-import { Row } from '../../../components/Row';
-import { SearchField } from '../../../components/SearchField';
+import { Callout } from '../../../components/feedback/Callout';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ChipGroup } from '../../../components/form/ChipGroup';
+import { SearchField } from '../../../components/form/SearchField';
+import { CardList } from '../../../components/layout/CardList';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
 import { useOverview } from '../../../hooks/useOverview';
 import { useSyncNow } from '../../../hooks/useSyncNow';
@@ -109,14 +109,14 @@ export function UnitList({ chosen, now, closed, editable, openId, onOpen }: Unit
         />
       )}
       {(units.length > FILTER_ABOVE || query !== '' || status !== 'all') && (
-        <Row wrap gap={12}>
+        <HStack wrap gap={12}>
           <Stretch from={200}>
             <SearchField label="Search units" value={query} onChangeText={setQuery} />
           </Stretch>
           <View style={styles.statuses}>
             <ChipGroup label="Show" hideLabel scroll options={statuses} value={status} onChange={setStatus} />
           </View>
-        </Row>
+        </HStack>
       )}
       {times && units.length === 0 && <NoUnits />}
       {units.length > 0 && found.length === 0 && (

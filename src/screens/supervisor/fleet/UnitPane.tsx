@@ -8,9 +8,9 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { equipmentIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { UnitCode } from '../../../components/UnitCode';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { space, themedStyles } from '../../../theme/theme';
 import { UnitHistory } from './UnitHistory';
 import { UnitStatus } from './UnitStatus';
@@ -29,14 +29,14 @@ export function UnitPane({ unit, now, onSetStatus, onClose }: UnitPaneProps): Re
   return (
     <View role="region" aria-label={unit.code} style={styles.pane}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Row gap={12}>
+        <HStack gap={12}>
           <IconTile icon={equipmentIcon(unit.kind)} />
-          <Stack gap={0} grow>
+          <VStack gap={0} grow>
             <UnitCode code={unit.code} variant="title" />
             <AppText soft>{describeUnit(unit)}</AppText>
-          </Stack>
+          </VStack>
           <IconButton icon="close" label={`Close ${unit.code}`} onPress={onClose} />
-        </Row>
+        </HStack>
         <UnitStatus unit={unit} now={now} />
         {onSetStatus && <Button icon="create-outline" label="Set status" onPress={onSetStatus} />}
         <UnitHistory unitId={unit.id} now={now} />

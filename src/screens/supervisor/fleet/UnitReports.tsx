@@ -6,8 +6,8 @@ import { compareInstants, type Instant } from '../../../../domain/time';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { delayIcon } from '../../../components/icons';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 

@@ -3,9 +3,9 @@ import type { Equipment } from '../../../../domain/records';
 import { minutesBetween, type Instant } from '../../../../domain/time';
 import { formatDuration } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { StatusBadge } from '../../../components/StatusBadge';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { StatusTag } from '../../../components/mine/StatusTag';
 
 interface UnitStatusProps {
   unit: Equipment;
@@ -15,12 +15,12 @@ interface UnitStatusProps {
 
 export function UnitStatus({ unit, now, reasonLines }: UnitStatusProps): ReactElement {
   return (
-    <Stack gap={4}>
-      <Row wrap>
-        <StatusBadge status={unit.status} />
+    <VStack gap={4}>
+      <HStack wrap>
+        <StatusTag status={unit.status} />
         <AppText soft>for {formatDuration(minutesBetween(unit.statusSince, now))}</AppText>
-      </Row>
+      </HStack>
       {!!unit.statusReason && <AppText numberOfLines={reasonLines}>{unit.statusReason}</AppText>}
-    </Stack>
+    </VStack>
   );
 }

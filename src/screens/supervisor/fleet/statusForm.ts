@@ -4,7 +4,7 @@ import type { ChangeRequest } from '../../../../domain/payloads';
 import type { Equipment, Mine, Shift } from '../../../../domain/records';
 import type { Instant } from '../../../../domain/time';
 import { isOutOfService, type EquipmentStatus } from '../../../../domain/vocabulary';
-import { NOW, readWhen, TIME_HINT, type When } from '../../../components/when';
+import { NOW, readWhen, TIME_HINT, type When } from '../../../components/form/when';
 
 export interface StatusValues {
   status: EquipmentStatus;

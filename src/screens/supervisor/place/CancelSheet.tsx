@@ -6,11 +6,11 @@ import { isFinished } from '../../../../domain/vocabulary';
 import { formatQuantity } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { useAppForm } from '../../../components/useAppForm';
+import { useAppForm } from '../../../components/form/useAppForm';
 import { onTask } from '../../shared/onTask';
+import { useOrder } from '../useOrder';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { useOrder } from './useOrder';
 
 const schema = v.object({ note: noteField });
 

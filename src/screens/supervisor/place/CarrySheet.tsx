@@ -5,16 +5,16 @@ import { outageOf } from '../../../../domain/rules/assignment';
 import { isFinished } from '../../../../domain/vocabulary';
 import { formatQuantity } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Chooser } from '../../../components/Chooser';
-import { Sheet } from '../../../components/Sheet';
-import { shiftChoice } from '../../../components/ShiftPicker';
+import { Callout } from '../../../components/feedback/Callout';
+import { Chooser } from '../../../components/form/Chooser';
+import { shiftChoice } from '../../../components/mine/ShiftPicker';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { NowContext } from '../board/BoardContext';
+import { useOrder } from '../useOrder';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { useOrder } from './useOrder';
 
 const SHIFTS_OFFERED = 6;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { personName, unitCode } from '../../../../domain/taskWords';
-import { Callout } from '../../../components/Callout';
-import { CanItRun } from '../../../components/CanItRun';
-import { Sheet } from '../../../components/Sheet';
+import { Callout } from '../../../components/feedback/Callout';
+import { CanItRun } from '../../../components/mine/CanItRun';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useRecords } from '../../../hooks/useRecords';
-import { useOrder } from './useOrder';
+import { useOrder } from '../useOrder';
 
 /** Settles a unit that one operator reported down and another then started. */
 export function CheckUnitSheet({

@@ -3,11 +3,11 @@ import { totalWithNotes } from '../../../../domain/board/notes';
 import { correctionReason } from '../../../../domain/payloads';
 import { logOf } from '../../../../domain/taskLog';
 import { formatQuantity } from '../../../../domain/words';
-import { QuantitySheet } from '../../../components/QuantitySheet';
+import { QuantitySheet } from '../../../components/mine/QuantitySheet';
 import { useRecords } from '../../../hooks/useRecords';
 import { onTask } from '../../shared/onTask';
+import { useOrder } from '../useOrder';
 import type { OrderSheetProps } from './OrderSheetProps';
-import { useOrder } from './useOrder';
 
 /** Sets a task's total outright. It opens with any report that was kept as a note counted in. */
 export function CorrectSheet({ task, title, from, onClose }: OrderSheetProps): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useRecords } from '../../../hooks/useRecords';
-import { useOrder } from './useOrder';
+import { useOrder } from '../useOrder';
 import { useWhen } from './useWhen';
 
 export function EndDelaySheet({ delayId, onClose }: { delayId: string; onClose: () => void }): ReactElement {

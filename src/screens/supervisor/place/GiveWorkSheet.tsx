@@ -6,15 +6,15 @@ import type { Records } from '../../../../domain/RecordStore';
 import { outageOf } from '../../../../domain/rules/assignment';
 import { personName, taskTitle } from '../../../../domain/taskWords';
 import { Button } from '../../../components/Button';
-import { Chooser, type Choice } from '../../../components/Chooser';
+import { Chooser, type Choice } from '../../../components/form/Chooser';
+import { useSteadyOrder } from '../../../components/form/useSteadyOrder';
 import { stageIcon } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
-import { useSteadyOrder } from '../../../components/useSteadyOrder';
+import { HStack } from '../../../components/layout/HStack';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { onTask } from '../../shared/onTask';
-import { useOrder } from './useOrder';
+import { useOrder } from '../useOrder';
 
 interface GiveWorkSheetProps {
   shiftId: string;
@@ -59,7 +59,7 @@ export function GiveWorkSheet({ shiftId, operatorId, onAddTask, onClose }: GiveW
       footer={
         <>
           {refusal}
-          <Row wrap>
+          <HStack wrap>
             <Button grow kind="outline" icon="add" label="Add task" onPress={onAddTask} />
             <Button
               grow
@@ -71,7 +71,7 @@ export function GiveWorkSheet({ shiftId, operatorId, onAddTask, onClose }: GiveW
                 give([onTask(chosen, { action: 'assign', operatorId })], `${chosen.title} moved to ${name}`)
               }
             />
-          </Row>
+          </HStack>
         </>
       }
     >

@@ -10,11 +10,11 @@ import { Button } from '../../../components/Button';
 import { equipmentIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
 import { Initials } from '../../../components/Initials';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { statusLook } from '../../../components/statusLooks';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { Stretch } from '../../../components/Stretch';
-import { UnitCode } from '../../../components/UnitCode';
 import { useRecords } from '../../../hooks/useRecords';
 import { useBoard } from '../board/BoardContext';
 import { LastHeard } from '../board/timeWords';
@@ -26,10 +26,10 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
 
   if (line.closed || isFinished(task.status)) {
     return (
-      <Row wrap>
+      <HStack wrap>
         <AppText>{line.operator ?? 'No operator'}</AppText>
         {!!line.unitCode && <UnitCode code={line.unitCode} />}
-      </Row>
+      </HStack>
     );
   }
 
@@ -48,8 +48,8 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
 
   const trouble = line.unitTrouble ? statusLook(line.unitTrouble).tone : undefined;
   return (
-    <Stack gap={8}>
-      <Row wrap>
+    <VStack gap={8}>
+      <HStack wrap>
         {line.operator ? (
           <Initials name={line.operator} />
         ) : (
@@ -60,8 +60,8 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
           {!!task.operatorId && <LastHeard userId={task.operatorId} />}
         </Stretch>
         {reassign('operatorId', 'operator')}
-      </Row>
-      <Row wrap>
+      </HStack>
+      <HStack wrap>
         <IconTile icon={unit ? equipmentIcon(unit.kind) : 'remove'} tone={trouble ?? 'neutral'} size={40} />
         <Stretch from={84}>
           {unit ? <UnitCode code={unit.code} tone={trouble} /> : <AppText variant="strong">No unit</AppText>}
@@ -72,7 +72,7 @@ export function Holders({ task, line }: { task: Task; line: TaskLine }): ReactEl
           )}
         </Stretch>
         {reassign('equipmentId', 'unit')}
-      </Row>
-    </Stack>
+      </HStack>
+    </VStack>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Task } from '../../../../domain/records';
 import { isFinished } from '../../../../domain/vocabulary';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 
 /** For a sheet whose task was finished while it was open. The sheet stays, with whatever was typed. */
 export function Overtaken({ task }: { task: Task }): ReactElement | null {

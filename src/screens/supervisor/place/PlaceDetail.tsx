@@ -9,15 +9,15 @@ import { shiftStateAt } from '../../../../domain/shifts';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { CycleTrack } from '../../../components/CycleTrack';
-import { EmptyState } from '../../../components/EmptyState';
+import { Callout } from '../../../components/feedback/Callout';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
-import { Screen } from '../../../components/Screen';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Stack } from '../../../components/Stack';
+import { HStack } from '../../../components/layout/HStack';
+import { Screen } from '../../../components/layout/Screen';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { VStack } from '../../../components/layout/VStack';
+import { CycleTrack } from '../../../components/mine/CycleTrack';
 import { useMine } from '../../../hooks/useMine';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
@@ -25,9 +25,9 @@ import { useUser } from '../../../hooks/useUser';
 import { NowContext, useBoard } from '../board/BoardContext';
 import { Freshness } from '../board/Freshness';
 import { Elapsed } from '../board/timeWords';
+import { PlaceTaskCard } from './PlaceTaskCard';
 import { Reports } from './Reports';
 import { StageHistory } from './StageHistory';
-import { TaskCard } from './TaskCard';
 
 interface PlaceDetailProps {
   placeId: string;
@@ -74,14 +74,14 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
   const closed = shiftStateAt(shift, now) === 'closed';
   return (
     <Screen onRefresh={syncNow}>
-      <Row align="flex-start">
-        <Stack gap={0} grow>
-          <Row wrap spread>
+      <HStack align="flex-start">
+        <VStack gap={0} grow>
+          <HStack wrap spread>
             <AppText role="heading" aria-level={2} variant="title">
               {place.name}
             </AppText>
             {!onClose && !closed && <Freshness />}
-          </Row>
+          </HStack>
           <AppText variant="small" soft>
             {dotted(
               describePlace(place),
@@ -90,9 +90,9 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
               formatDate(shift.date),
             )}
           </AppText>
-        </Stack>
+        </VStack>
         {onClose && <IconButton icon="close" label="Close place" onPress={onClose} />}
-      </Row>
+      </HStack>
 
       <Card style={styles.cycle}>
         <CycleTrack stage={stage} placeType={place.type} />
@@ -134,11 +134,11 @@ export function PlaceDetail({ placeId, onClose }: PlaceDetailProps): ReactElemen
         <AppText soft>Nothing {closed ? 'was' : 'is'} planned here in this shift.</AppText>
       )}
       {tasks.slice(0, shown).map((task) => (
-        <TaskCard key={task.id} task={task} />
+        <PlaceTaskCard key={task.id} task={task} />
       ))}
       {left.length > 0 && <SectionHeading title="Left by earlier shifts" count={left.length} tone="ochre" />}
       {left.slice(0, shown).map((task) => (
-        <TaskCard key={task.id} task={task} />
+        <PlaceTaskCard key={task.id} task={task} />
       ))}
       {Math.max(tasks.length, left.length) > shown && (
         <Button kind="outline" label="Show more tasks" onPress={() => setShown(shown + PAGE)} />

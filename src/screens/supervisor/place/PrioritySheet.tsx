@@ -6,12 +6,12 @@ import { priorityField } from '../../../../domain/fields';
 import { asTyped, typedQuantity } from '../../../../domain/typedNumber';
 import { isFinished } from '../../../../domain/vocabulary';
 import { Button } from '../../../components/Button';
-import { PRIORITY_OPTIONS } from '../../../components/options';
-import { useAppForm } from '../../../components/useAppForm';
+import { PRIORITY_OPTIONS } from '../../../components/form/options';
+import { useAppForm } from '../../../components/form/useAppForm';
 import { onTask } from '../../shared/onTask';
+import { useOrder } from '../useOrder';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { useOrder } from './useOrder';
 
 const schema = v.object({ priority: priorityField, targetQty: typedQuantity('Target') });
 

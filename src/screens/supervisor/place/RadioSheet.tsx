@@ -9,19 +9,19 @@ import type { Instant } from '../../../../domain/time';
 import type { StepAction } from '../../../../domain/vocabulary';
 import { formatQuantity } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import type { IconName } from '../../../components/Icon';
-import { PauseReasons } from '../../../components/PauseReasons';
-import { QuantitySheet } from '../../../components/QuantitySheet';
-import { Sheet } from '../../../components/Sheet';
-import { Stack } from '../../../components/Stack';
-import { statusLook } from '../../../components/statusLooks';
+import { VStack } from '../../../components/layout/VStack';
+import { PauseReasons } from '../../../components/mine/PauseReasons';
+import { QuantitySheet } from '../../../components/mine/QuantitySheet';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useRecords } from '../../../hooks/useRecords';
 import type { Tone } from '../../../theme/theme';
 import { onTask } from '../../shared/onTask';
+import { useOrder } from '../useOrder';
 import type { OrderSheetProps } from './OrderSheetProps';
 import { Overtaken } from './Overtaken';
-import { useOrder } from './useOrder';
 import { useWhen } from './useWhen';
 
 const STEPS: Record<StepAction, { label: string; icon: IconName; tone: Tone }> = {
@@ -97,7 +97,7 @@ export function RadioSheet({ task, title, onClose }: OrderSheetProps): ReactElem
       {step === 'pause' ? (
         <PauseReasons unitCode={code} onChoose={(reason) => record({ action: 'pause', ...reason })} />
       ) : (
-        <Stack gap={8}>
+        <VStack gap={8}>
           {offeredSteps(task.status).map((action) => (
             <Button
               key={action}
@@ -109,7 +109,7 @@ export function RadioSheet({ task, title, onClose }: OrderSheetProps): ReactElem
               }
             />
           ))}
-        </Stack>
+        </VStack>
       )}
     </Sheet>
   );

@@ -11,17 +11,17 @@ import { isFinished } from '../../../../domain/vocabulary';
 import { counted } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { choiceOf } from '../../../components/candidateChoice';
-import { Chooser, type Choice } from '../../../components/Chooser';
-import { Sheet } from '../../../components/Sheet';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { useSteadyOrder } from '../../../components/useSteadyOrder';
+import { Callout } from '../../../components/feedback/Callout';
+import { Chooser, type Choice } from '../../../components/form/Chooser';
+import { SwitchRow } from '../../../components/form/SwitchRow';
+import { useSteadyOrder } from '../../../components/form/useSteadyOrder';
+import { choiceOf } from '../../../components/mine/candidateChoice';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { onTask } from '../../shared/onTask';
 import { NowContext } from '../board/BoardContext';
-import { useOrder } from './useOrder';
+import { useOrder } from '../useOrder';
 
 interface ReassignSheetProps {
   holder: Holder;

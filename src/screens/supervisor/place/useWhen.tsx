@@ -1,8 +1,8 @@
 import { use, useState, type ReactElement } from 'react';
 import { mineTime } from '../../../../domain/mineTime';
 import { later, MINUTE, plus, type Instant } from '../../../../domain/time';
-import { NOW, readWhen, TIME_HINT, type When } from '../../../components/when';
-import { WhenField } from '../../../components/WhenField';
+import { NOW, readWhen, TIME_HINT, type When } from '../../../components/form/when';
+import { WhenField } from '../../../components/form/WhenField';
 import { useClock } from '../../../hooks/useClock';
 import { useMine } from '../../../hooks/useMine';
 import { NowContext } from '../board/BoardContext';

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import type { Task } from '../../../../domain/records';
 import { taskTitle } from '../../../../domain/taskWords';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Divider } from '../../../components/Divider';
+import { Divider } from '../../../components/layout/Divider';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSend } from '../../../hooks/useSend';
 import { onTask } from '../../shared/onTask';
-import { useOrder } from '../place/useOrder';
+import { useOrder } from '../useOrder';
 
 /** Removes a task where the rules allow it, and otherwise cancels it. */
 export function DropTask({ task, onDone }: { task: Task; onDone: () => void }): ReactElement {

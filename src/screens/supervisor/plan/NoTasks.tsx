@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NotSetUp } from '../NotSetUp';
 
 export function NoTasks({ closed, hasPlace }: { closed: boolean; hasPlace: boolean }): ReactElement {

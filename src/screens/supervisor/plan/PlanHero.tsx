@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ShiftState } from '../../../../domain/vocabulary';
 import { formatNumber } from '../../../../domain/words';
 import { Badge } from '../../../components/Badge';
-import { Hero } from '../../../components/Hero';
-import { Row } from '../../../components/Row';
-import { StatusBadge } from '../../../components/StatusBadge';
+import { Hero } from '../../../components/layout/Hero';
+import { HStack } from '../../../components/layout/HStack';
+import { StatusTag } from '../../../components/mine/StatusTag';
 import { usePublishQueued } from './usePublishQueued';
 
 interface PlanHeroProps {
@@ -21,13 +21,13 @@ export function PlanHero({ shiftId, state, totals, children }: PlanHeroProps): R
       title="Plan"
       action={children}
       badge={
-        <Row role="status" aria-live="polite">
+        <HStack role="status" aria-live="polite">
           {queued ? (
             <Badge label="Publish queued" tone="ochre" icon="cloud-upload" />
           ) : (
-            <StatusBadge status={state} />
+            <StatusTag status={state} />
           )}
-        </Row>
+        </HStack>
       }
       stats={[
         { label: 'Tasks', value: formatNumber(totals.tasks) },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Callout } from '../../../components/Callout';
+import { Callout } from '../../../components/feedback/Callout';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { Refusals } from '../Refusals';
 import { usePublishQueued } from './usePublishQueued';

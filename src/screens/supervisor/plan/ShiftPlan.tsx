@@ -8,24 +8,24 @@ import type { Records } from '../../../../domain/RecordStore';
 import { mayChange, shiftStateAt } from '../../../../domain/shifts';
 import { counted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Row } from '../../../components/Row';
-import { Screen } from '../../../components/Screen';
-import { useToast } from '../../../components/Toast';
+import { Callout } from '../../../components/feedback/Callout';
+import { useToast } from '../../../components/feedback/Toast';
+import { HStack } from '../../../components/layout/HStack';
+import { Screen } from '../../../components/layout/Screen';
 import { useNow } from '../../../hooks/useNow';
 import { useOverview } from '../../../hooks/useOverview';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSend } from '../../../hooks/useSend';
 import { useUser } from '../../../hooks/useUser';
 import { useWide } from '../../../theme/theme';
-import { CarryOverSheet } from './CarryOverSheet';
+import { ShiftCrew } from '../ShiftCrew';
 import { NoTasks } from './NoTasks';
 import { PlanHero } from './PlanHero';
 import { PlanNotes } from './PlanNotes';
 import { PublishSheet } from './PublishSheet';
-import { ShiftCrew } from './ShiftCrew';
 import { TaskList } from './TaskList';
 import { TaskSheet } from './TaskSheet';
+import { UnfinishedWorkSheet } from './UnfinishedWorkSheet';
 import { useUnfinishedWork } from './useUnfinishedWork';
 
 export type PlanSheet = { name: 'task'; task?: Task } | { name: 'publish' } | { name: 'carryOver' };
@@ -75,7 +75,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
 
   const publishable = state === 'draft' && taskCount > 0;
   const footer = editable && hasPlace && (
-    <Row wrap style={styles.buttons}>
+    <HStack wrap style={styles.buttons}>
       <Button
         grow={!wide}
         kind={publishable ? 'outline' : 'solid'}
@@ -91,7 +91,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
           onPress={() => (warnings.length > 0 ? onSheet({ name: 'publish' }) : publish(false))}
         />
       )}
-    </Row>
+    </HStack>
   );
 
   return (
@@ -105,10 +105,10 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
             state={state}
             totals={{ ...target, tasks: taskCount, warnings: warnings.length }}
           >
-            <Row wrap>
+            <HStack wrap>
               {chooser}
               <ShiftCrew shift={shift} editable={editable} />
-            </Row>
+            </HStack>
           </PlanHero>
         }
       >
@@ -124,7 +124,7 @@ export function ShiftPlan({ shift, from, chooser, sheet, onSheet }: ShiftPlanPro
       </TaskList>
       {sheet?.name === 'task' && <TaskSheet shiftId={shift.id} task={sheet.task} onClose={close} />}
       {sheet?.name === 'publish' && <PublishSheet warnings={warnings} onPublish={publish} onClose={close} />}
-      {sheet?.name === 'carryOver' && <CarryOverSheet work={unfinished} into={shift} onClose={close} />}
+      {sheet?.name === 'carryOver' && <UnfinishedWorkSheet work={unfinished} into={shift} onClose={close} />}
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import { usualUnitId } from '../../../../domain/plan/suggestions';
 import type { Shift, Task } from '../../../../domain/records';
 import { isWorkFixed, outageOf } from '../../../../domain/rules/assignment';
 import { ACTIVITIES, MEASURES } from '../../../../domain/vocabulary';
-import { Callout } from '../../../components/Callout';
-import { optionsOf, PRIORITY_OPTIONS } from '../../../components/options';
-import { Row } from '../../../components/Row';
+import { Callout } from '../../../components/feedback/Callout';
+import { optionsOf, PRIORITY_OPTIONS } from '../../../components/form/options';
+import { SwitchRow } from '../../../components/form/SwitchRow';
+import { withForm } from '../../../components/form/useAppForm';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { withForm } from '../../../components/useAppForm';
 import { useNow } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
 import { BLANK_TASK, suggestionFor } from './taskValues';
@@ -66,7 +66,7 @@ export const TaskFields = withForm({
             <form.AppField name="activity" listeners={{ onChange: suggest }}>
               {(field) => <field.Picker label="Activity" options={optionsOf(ACTIVITIES)} />}
             </form.AppField>
-            <Row wrap gap={12} align="flex-start">
+            <HStack wrap gap={12} align="flex-start">
               <Stretch from={130}>
                 <form.AppField name="targetQty">{(field) => <field.Number label="Target" />}</form.AppField>
               </Stretch>
@@ -75,7 +75,7 @@ export const TaskFields = withForm({
                   {(field) => <field.Picker label="Measured in" options={optionsOf(MEASURES)} />}
                 </form.AppField>
               </Stretch>
-            </Row>
+            </HStack>
           </>
         )}
         <form.AppField name="countsAsAdvance">

@@ -6,10 +6,10 @@ import type { Task } from '../../../../domain/records';
 import { isFinished } from '../../../../domain/vocabulary';
 import { label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
-import { CardList } from '../../../components/CardList';
-import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Row';
-import { SearchField } from '../../../components/SearchField';
+import { Chip } from '../../../components/form/Chip';
+import { SearchField } from '../../../components/form/SearchField';
+import { CardList } from '../../../components/layout/CardList';
+import { HStack } from '../../../components/layout/HStack';
 import { Stretch } from '../../../components/Stretch';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Navigation } from '../../../navigation/routes';
@@ -59,7 +59,7 @@ export function TaskList({ rows, onEdit, hero, children }: TaskListProps): React
     >
       {children}
       {(rows.length > SEARCH_ABOVE || typed !== '' || warnedOnly) && (
-        <Row wrap>
+        <HStack wrap>
           <Stretch from={140}>
             <SearchField label="Search tasks" value={typed} onChangeText={setTyped} />
           </Stretch>
@@ -70,7 +70,7 @@ export function TaskList({ rows, onEdit, hero, children }: TaskListProps): React
             selected={warnedOnly}
             onPress={() => setWarnedOnly(!warnedOnly)}
           />
-        </Row>
+        </HStack>
       )}
       {found.length === 0 && rows.length > 0 && (
         <AppText soft>

@@ -5,15 +5,15 @@ import type { PlanRow } from '../../../../domain/plan/rows';
 import { formatNumber, formatQuantity, label } from '../../../../domain/words';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { QueuedBadge } from '../../../components/feedback/QueuedBadge';
 import { Icon } from '../../../components/Icon';
 import { stageIcon, toneIcon } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
-import { QueuedBadge } from '../../../components/QueuedBadge';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { StatusBadge } from '../../../components/StatusBadge';
-import { statusLook } from '../../../components/statusLooks';
-import { UnitCode } from '../../../components/UnitCode';
+import { HStack } from '../../../components/layout/HStack';
+import { VStack } from '../../../components/layout/VStack';
+import { statusLook } from '../../../components/mine/statusLooks';
+import { StatusTag } from '../../../components/mine/StatusTag';
+import { UnitCode } from '../../../components/mine/UnitCode';
 import { useWaitingFor } from '../../../hooks/useWaiting';
 import { space, useTextScale, type Tone } from '../../../theme/theme';
 
@@ -40,7 +40,7 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
   const badges = (
     <>
       {queued && <QueuedBadge />}
-      {task.status !== 'planned' && <StatusBadge status={task.status} />}
+      {task.status !== 'planned' && <StatusTag status={task.status} />}
     </>
   );
   const holders = !!(operator ?? unitCode) && (
@@ -51,50 +51,50 @@ export function TaskRow({ row, onPress }: { row: PlanRow; onPress: () => void })
     </AppText>
   );
   const cautions = warnings.map((warning) => (
-    <Row key={warning.text} gap={4} align="flex-start">
+    <HStack key={warning.text} gap={4} align="flex-start">
       <Icon name={toneIcon(warningTone(warning))} size={18} tone={warningTone(warning)} />
       <AppText variant="smallStrong" tone={warningTone(warning)}>
         {warning.text}
       </AppText>
-    </Row>
+    </HStack>
   ));
 
   if (wide) {
     return (
       <Card edge={edge} onPress={onPress} style={styles.line}>
-        <Row gap={16}>
+        <HStack gap={16}>
           {tile}
-          <Row wrap grow gap={0}>
-            <Stack style={styles.place}>{name}</Stack>
+          <HStack wrap grow gap={0}>
+            <VStack style={styles.place}>{name}</VStack>
             {work}
-          </Row>
-          <Stack gap={0} style={styles.who}>
+          </HStack>
+          <VStack gap={0} style={styles.who}>
             {holders}
             {cautions}
-          </Stack>
-          <Stack gap={4} style={styles.badges}>
+          </VStack>
+          <VStack gap={4} style={styles.badges}>
             {badges}
-          </Stack>
-        </Row>
+          </VStack>
+        </HStack>
       </Card>
     );
   }
   return (
     <Card edge={edge} onPress={onPress} style={styles.card}>
-      <Row gap={12}>
+      <HStack gap={12}>
         {tile}
-        <Stack gap={0} grow>
+        <VStack gap={0} grow>
           {name}
           {work}
-        </Stack>
-      </Row>
-      <Stack gap={4}>
-        <Row wrap spread>
+        </VStack>
+      </HStack>
+      <VStack gap={4}>
+        <HStack wrap spread>
           {holders}
           {badges}
-        </Row>
+        </HStack>
         {cautions}
-      </Stack>
+      </VStack>
     </Card>
   );
 }

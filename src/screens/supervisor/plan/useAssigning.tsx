@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Records } from '../../../../domain/RecordStore';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useSend } from '../../../hooks/useSend';
 import type { Change } from '../../../services/sync/changes';
 

@@ -7,9 +7,9 @@ import type { Records } from '../../../../domain/RecordStore';
 import type { Instant } from '../../../../domain/time';
 import type { Activity } from '../../../../domain/vocabulary';
 import { compareNames, counted, label } from '../../../../domain/words';
-import { choiceOf } from '../../../components/candidateChoice';
-import type { Choice } from '../../../components/Chooser';
+import type { Choice } from '../../../components/form/Chooser';
 import { stageIcon } from '../../../components/icons';
+import { choiceOf } from '../../../components/mine/candidateChoice';
 import { useNow } from '../../../hooks/useNow';
 import { useOverview } from '../../../hooks/useOverview';
 
