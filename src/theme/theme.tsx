@@ -72,7 +72,7 @@ export function useWide(): boolean {
 }
 
 /** A phone on its side, or a zoomed browser, has no height to spare for tabs along the bottom. */
-function useRail(): boolean {
+export function useRail(): boolean {
   const { width, height } = useWindowDimensions();
   return useWide() || (width >= 560 && height < 480);
 }
