@@ -94,7 +94,7 @@ export const taskCreate = v.object({
 });
 
 const step = { operatorId: reference, equipmentId: reference, at };
-export const totalFields = v.object({ qty: quantityField('Quantity'), note });
+const totalFields = v.object({ qty: quantityField('Quantity'), note });
 export const correctionReason = v.pipe(noteField, v.nonEmpty('Give the reason for the correction'));
 
 export const taskUpdate = v.variant(
