@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, useTextScale } from '../../theme/theme';
 import { Gutter } from './Gutter';
+import { LongList } from './LongList';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface CardListProps<Item> {
@@ -17,9 +17,6 @@ interface CardListProps<Item> {
   /** Goes between the hero and the cards, and scrolls away with them. */
   children: ReactNode;
 }
-
-// Cards arrive above the first while a search is cleared, and must not push the search out of view.
-const FREE_SCROLL = { disabled: true };
 
 /** A list of any length that fills a `Screen` of full width. */
 export function CardList<Item extends { id: string }>({
@@ -36,7 +33,7 @@ export function CardList<Item extends { id: string }>({
   const columns = Math.floor(width / (narrowest * useTextScale()));
 
   return (
-    <FlashList
+    <LongList
       {...pull}
       data={items}
       // A grid never drops to one column: FlashList would keep each card as tall as it was beside others.
@@ -54,8 +51,6 @@ export function CardList<Item extends { id: string }>({
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FREE_SCROLL}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted } from '../../../domain/descriptions';
@@ -6,6 +5,7 @@ import { counted } from '../../../domain/words';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Gutter } from '../../components/layout/Gutter';
+import { LongList } from '../../components/layout/LongList';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/layout/SectionHeading';
 import { VStack } from '../../components/layout/VStack';
@@ -61,12 +61,11 @@ export function SyncStatusScreen(): ReactElement {
   const waiting = useWaiting().map((change): Line => ({ kind: 'waiting', id: change.id, change }));
   return (
     <Screen scroll={false}>
-      <FlashList
+      <LongList
         data={[...section('Needs a look', answered), ...section('Waiting to be sent', waiting)]}
         keyExtractor={({ kind, id }) => kind + id}
         getItemType={({ kind }) => kind}
         renderItem={drawLine}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Gutter style={styles.line}>

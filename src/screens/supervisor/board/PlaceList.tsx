@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useDeferredValue,
@@ -14,6 +14,7 @@ import { NO_FILTER, type Focus } from '../../../../domain/board/filter';
 import type { DateRange } from '../../../../domain/figures/dateRange';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Gutter } from '../../../components/layout/Gutter';
+import { LongList } from '../../../components/layout/LongList';
 import { usePullToRefresh } from '../../../components/layout/usePullToRefresh';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSyncNow } from '../../../hooks/useSyncNow';
@@ -38,8 +39,6 @@ interface PlaceListProps {
 
 const keyOf = ({ key }: BoardItem): string => key;
 const typeOf = (item: BoardItem): string => ('level' in item ? 'level' : 'place');
-// Rows arrive above the first while a search is cleared, and must not push the search out of view.
-const FREE_SCROLL = { disabled: true };
 
 export function PlaceList({
   header,
@@ -87,7 +86,7 @@ export function PlaceList({
   }
 
   return (
-    <FlashList
+    <LongList
       {...pull}
       ref={list}
       data={items}
@@ -105,8 +104,6 @@ export function PlaceList({
         </>
       }
       contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FREE_SCROLL}
     />
   );
 }
