@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useAppTheme, type Tone } from '../../theme/theme';
 import { AppText } from '../AppText';
@@ -20,8 +20,10 @@ interface CalloutProps {
   onDismiss?: () => unknown;
   /** Spans the screen from edge to edge, as a banner. */
   flush?: boolean;
-  children?: ReactNode;
 }
+
+/** On a phone, the button goes under a longer message. */
+const LONG_MESSAGE = 70;
 
 export function Callout({
   title,
@@ -31,7 +33,6 @@ export function Callout({
   action,
   onDismiss,
   flush,
-  children,
 }: CalloutProps): ReactElement {
   const { solid, tint } = useAppTheme().tone[tone];
   useSpoken(tone === 'brick' ? [title, message].filter(Boolean).join('. ') : undefined);
@@ -43,7 +44,7 @@ export function Callout({
     >
       <HStack gap={4} align={flush ? 'center' : 'flex-start'}>
         <HStack grow wrap gap={12} style={styles.main}>
-          <Stretch from={flush ? 130 : 190}>
+          <Stretch from={flush ? 130 : (message?.length ?? 0) > LONG_MESSAGE ? 280 : 190}>
             <HStack align="flex-start">
               <Icon name={icon} size={22} tone={tone} />
               <VStack gap={0} grow>
@@ -64,7 +65,6 @@ export function Callout({
           </View>
         )}
       </HStack>
-      {children}
     </VStack>
   );
 }

@@ -21,10 +21,11 @@ export function CycleTrack({ stage, placeType, tone = 'brand' }: CycleTrackProps
   const styles = useStyles();
   const { solid, onSolid, tint } = useAppTheme().tone[tone];
   const current = ACTIVITIES.findIndex((activity) => activity === stage);
+  const next = stage === 'idle' ? stage : stageAfter(stage, placeType);
   const position =
     stage === 'idle'
       ? 'no stage under way'
-      : `step ${current + 1} of ${ACTIVITIES.length} · next ${label(stageAfter(stage, placeType))}`;
+      : `step ${current + 1} of ${ACTIVITIES.length}${next === stage ? '' : ` · next ${label(next)}`}`;
   return (
     <VStack accessible role="img" aria-label={`Mine cycle: ${label(stage)}, ${position}`} gap={4}>
       <HStack gap={0}>
