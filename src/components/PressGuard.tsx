@@ -56,8 +56,20 @@ export function GuardedArea({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+/** For one control. It also waits for its own last press, since a save on a slow device can outlast the guard. */
 export function useGuardedPress(): GuardedPress {
-  return use(PressContext);
+  const press = use(PressContext);
+  const working = useRef(false);
+  return (act, repeatable) =>
+    press(async () => {
+      if (working.current) return;
+      working.current = !repeatable;
+      try {
+        await act();
+      } finally {
+        working.current = false;
+      }
+    }, repeatable);
 }
 
 const styles = StyleSheet.create({ area: { flex: 1 } });

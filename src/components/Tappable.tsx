@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type Role, type StyleProp, type ViewStyle } from 'react-native';
 import { touch } from '../theme/theme';
 import { useGuardedPress } from './PressGuard';
@@ -35,19 +35,7 @@ export function Tappable({
   children,
 }: TappableProps): ReactElement {
   const guardedPress = useGuardedPress();
-  const working = useRef(false);
-
-  // Storing a change on a slow device can outlast the guard against double taps.
-  async function act(): Promise<void> {
-    if (working.current) return;
-    working.current = !repeatable;
-    try {
-      await onPress();
-    } finally {
-      working.current = false;
-    }
-  }
-  const press = (): void => guardedPress(act, repeatable);
+  const press = (): void => guardedPress(onPress, repeatable);
   return (
     <Pressable
       {...(role !== 'button' && !disabled && spaceBarProps(press))}

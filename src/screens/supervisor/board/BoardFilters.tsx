@@ -5,7 +5,6 @@ import { levelsOf } from '../../../../domain/board/rows';
 import { levelName } from '../../../../domain/descriptions';
 import type { Records } from '../../../../domain/RecordStore';
 import { ACTIVITIES, TASK_STATUSES } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
 import { Chip } from '../../../components/form/Chip';
 import { optionsOf } from '../../../components/form/options';
 import { PickerField } from '../../../components/form/PickerField';

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { describeUnit } from '../../../../domain/descriptions';
 import type { Equipment, Shift } from '../../../../domain/records';
 import { EQUIPMENT_STATUSES } from '../../../../domain/vocabulary';
-import { label } from '../../../../domain/words';
 import { useToast } from '../../../components/feedback/Toast';
 import { optionsOf } from '../../../components/form/options';
 import { SaveButtons } from '../../../components/form/SaveButtons';
