@@ -139,6 +139,8 @@ test('a report on a cancelled task is kept as a note, which the supervisor count
   const note = flag(board, 'Abena’s 96 t on Muck at L4 Heading 12 arrived after it was cancelled');
   await button(note, 'Count it').click();
   await expect(field(board, 'Quantity')).toHaveValue('96');
+  await expect(field(board, 'Reason')).toHaveValue('The operator’s report arrived late');
+  await field(board, 'Reason').clear();
   await button(board, 'Save correction').click();
   await expect(board.getByText('Give the reason for the correction')).toBeVisible();
   await field(board, 'Reason').fill('The rock was moved');

@@ -106,8 +106,7 @@ test('signing out keeps a waiting change for its owner, and the next person star
   await button(page, /^Sign out/).click();
   await button(dialog(page, 'Sign out?'), 'Sign out').click();
   await expect(page).toHaveURL('/sign-in');
-  await page.goto(`/places/${mine.placeId}?shiftId=${mine.shiftId}`);
+  await page.goto(`/fleet?equipmentId=${mine.loaderId}`);
   await signInOnScreen(page, server, mine.manager.user.email!);
-  await expect(page.getByRole('heading', { name: 'L4 Heading 12' })).toBeVisible();
-  await expect(page).toHaveURL(new RegExp(mine.shiftId));
+  await expect(dialog(page, 'LD-01')).toBeVisible();
 });
