@@ -46,3 +46,13 @@ test('text follows the browser’s default font size', async ({ mine, open }) =>
   await page.reload();
   await expect(advice).toHaveCSS('font-size', '32px');
 });
+
+test('a search may empty the board while its rows are being measured', async ({ mine, open }) => {
+  const page = await open(mine.supervisor, { path: '/board', size: 'desk' });
+  for (const width of [1000, 1280, 1000, 1280, 1000, 1280]) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').fill('nowhere');
+    await page.setViewportSize({ width, height: 800 });
+    await expect(page.getByText('No places match')).toBeVisible();
+  }
+});
