@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { stageAfter } from '../../../domain/cycle';
 import { ACTIVITIES, type CycleStage, type PlaceType } from '../../../domain/vocabulary';
 import { label } from '../../../domain/words';
-import { themedStyles, useAppTheme, type Tone } from '../../theme/theme';
+import { themedStyles, useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { stageIcon } from '../icons';
@@ -13,13 +13,12 @@ import { VStack } from '../layout/VStack';
 interface CycleTrackProps {
   stage: CycleStage;
   placeType: PlaceType;
-  tone?: Tone;
 }
 
 /** The mine cycle as a row of discs: those behind, the stage that the place is in, and those to come. */
-export function CycleTrack({ stage, placeType, tone = 'brand' }: CycleTrackProps): ReactElement {
+export function CycleTrack({ stage, placeType }: CycleTrackProps): ReactElement {
   const styles = useStyles();
-  const { solid, onSolid, tint } = useAppTheme().tone[tone];
+  const { solid, onSolid, tint } = useAppTheme().tone.brand;
   const current = ACTIVITIES.findIndex((activity) => activity === stage);
   const next = stage === 'idle' ? stage : stageAfter(stage, placeType);
   const position =
@@ -38,7 +37,12 @@ export function CycleTrack({ stage, placeType, tone = 'brand' }: CycleTrackProps
               </View>
             ) : (
               <View style={[styles.disc, index < current && { backgroundColor: tint, borderColor: solid }]}>
-                <Icon name={stageIcon(activity)} size={14} tone={index < current ? tone : undefined} soft />
+                <Icon
+                  name={stageIcon(activity)}
+                  size={14}
+                  tone={index < current ? 'brand' : undefined}
+                  soft
+                />
               </View>
             )}
           </Fragment>
