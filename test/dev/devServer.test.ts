@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -8,12 +7,12 @@ import { seedDatabase } from '../../dev/server/seedDatabase';
 import { startDevServer } from '../../dev/server/startDevServer';
 import { DAY, plus } from '../../domain/time';
 import { call } from '../support/client';
-import { createTestDatabase } from '../support/database';
+import { createTestDatabase, unusedDatabaseName } from '../support/database';
 
 const SMALL = { places: 5, days: 0 };
 
 function chooseUnusedDatabase() {
-  const name = `caplamp_test_${randomBytes(8).toString('hex')}`;
+  const name = unusedDatabaseName();
   vi.stubEnv('DATABASE_URL', databaseUrl(name).href);
   onTestFinished(() => dropDatabase(name));
 }

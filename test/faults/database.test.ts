@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { databaseUrl, dropDatabase, withConnection } from '../../dev/postgres';
 import { HOUR } from '../../domain/time';
 import { signIn, TestClient } from '../support/client';
+import { unusedDatabaseName } from '../support/database';
 import { TestDevice } from '../support/device';
 import { setUpMine } from '../support/mine';
 import { startTestServer, type TestServer } from '../support/server';
@@ -13,7 +13,7 @@ import { expectInStep } from '../sync/shift';
 const administer = (sql: string) => withConnection(databaseUrl('postgres'), (client) => client.query(sql));
 
 async function createDatabaseWith(options = '') {
-  const name = `caplamp_test_${randomBytes(8).toString('hex')}`;
+  const name = unusedDatabaseName();
   await administer(`CREATE DATABASE ${name} ${options}`);
   onTestFinished(() => dropDatabase(name));
   return name;

@@ -6,9 +6,11 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
+export const unusedDatabaseName = () => `caplamp_test_${randomBytes(8).toString('hex')}`;
+
 /** An empty database with a name of its own, on the server that DATABASE_URL names. */
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const name = `caplamp_test_${randomBytes(8).toString('hex')}`;
+  const name = unusedDatabaseName();
   await createDatabase(name);
   return { url: databaseUrl(name).href, drop: () => dropDatabase(name) };
 }
