@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Mark } from '../components/Mark';
 import { Tappable } from '../components/Tappable';
-import { radius, space, themedStyles, touch, useTight } from '../theme/theme';
+import { radius, space, themedStyles, touch, useTight, useZoomedIn } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 import { TABS, type TabName } from './destinations';
 import { NoticeCount } from './NoticeCount';
@@ -23,6 +23,7 @@ const ROOM_FOR_MARK = 420;
 export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const zoomedIn = useZoomedIn();
   const tight = useTight();
   const { height } = useWindowDimensions();
   return (
@@ -45,9 +46,9 @@ export function TabBar({ tabs, current, rail, onOpen }: TabBarProps): ReactEleme
               selected={active}
               repeatable
               onPress={() => onOpen(name)}
-              style={[styles.tab, rail && styles.railTab]}
+              style={[styles.tab, rail && styles.railTab, zoomedIn && styles.squeezed]}
             >
-              <View style={[styles.pill, active && styles.activePill]}>
+              <View style={[styles.pill, active && styles.activePill, zoomedIn && styles.smallPill]}>
                 <Icon name={active ? activeIcon : icon} size={22} tone={tone} soft />
                 {name === 'MyTasks' && <NoticeCount />}
               </View>
@@ -86,6 +87,8 @@ const useStyles = themedStyles(({ color, tone }) => ({
     outlineOffset: -3,
   },
   pill: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
+  squeezed: { flexBasis: 0, minWidth: 0 },
+  smallPill: { width: 32 },
   activePill: { backgroundColor: tone.brand.tint },
   title: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 }));

@@ -9,7 +9,7 @@ import { Tappable } from '../components/Tappable';
 import { useMine } from '../hooks/useMine';
 import { useUser } from '../hooks/useUser';
 import { SyncStrip } from '../screens/shared/SyncStrip';
-import { radius, space, themedStyles } from '../theme/theme';
+import { radius, space, themedStyles, useZoomedIn } from '../theme/theme';
 import { BAR_TEXT } from './barText';
 
 interface TopBarProps {
@@ -46,10 +46,11 @@ function SignedInAs({ onPress }: { onPress: () => void }): ReactElement {
   const styles = useStyles();
   const { displayName, role } = useUser();
   const mine = useMine();
+  const zoomedIn = useZoomedIn();
   return (
     <Tappable onPress={onPress} style={styles.person}>
       <Initials name={displayName} size={38} />
-      <View style={styles.names}>
+      <View style={[styles.names, zoomedIn && styles.unseen]}>
         <AppText {...BAR_TEXT} variant="strong">
           {displayName}
         </AppText>
@@ -79,5 +80,7 @@ const useStyles = themedStyles(({ color }) => ({
     gap: space[8],
     marginLeft: space[12],
   },
+  // Still the button's name.
+  unseen: { width: 0, overflow: 'hidden' },
   names: { flexShrink: 1 },
 }));

@@ -11,6 +11,7 @@ export type ThemeChoice = 'system' | 'light' | 'dark';
 
 const WIDE_FROM = 900;
 const TIGHT_BELOW = 360;
+const ZOOMED_BELOW = 300;
 
 const SchemeContext = createContext<'light' | 'dark'>('light');
 const GroundContext = createContext<'page' | 'band'>('page');
@@ -64,6 +65,11 @@ export function useTextScale(): number {
 /** True on the smallest phones. */
 export function useTight(): boolean {
   return useWindowDimensions().width < TIGHT_BELOW;
+}
+
+/** True in a window narrower than any phone, as when a phone's browser is zoomed in. */
+export function useZoomedIn(): boolean {
+  return useWindowDimensions().width < ZOOMED_BELOW;
 }
 
 /** True where there is room for a list beside its detail. */

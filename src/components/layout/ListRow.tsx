@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, touch, useTextScale, type Tone } from '../../theme/theme';
+import { space, touch, useTextScale, useZoomedIn, type Tone } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -29,8 +29,9 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactElement {
+  const zoomedIn = useZoomedIn();
   // Large text needs the tile's room to keep its words whole.
-  const roomForTile = useTextScale() < 1.5;
+  const roomForTile = useTextScale() < 1.5 && !zoomedIn;
   const content = (
     <>
       {icon ? roomForTile && <IconTile icon={icon} tone={tone} /> : leading}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { stageAfter } from '../../../domain/cycle';
 import { ACTIVITIES, type CycleStage, type PlaceType } from '../../../domain/vocabulary';
 import { label } from '../../../domain/words';
-import { themedStyles, useAppTheme } from '../../theme/theme';
+import { themedStyles, useAppTheme, useZoomedIn } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { stageIcon } from '../icons';
@@ -18,6 +18,7 @@ interface CycleTrackProps {
 /** The mine cycle as a row of discs: those behind, the stage that the place is in, and those to come. */
 export function CycleTrack({ stage, placeType }: CycleTrackProps): ReactElement {
   const styles = useStyles();
+  const zoomedIn = useZoomedIn();
   const { solid, onSolid, tint } = useAppTheme().tone.brand;
   const current = ACTIVITIES.findIndex((activity) => activity === stage);
   const next = stage === 'idle' ? stage : stageAfter(stage, placeType);
@@ -27,7 +28,7 @@ export function CycleTrack({ stage, placeType }: CycleTrackProps): ReactElement 
       : `step ${current + 1} of ${ACTIVITIES.length}${next === stage ? '' : ` · next ${label(next)}`}`;
   return (
     <VStack accessible role="img" aria-label={`Mine cycle: ${label(stage)}, ${position}`} gap={4}>
-      <HStack gap={0}>
+      <HStack gap={0} wrap={zoomedIn}>
         {ACTIVITIES.map((activity, index) => (
           <Fragment key={activity}>
             {index > 0 && <View style={[styles.link, index <= current && { backgroundColor: solid }]} />}
