@@ -1,30 +1,21 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { DemoOptions } from '../../../dev/demo/options';
 import { ROOT } from '../../../dev/environment';
-import { seedDatabase } from '../../../dev/server/seedDatabase';
 import { createTestDatabase } from '../../support/database';
 import { startServerProcess } from '../../support/serverProcess';
 import { startTestSmtp } from '../../support/smtp';
 
 const SERVER = path.join(ROOT, 'dist/server.mjs');
 
-interface Options {
-  startAt: string;
-  demo: Partial<DemoOptions> | null;
-  env: Record<string, string>;
-}
-
 export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
 
 /** The production build as a child process, on a database and a mail server of its own. */
-export async function startBuiltServer({ startAt, demo, env }: Options) {
+export async function startBuiltServer(startAt: string) {
   if (!existsSync(SERVER)) throw new Error('There is no build to test. Run `npm run build` first.');
   const [database, smtp] = await Promise.all([createTestDatabase(), startTestSmtp()]);
-  const logins = demo ? (await seedDatabase(database.url, startAt, { timeZone: 'UTC', ...demo })).logins : [];
   const release = () => Promise.all([database.drop(), smtp.close()]);
 
-  const settings = { DATABASE_URL: database.url, SMTP_URL: smtp.url, ...env };
+  const settings = { DATABASE_URL: database.url, SMTP_URL: smtp.url };
   const { kill, ...server } = await startServerProcess(SERVER, startAt, settings).catch(async (error) => {
     await release();
     throw error;
@@ -33,7 +24,6 @@ export async function startBuiltServer({ startAt, demo, env }: Options) {
     ...server,
     databaseUrl: database.url,
     smtp,
-    logins,
     codeFor: smtp.codeFor,
     stop: () => kill().then(release),
   };

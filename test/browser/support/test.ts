@@ -1,5 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import type { DemoOptions } from '../../../dev/demo/options';
 import { setUpMine, type TestMine } from '../../support/mine';
 import { startBuiltServer, type BuiltServer } from './builtServer';
 import { Devices } from './devices';
@@ -7,9 +6,6 @@ import { Devices } from './devices';
 interface Fixtures {
   /** When the test begins, on the server and on every device. Two hours into a day shift, unless set. */
   startAt: string;
-  /** Set it to begin with a demo mine instead of an empty database. */
-  demo: Partial<DemoOptions> | null;
-  serverEnv: Record<string, string>;
   server: BuiltServer;
   mine: TestMine;
   devices: Devices;
@@ -22,11 +18,9 @@ const LOGGED_ERROR = /^{"level":[56]0/;
 
 export const test = base.extend<Fixtures>({
   startAt: ['2027-01-07T08:00:00.000Z', { option: true }],
-  demo: [null, { option: true }],
-  serverEnv: [{}, { option: true }],
 
-  async server({ startAt, demo, serverEnv }, provide) {
-    const server = await startBuiltServer({ startAt, demo, env: serverEnv });
+  async server({ startAt }, provide) {
+    const server = await startBuiltServer(startAt);
     await provide(server);
     await server.stop();
     expect(
