@@ -10,7 +10,7 @@ export default defineConfig({
     // No file mocks a module, so each worker loads and compiles the server and the rules once.
     isolate: false,
     // A file can hold over twenty connections, and PostgreSQL allows a hundred by default.
-    maxWorkers: Math.min(4, Math.max(1, availableParallelism() - 1)),
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       { extends: true, test: { name: 'unit', include: ['{domain,src,server,dev,scripts}/**/*.test.ts'] } },
       { extends: true, test: { name: 'server', include: ['test/**/*.test.ts'], exclude: ['test/build/**'] } },
