@@ -10,12 +10,16 @@ const UNCOMPILED = [
   'uuid',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+const babelOptions = (platform) => require(`jest-expo/${platform}/jest-preset`).transform[SOURCE][1];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+  transform: { [SOURCE]: ['<rootDir>/test/phone/support/compileOnce.js', babelOptions(platform)] },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/@react-native/babel-preset/'],
 });
 
