@@ -175,7 +175,7 @@ test('crash reports carry the user’s id and role, and no email anywhere', asyn
     reporter.identify({ id: 'user-1', role: 'operator', email: 'abena@mine.example' });
     Bugsnag.leaveBreadcrumb('Invited abena@mine.example', { to: ['abena@mine.example'] });
     reporter.report(new Error('No mail for abena@mine.example'), 'Sync');
-    await waitFor(() => expect(sink.events()).toHaveLength(1), { timeout: 30_000 });
+    await waitFor(() => expect(sink.events()).toHaveLength(1));
   } finally {
     sink.close();
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
-import { act, configure, renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '../../../dev/fake/FakeServer';
 import { FAKE_CODE } from '../../../dev/fake/FakeSignIn';
 import { localPushChannel } from '../../../dev/fake/localPushChannel';
@@ -12,16 +12,13 @@ import { Device } from '../../../src/services/Device';
 import { systemClock } from '../../../src/services/device/systemClock';
 import { TestStorage } from '../../support/deviceStorage';
 
-configure({ asyncUtilTimeout: 30_000 });
-
 const OLD_DAY = { from: '2027-01-05', to: '2027-01-05' };
 const never = () => () => undefined;
 
-async function managersDevice() {
-  const offset = Date.parse('2027-01-07T11:00:00Z') - Date.now();
-  const clock = { ...systemClock, now: () => Date.now() + offset };
+async function managersDevice(days = 1) {
+  const clock = { ...systemClock, now: () => Date.parse('2027-01-07T11:00:00Z') };
   const server = new FakeServer(clock);
-  const { logins } = await server.seed({ places: 10, days: 3, timeZone: 'UTC' });
+  const { logins } = await server.seed({ places: 10, days, timeZone: 'UTC' });
   const { email } = logins.find(({ role }) => role === 'manager')!;
   const disk = new TestStorage();
   const storage = disk.open({ writesLeft: Infinity });
@@ -83,7 +80,7 @@ test('the Dashboard’s last figures outlast failed reads and restarts', async (
 });
 
 test('an older shift is listed, read, corrected and exported', async () => {
-  const { mount, records } = await managersDevice();
+  const { mount, records } = await managersDevice(3);
   const { result } = await mount(function useOldDay() {
     const { data } = useOlderShift(useOlderShifts(OLD_DAY).data?.[0].id ?? null);
     const tasks = useRecords((all) => all.all('task'), data);

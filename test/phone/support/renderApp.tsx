@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { toldBy } from '../../../dev/app/noSignal';
 import type { DemoOptions } from '../../../dev/demo/options';
@@ -26,8 +26,6 @@ const SMALL_MINE = { places: 10, days: 1, timeZone: 'UTC' };
 const FIVE_HOURS_IN = '2027-01-07T11:00:00.000Z';
 const never = () => () => undefined;
 const crashes: unknown[] = [];
-
-configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(() => {
   expect(crashes.splice(0)).toEqual([]);

@@ -1,4 +1,11 @@
-import { jest } from '@jest/globals';
+import { beforeAll, jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+// A wait can include compiling the screen that it waits for.
+configure({ asyncUtilTimeout: 120_000 });
+
+// The app's own timers run in real time, so some fire between one `act` and the next.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 // Native modules, each replaced by the mock that its own package ships.
 jest.mock('@react-native-async-storage/async-storage', () =>
