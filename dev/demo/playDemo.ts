@@ -18,7 +18,7 @@ export interface Demo {
 }
 
 /**
- * Enters a mine and its shifts up to `now`, through the same rules as any device.
+ * Enters a mine and its shifts up to `now`, through the rules that a device uses.
  * Given the time that an earlier run reached, it adds only the shifts that have begun since.
  */
 export async function playDemo(

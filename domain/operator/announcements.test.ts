@@ -30,6 +30,13 @@ describe('announcements', () => {
     ]);
   });
 
+  it('stop offering work once its shift has closed', () => {
+    const { mine, ama, first, second } = published();
+    mine.act(mine.supervisor, first, '07:00', 'assign', { priority: 1 });
+    mine.act(mine.supervisor, second, '07:05', 'cancel');
+    expect(announcementsOf(mine.clock('20:00').records, ama, [])).toMatchObject([{ kind: 'cancelled' }]);
+  });
+
   it('join a conflict to its task’s notice, and still name the task once that is acknowledged', () => {
     const { mine, ama, first } = published();
     mine.act(mine.supervisor, first, '07:00', 'cancel');

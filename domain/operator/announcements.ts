@@ -26,11 +26,17 @@ export interface Announcement<C> {
 /** Whatever stops work in hand is said before whatever adds to it. */
 const URGENCY: NoticeKind[] = ['published', 'assigned', 'changed', 'completed', 'moved', 'cancelled'];
 
+/** Work can no longer be done in a closed shift, though a total may still be owed on work that was stopped. */
+function hasLapsed(records: Records, { kind, shiftId }: Notice): boolean {
+  const givesWork = kind === 'published' || kind === 'assigned' || kind === 'changed';
+  return givesWork && records.get('shift', shiftId)?.state === 'closed';
+}
+
 /** Oldest first. */
 export function unacknowledged(records: Records, operatorId: string): Notice[] {
   return records
     .where('notice', 'userId', operatorId)
-    .filter((notice) => !notice.acknowledgedAt)
+    .filter((notice) => !notice.acknowledgedAt && !hasLapsed(records, notice))
     .sort((a, b) => compareInstants(a.createdAt, b.createdAt));
 }
 
