@@ -53,11 +53,11 @@ test('12 h past expiry with no signal, sign-in is required and the changes sync 
   expect(tablet.workspace.tokens.signInBy()).toBe(plus(server.clock.iso(), MINUTE));
 
   await tablet.pass(2 * MINUTE);
-  const signedOut = { state: 'signedOut', last: { reason: 'expired', email: mine.a.user.email, waiting: 2 } };
-  expect(tablet.session).toEqual(signedOut);
+  const last = { reason: 'expired', email: mine.a.user.email, waiting: 2 };
+  expect(tablet.session).toEqual({ state: 'signedOut', last: { ...last, sinceLaunch: true } });
   await tablet.setSignal(true);
   await tablet.restart();
-  expect(tablet.session).toEqual(signedOut);
+  expect(tablet.session).toEqual({ state: 'signedOut', last: { ...last, sinceLaunch: false } });
 
   await tablet.signIn(mine.a.user.email);
   expect((await onServer(mine.supervisor)).get('task', taskId)).toMatchObject({
@@ -105,7 +105,7 @@ test('B sees nothing of A’s, and A’s changes go only when A signs in again',
   await tablet.app.auth.end('signedOut');
   expect(tablet.session).toEqual({
     state: 'signedOut',
-    last: { reason: 'signedOut', email: null, waiting: 2 },
+    last: { reason: 'signedOut', email: null, waiting: 2, sinceLaunch: true },
   });
 
   await tablet.signIn(mine.b.user.email);
