@@ -26,7 +26,9 @@ async function shareOut() {
       const child = fork(process.argv[1], [`--seed=${seed++}`, `--schedules=${share}`]);
       child.on('message', (counts) => {
         for (const [what, count] of Object.entries(counts)) totals[what] = (totals[what] ?? 0) + count;
-        console.log(`${totals.schedules} of ${schedules} schedules kept every promise`);
+        console.log(
+          `Every promise kept in ${totals.schedules} schedules: ${totals.changes} changes, ${totals.restarts} power cuts`,
+        );
       });
       const [status] = await once(child, 'exit');
       if (status !== 0) process.exitCode = 1;

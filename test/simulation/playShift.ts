@@ -5,7 +5,7 @@ import { signIn } from '../support/client';
 import { TestDevice } from '../support/device';
 import { MORNING, type TestServer } from '../support/server';
 import { Airwaves, carry, type Tamper } from './Airwaves';
-import { OWNERS, SUPERVISORS } from './schedules';
+import { OPERATORS, SUPERVISORS } from './schedules';
 import { tapOf } from './taps';
 
 /** A new mine with three operators, two supervisors, and the day and night shifts published. */
@@ -18,7 +18,7 @@ async function openMine(server: TestServer) {
   const add = (entity, payload) =>
     items[items.push(manager.item(entity, 'create', randomUUID(), payload)) - 1].recordId;
 
-  const people = [...new Set(OWNERS)].map((name) =>
+  const people = [...OPERATORS, ...SUPERVISORS].map((name) =>
     add('user', { email: emailOf(name), role: SUPERVISORS.includes(name) ? 'supervisor' : 'operator' }),
   );
   const places = ['heading', 'stope'].map((type) => add('place', { name: type, level: '4', type }));
@@ -49,14 +49,14 @@ async function openMine(server: TestServer) {
 }
 
 /** Plays one schedule on the app's real sync code, and hands the settled world to `inspect`. */
-export async function playShift(server: TestServer, schedule, inspect, tamper?: Tamper) {
+export async function playShift(server: TestServer, { owners, happenings }, inspect, tamper?: Tamper) {
   server.clock.set(MORNING);
   const { orgId, emailOf } = await openMine(server);
   const airwaves = new Airwaves(tamper);
   /** The changes that a screen would have shown as saved. */
   const confirmedIds: string[] = [];
-  const faults = OWNERS.map(() => []);
-  const devices = OWNERS.map(() => new TestDevice(server));
+  const faults = owners.map(() => []);
+  const devices = owners.map(() => new TestDevice(server));
   let restarts = 0;
 
   async function rest() {
@@ -91,7 +91,7 @@ export async function playShift(server: TestServer, schedule, inspect, tamper?: 
     await airwaves.releaseStragglers();
     await wait(MINUTE, devices);
     for (const [i, device] of devices.entries()) {
-      if (!device.session.workspace) await device.signIn(emailOf(OWNERS[i]));
+      if (!device.session.workspace) await device.signIn(emailOf(owners[i]));
     }
     // A change brings notices, and those bring receipts.
     for (let pushes = -1; pushes < airwaves.pushes;) {
@@ -102,13 +102,14 @@ export async function playShift(server: TestServer, schedule, inspect, tamper?: 
 
   try {
     for (const [i, device] of devices.entries()) {
-      await (await device.start()).signIn(emailOf(OWNERS[i]));
-      const link = airwaves.link(device.workspace.user.get().id, faults[i]);
       // A request that is on its way arrives even after the device has given up on it.
-      device.network.intercept = (request) =>
-        link(request, () => device.network.track(carry(server.url, request)));
+      const forward = (request) => device.network.track(carry(server.url, request));
+      device.network.intercept = forward;
+      await (await device.start()).signIn(emailOf(owners[i]));
+      const link = airwaves.link(device.workspace.user.get().id, faults[i]);
+      device.network.intercept = (request) => link(request, () => forward(request));
     }
-    for (const happening of schedule) {
+    for (const happening of happenings) {
       const device = devices[happening.device];
       if (happening.kind === 'tap') tap(device, happening.dice);
       if (happening.kind === 'wait')

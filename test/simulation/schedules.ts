@@ -2,19 +2,18 @@ import fc from 'fast-check';
 import { HOUR } from '../../domain/time';
 import { FAULTS } from './Airwaves';
 
-/** Whose each device is. Abena has a tablet and a phone. */
-export const OWNERS = ['Abena', 'Abena', 'Boadi', 'Chipo', 'Sena', 'Tendai'];
+export const OPERATORS = ['Abena', 'Boadi', 'Chipo'];
 export const SUPERVISORS = ['Sena', 'Tendai'];
 
 const upTo = (max: number) => fc.noBias(fc.nat(max));
-const device = upTo(OWNERS.length - 1);
+const device = upTo(OPERATORS.length + SUPERVISORS.length - 1);
 const happening = (weight: number, kind: string, fields = {}) => ({
   weight,
   arbitrary: fc.record({ kind: fc.constant(kind), device, ...fields }),
 });
 
 /** What happens in a shift, in order. A tap's dice pick among whatever its device shows at the time. */
-export const schedules = fc.array(
+const happenings = fc.array(
   fc.oneof(
     happening(30, 'tap', { dice: fc.array(upTo(119), { minLength: 6, maxLength: 6 }) }),
     happening(7, 'wait', { minutes: fc.constantFrom(0.1, 0.3, 2, 15, 30, 50, 130, 280) }),
@@ -26,5 +25,11 @@ export const schedules = fc.array(
       by: fc.constantFrom(0, 3 * HOUR, -3 * HOUR, 40 * HOUR, -Date.UTC(2027, 0)),
     }),
   ),
-  { maxLength: 80, size: 'max' },
+  { maxLength: 60, size: 'max' },
 );
+
+/** `owners` says whose each device is. In half the shifts Abena has a phone as well as a tablet. */
+export const schedules = fc.record({
+  owners: fc.constantFrom(OPERATORS, ['Abena', 'Abena', 'Boadi']).map((names) => [...names, ...SUPERVISORS]),
+  happenings,
+});

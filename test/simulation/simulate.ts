@@ -45,10 +45,11 @@ export async function simulate(parameters: fc.Parameters<unknown>, tamper?: Tamp
     for (const { status, code } of rows) if (code) count(`${status} ${code}`);
   }
 
-  // Every schedule begins at the same moment, so their sign-ins would add up to the hourly limit.
+  // Every schedule begins at the same moment: sign-ins would add up to the limit, and old mines live on.
   async function startAfresh() {
     server.logs.length = server.mails.length = 0;
     await db.query('DELETE FROM sign_in_codes');
+    await db.query("UPDATE sync_heads SET due_at = '9000-01-01' WHERE due_at < '9000-01-01'");
   }
 
   try {

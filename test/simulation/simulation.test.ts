@@ -2,12 +2,12 @@ import { expect, it } from 'vitest';
 import { simulate } from './simulate';
 
 it('keeps every promise through shifts of lost, repeated and late messages, power cuts and wrong clocks', async () => {
-  const counts = await simulate({ seed: 1, numRuns: 20 });
+  const counts = await simulate({ seed: 1, numRuns: 25 });
   expect(counts.changes).toBeGreaterThan(300);
   expect(counts.restarts).toBeGreaterThan(15);
 }, 240_000);
 
-const planted = { seed: 1, numRuns: 15, endOnFailure: true };
+const planted = { seed: 1, numRuns: 100, endOnFailure: true };
 
 it('catches a server that answers for a change which it has not stored', async () => {
   const answerEarly = async ({ path, body }, forward) => {
