@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { User } from '../domain/records';
@@ -15,6 +15,7 @@ import { Audience, CLOSE } from './live/Audience';
 import { LiveServer } from './live/LiveServer';
 import { Presence } from './live/Presence';
 import { createApp, type AppSettings } from './routes/createApp';
+import { httpServerFor } from './routes/httpServer';
 import type { Context, Services } from './services';
 import { SettingsError, type Settings } from './settings';
 import { Lanes } from './sync/Lanes';
@@ -75,8 +76,7 @@ export async function startServer(settings: ServerSettings, services: Services):
   const live = new LiveServer(context, lanes, audience, presence);
   const listener = createListener(settings.databaseUrl, log, (signal) => live.hear(signal));
   const background: Background = startBackground(backend, live, listener, settings.publicUrl);
-  // Longer than a proxy's usual 60 s, so that it never sends a request down a connection that is closing.
-  const http = createServer({ keepAliveTimeout: 65_000 }, createApp(settings, backend, services.before));
+  const http = httpServerFor(createApp(settings, backend, services.before));
   live.attachTo(http);
 
   async function stop(): Promise<void> {

@@ -2,7 +2,7 @@ import type { NextFunction, RequestHandler } from 'express';
 
 /** A handful of taps. */
 const SMALL_BYTES = 2048;
-const LARGE_A_TURN = 12;
+const LARGE_A_TURN = 3;
 
 /** Takes large bodies a few to each turn of the event loop, so that a live tap overtakes a shift-end surge. */
 export function smallRequestsFirst(): RequestHandler {
