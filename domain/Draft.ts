@@ -41,6 +41,11 @@ export class Draft extends RecordStore {
     return next;
   }
 
+  /** Whether the record was made in this draft, so that nothing outside has seen it yet. */
+  made<E extends Entity>(entity: E, record: RecordTypes[E]): boolean {
+    return this.table(entity)?.rows.get(record.id) === record;
+  }
+
   override put<E extends Entity>(entity: E, record: RecordTypes[E]): void {
     if (entity === 'task' && record.version > 1 && this.lastPlanned.size > 0) this.lastPlanned.clear();
     super.put(entity, record);

@@ -27,7 +27,7 @@ export interface Writes {
  */
 export class RecordStore implements Records {
   private readonly tables = new Map<Entity, RecordTable<AnyRecord>>();
-  private readonly hidden = new Map<Entity, Set<string>>();
+  private hidden: Map<Entity, Set<string>> | undefined;
   private readonly base: Records | undefined;
 
   constructor(base?: Records) {
@@ -35,28 +35,33 @@ export class RecordStore implements Records {
   }
 
   get<E extends Entity>(entity: E, id: string | null | undefined): RecordTypes[E] | undefined {
-    if (!id || this.hidden.get(entity)?.has(id)) return undefined;
-    return this.table(entity).rows.get(id) ?? this.base?.get(entity, id);
+    if (!id) return undefined;
+    const own = this.table(entity)?.rows.get(id);
+    return own || this.hidden?.get(entity)?.has(id) ? own : this.base?.get(entity, id);
   }
 
   all<E extends Entity>(entity: E): RecordTypes[E][] {
-    return this.over(entity, this.base?.all(entity), Array.from(this.table(entity).rows.values()));
+    return this.over(entity, this.base?.all(entity), Array.from(this.table(entity)?.rows.values() ?? []));
   }
 
   where<E extends Entity>(entity: E, lookup: Lookup<E>, key: string): RecordTypes[E][] {
     const keyOf = LOOKUPS[entity][lookup] as KeyOf<RecordTypes[E]>;
-    return this.over(entity, this.base?.where(entity, lookup, key), this.table(entity).where(keyOf, key));
+    const own = this.table(entity)?.where(keyOf, key) ?? [];
+    return this.over(entity, this.base?.where(entity, lookup, key), own);
   }
 
   put<E extends Entity>(entity: E, record: RecordTypes[E]): void {
-    this.hidden.get(entity)?.delete(record.id);
-    this.table(entity).write(record.id, record);
+    this.hidden?.get(entity)?.delete(record.id);
+    let table = this.tables.get(entity);
+    if (!table) this.tables.set(entity, (table = new RecordTable()));
+    table.write(record.id, record);
   }
 
   remove(entity: Entity, id: string): void {
-    this.table(entity).write(id, undefined);
-    if (this.base?.get(entity, id))
-      this.hidden.set(entity, (this.hidden.get(entity) ?? new Set<string>()).add(id));
+    this.table(entity)?.write(id, undefined);
+    if (!this.base?.get(entity, id)) return;
+    this.hidden ??= new Map();
+    this.hidden.set(entity, (this.hidden.get(entity) ?? new Set<string>()).add(id));
   }
 
   /** Takes in a pull, or another layer's writes. Entities that this release does not know are passed over. */
@@ -74,24 +79,22 @@ export class RecordStore implements Records {
     const removed: IdSet = {};
     for (const entity of ENTITIES) {
       const rows = this.tables.get(entity)?.rows;
-      const hidden = this.hidden.get(entity);
+      const hidden = this.hidden?.get(entity);
       if (rows?.size) changes[entity] = Array.from(rows.values());
       if (hidden?.size) removed[entity] = Array.from(hidden);
     }
     return { changes: changes as RecordSet, removed };
   }
 
-  private table<E extends Entity>(entity: E): RecordTable<RecordTypes[E]> {
-    let table = this.tables.get(entity);
-    if (!table) this.tables.set(entity, (table = new RecordTable()));
-    return table as unknown as RecordTable<RecordTypes[E]>;
+  protected table<E extends Entity>(entity: E): RecordTable<RecordTypes[E]> | undefined {
+    return this.tables.get(entity) as RecordTable<RecordTypes[E]> | undefined;
   }
 
   private over<R extends AnyRecord>(entity: Entity, below: R[] | undefined, own: R[]): R[] {
-    if (!below) return own;
-    const { rows } = this.table(entity);
-    const hidden = this.hidden.get(entity);
-    if (rows.size === 0 && !hidden) return below;
-    return below.filter(({ id }) => !rows.has(id) && !hidden?.has(id)).concat(own);
+    if (!below?.length) return own;
+    const rows = this.table(entity)?.rows;
+    const hidden = this.hidden?.get(entity);
+    if (!rows?.size && !hidden) return below;
+    return below.filter(({ id }) => !rows?.has(id) && !hidden?.has(id)).concat(own);
   }
 }

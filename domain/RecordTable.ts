@@ -2,9 +2,11 @@ import type { KeyOf } from './lookups';
 
 type Index<R> = Map<string, Map<string, R>>;
 
+const NO_KEYS: readonly string[] = [];
+
 function keysOf<R>(keyOf: KeyOf<R>, record: R | undefined): readonly string[] {
   const keys = record ? keyOf(record) : null;
-  return typeof keys === 'string' ? [keys] : (keys ?? []);
+  return typeof keys === 'string' ? [keys] : (keys ?? NO_KEYS);
 }
 
 function reindex<R>(
@@ -21,7 +23,12 @@ function reindex<R>(
     bucket.delete(id);
     if (bucket.size === 0) index.delete(key);
   }
-  if (next) for (const key of keys) index.set(key, (index.get(key) ?? new Map<string, R>()).set(id, next));
+  if (!next) return;
+  for (const key of keys) {
+    const bucket = index.get(key);
+    if (bucket) bucket.set(id, next);
+    else index.set(key, new Map<string, R>().set(id, next));
+  }
 }
 
 /** One entity's records by id, with the indexes that have been asked for kept current. */
@@ -44,6 +51,7 @@ export class RecordTable<R> {
       for (const [id, record] of this.rows) reindex(index, keyOf, id, undefined, record);
       this.indexes.set(keyOf, index);
     }
-    return Array.from(index.get(key)?.values() ?? []);
+    const bucket = index.get(key);
+    return bucket ? Array.from(bucket.values()) : [];
   }
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from './limits';
 import { nameKey } from './lookups';
-import { instant } from './time';
+import type { Instant } from './time';
 import { formatNumber } from './words';
 
 // PostgreSQL cannot store these, and a stray one must not cost someone their report.
@@ -53,13 +53,16 @@ export const emailField = v.pipe(
 );
 
 const TIME_RULE = 'A time must be ISO 8601, like 2027-01-07T06:00:00Z';
+/** As devices write it, on a day that every month has. Writing it anew is a third of the cost of checking an item. */
+const ALREADY_AN_INSTANT = /^.{8}([01].|2[0-8])T.{8}\.\d{3}Z$/;
 export const instantField = v.pipe(
   v.string(TIME_RULE),
   v.isoTimestamp(TIME_RULE),
-  v.transform(Date.parse),
+  v.transform((typed): Instant =>
+    ALREADY_AN_INSTANT.test(typed) ? typed : (new Date(typed).toJSON() ?? ''),
+  ),
   // Four-digit years keep instants comparable as text.
-  v.check((ms) => ms > Date.UTC(1900, 0) && ms < Date.UTC(9000, 0), TIME_RULE),
-  v.transform(instant),
+  v.check((at) => at > '1900' && at < '9000', TIME_RULE),
 );
 
 const PRIORITY_RULE = 'Priority must be between 1 and 5';

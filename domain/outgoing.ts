@@ -54,8 +54,11 @@ function audienceOf<E extends Entity>(records: Records, entity: E, id: string): 
 }
 
 /** Adds to a commit's writes the records that they move into or out of an operator's view. */
-export function newsOf(before: Records, { changes, removed }: Writes): News {
-  const after = new RecordStore(before).absorb({ changes, removed });
+export function newsOf(
+  before: Records,
+  { changes, removed }: Writes,
+  after: Records = new RecordStore(before).absorb({ changes, removed }),
+): News {
   const published = (changes.shift ?? [])
     .filter((shift) => shift.publishedAt !== before.get('shift', shift.id)?.publishedAt)
     .flatMap((shift) => after.where('task', 'shiftId', shift.id));

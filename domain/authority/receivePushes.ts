@@ -34,6 +34,8 @@ export interface Reception {
   /** The verdicts to keep, by item id. */
   verdicts: Map<string, KeptVerdict>;
   writes: Writes;
+  /** The records with those writes. */
+  after: Records;
 }
 
 const TAKEN_ID: Verdict = {
@@ -117,5 +119,5 @@ export function receivePushes(
   if (mineChanged) followPattern();
   resettle(draft);
   if (draft.mineDeleted) for (const { id } of draft.all('mine')) draft.remove('mine', id);
-  return { results, verdicts, writes: draft.writes() };
+  return { results, verdicts, writes: draft.writes(), after: draft };
 }

@@ -47,14 +47,11 @@ export function appendEntry(
     late: isLate(tap, shift),
     keptAsNote: entry.keptAsNote ?? false,
   });
-  const next = {
-    ...task,
-    ...fields,
-    version,
-    updatedAt: later(entry.at, task.updatedAt),
-    updatedBy: author.id,
-  };
-  draft.put('task', next);
   draft.unsettled.tasks.add(task.id);
+  const stamp = { version, updatedAt: later(entry.at, task.updatedAt), updatedBy: author.id };
+  // A run of steps copies its task once. No lookup reads these three fields.
+  if (!fields && draft.made('task', task)) return Object.assign(task, stamp);
+  const next = { ...task, ...fields, ...stamp };
+  draft.put('task', next);
   return next;
 }

@@ -51,7 +51,7 @@ async function found(context: Context, email: string, timeZone: string): Promise
   const now = context.now();
   const writes = foundOrganization({ orgId, mineId, userId, email, timeZone }, now);
   const first = {
-    ...consequencesOf(new RecordStore(), writes, now),
+    ...consequencesOf(new RecordStore(), writes, new RecordStore().absorb(writes), now),
     orgId,
     now,
     news: { ...writes, moves: [] },

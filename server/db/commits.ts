@@ -1,4 +1,3 @@
-import type { KeptVerdict } from '../../domain/authority/receivePushes';
 import type { ViewMove } from '../../domain/outgoing';
 import type { IdSet } from '../../domain/records';
 import type { Instant } from '../../domain/time';
@@ -74,19 +73,4 @@ export async function forgetCommits(db: Db, before: Instant): Promise<void> {
      DELETE FROM commits USING kept WHERE commits.org_id = kept.org_id AND commits.seq < kept.seq`,
     [before],
   );
-}
-
-export async function readVerdicts(
-  db: Db,
-  orgId: string,
-  itemIds: string[],
-): Promise<Map<string, KeptVerdict>> {
-  if (itemIds.length === 0) return new Map();
-  const rows = await db.query<KeptVerdict & { itemId: string }>(
-    `SELECT item_id AS "itemId", author_id AS "authorId",
-            json_strip_nulls(json_build_object('status', status, 'code', code, 'reason', reason)) AS verdict
-     FROM verdicts WHERE org_id = $1 AND item_id = ANY($2::uuid[])`,
-    [orgId, itemIds],
-  );
-  return new Map(rows.map(({ itemId, ...kept }) => [itemId, kept]));
 }

@@ -1,13 +1,15 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { KeptVerdict } from '../../domain/authority/receivePushes';
 import type { News } from '../../domain/outgoing';
-import { ENTITIES, type Entity, type Span, type Task, type User } from '../../domain/records';
-import { earliest, later, type Instant } from '../../domain/time';
+import { ENTITIES, type Span, type User } from '../../domain/records';
+import type { Instant } from '../../domain/time';
 import type { CommitId, Head } from './commits';
 import type { Db } from './database';
 import { CHANNEL, type Signal } from './listener';
 import { idsOf } from './records';
-import { columnsOf, tableOf, type Column } from './tables';
+import { tableOf } from './tables';
+import { verdictRows } from './verdicts';
+import { deleteFrom, recordParts, withRows } from './writeRecords';
 
 /** What a commit sets off besides its records. It is stored with them, so none of it is lost in a crash. */
 export interface Consequences {
@@ -28,53 +30,18 @@ interface CommitDraft extends Consequences {
   presumedNew: string[];
 }
 
-/** A statement of one value that does nothing unless the head moved, and the rows for it. */
-type Part = [statement: (value: string) => string, rows: readonly unknown[]];
-
 const MOVE_HEAD = `
   head AS (
     UPDATE sync_heads SET seq = seq + 1, mark = $4, due_at = $5
-    WHERE org_id = $1 AND seq = $2 AND mark = $3 AND NOT EXISTS (
-      SELECT FROM unnest($6::uuid[]) item,
+    WHERE org_id = $1 AND seq = $2 AND mark = $3
+      AND NOT EXISTS (SELECT FROM unnest($6::uuid[]) item,
         LATERAL (SELECT FROM verdicts WHERE item_id = item AND org_id = $1 LIMIT 1) answered)
-    RETURNING org_id, seq, mark, $7::timestamptz AS now),
+      AND NOT EXISTS (SELECT FROM unnest($7::uuid[]) item,
+        LATERAL (SELECT FROM task_entries WHERE org_id = $1 AND id = item LIMIT 1) logged)
+    RETURNING org_id, seq, mark, $8::timestamptz AS now),
   journal AS (
     INSERT INTO commits (org_id, seq, mark, at, changed, removed, moves)
-    SELECT org_id, seq, mark, now, $8, $9, $10 FROM head)`;
-
-const HELD: Column[] = [
-  { field: 'heldFrom', name: 'held_from', type: 'timestamptz' },
-  { field: 'heldUntil', name: 'held_until', type: 'timestamptz' },
-];
-
-function withHeldBounds(task: Task): object {
-  const heldFrom = earliest(task.holds.map(({ from }) => from));
-  const heldUntil = heldFrom && task.holds.reduce((at, { to }) => later(at, to ?? 'infinity'), heldFrom);
-  return { heldFrom, heldUntil, ...task };
-}
-
-function upsertOf(entity: Entity): Part[0] {
-  const columns = columnsOf(entity)
-    .filter(({ name }) => name !== 'org_id')
-    .concat(entity === 'task' ? HELD : []);
-  const names = columns.map(({ name }) => name).join();
-  const shape = columns.map(({ field, type }) => `"${field}" ${type}`).join();
-  const updates = columns.flatMap(({ name }) => (name === 'id' ? [] : `${name} = excluded.${name}`)).join();
-  // A log is only ever added to, and a plain insert costs less.
-  const orUpdate =
-    entity === 'taskEntry' ? '' : `ON CONFLICT (org_id, id) DO UPDATE SET seq = excluded.seq, ${updates}`;
-  return (rows) => `
-    INSERT INTO ${tableOf(entity)} (org_id, seq, ${names})
-    SELECT head.org_id, head.seq, record.* FROM head, json_to_recordset(${rows}) record (${shape})
-    ${orUpdate}`;
-}
-
-const UPSERTS = ENTITIES.map((entity) => [entity, upsertOf(entity)] as const);
-
-const anyOf = (ids: string): string => `ANY(ARRAY(SELECT json_array_elements_text(${ids})::uuid))`;
-
-const deleteFrom = (table: string, column: string) => (ids: string) => `
-  DELETE FROM ${table} gone USING head WHERE gone.org_id = $1 AND gone.${column} = ${anyOf(ids)}`;
+    SELECT org_id, seq, mark, now, $9, $10, $11 FROM head)`;
 
 const keepVerdicts = (rows: string): string => `
   INSERT INTO verdicts (org_id, item_id, author_id, status, code, reason)
@@ -98,23 +65,6 @@ const voidFigures = (spans: string): string => `
     AND (state = 'closed' OR start_at <= now)
   ON CONFLICT (org_id, shift_id) DO UPDATE SET seq = excluded.seq, figures = NULL`;
 
-function partsOf({ news: { changes, removed }, ...draft }: CommitDraft): Part[] {
-  const rows = { ...changes, task: changes.task?.map(withHeldBounds) };
-  const parts: Part[] = [
-    ...UPSERTS.map(([entity, upsert]): Part => [upsert, rows[entity] ?? []]),
-    ...ENTITIES.map((entity): Part => [deleteFrom(tableOf(entity), 'id'), removed[entity] ?? []]),
-    [
-      keepVerdicts,
-      Array.from(draft.verdicts, ([id, { authorId, verdict }]) => ({ id, authorId, ...verdict })),
-    ],
-    [queueInvitations, draft.invited],
-    [deleteFrom('sessions', 'user_id'), draft.signedOutIds],
-    [queueNotices, draft.noticeIds],
-    [voidFigures, draft.staleFigures],
-  ];
-  return parts.filter(([, partRows]) => partRows.length > 0);
-}
-
 function jsonUnlessEmpty(value: object): string | null {
   return Object.keys(value).length > 0 ? JSON.stringify(value) : null;
 }
@@ -127,7 +77,7 @@ export interface CommitStatement {
 
 /** A whole commit as one statement, which needs no transaction around it. */
 export function commitStatement(draft: CommitDraft): CommitStatement {
-  const { orgId, parent, news, dueAt } = draft;
+  const { orgId, parent, news, dueAt, presumedNew, now } = draft;
   const head = { seq: parent.seq + 1, mark: randomBytes(8).toString('hex'), dueAt };
   const signal: Signal = { orgId, seq: head.seq, mark: head.mark };
   const changed = Object.entries(news.changes).map(([entity, records]) => [entity, idsOf(records)]);
@@ -135,11 +85,32 @@ export function commitStatement(draft: CommitDraft): CommitStatement {
     JSON.stringify(Object.fromEntries(changed)),
     ...[news.removed, news.moves].map(jsonUnlessEmpty),
   ];
-  const values = [orgId, parent.seq, parent.mark, head.mark, dueAt, draft.presumedNew, draft.now, ...journal];
-  const parameter = (value: unknown): string => `$${values.push(JSON.stringify(value))}`;
+  const verdicts = verdictRows(draft.verdicts, news.changes.taskEntry);
+  // The other items are steps that are about to be logged, and the log's own key refuses a repeat.
+  const presumedUnlogged = presumedNew.length > 0 ? idsOf(verdicts) : [];
+  const values: unknown[] = [
+    orgId,
+    parent.seq,
+    parent.mark,
+    head.mark,
+    dueAt,
+    presumedNew,
+    presumedUnlogged,
+    now,
+    ...journal,
+  ];
+  const bind = (value: unknown): string => `$${values.push(value)}`;
 
-  const parts = partsOf(draft).map(([statement, rows], i) => `part${i} AS (${statement(parameter(rows))})`);
-  const sql = `WITH ${[MOVE_HEAD, ...parts].join()} SELECT pg_notify('${CHANNEL}', ${parameter(signal)}) FROM head`;
+  const parts = [
+    ...recordParts(news),
+    ...withRows(keepVerdicts, verdicts),
+    ...withRows(queueInvitations, draft.invited),
+    ...withRows(deleteFrom('sessions', 'user_id'), draft.signedOutIds),
+    ...withRows(queueNotices, draft.noticeIds),
+    ...withRows(voidFigures, draft.staleFigures),
+  ].map((part, i) => `part${i} AS (${part(bind)})`);
+  const notify = `pg_notify('${CHANNEL}', ${bind(JSON.stringify(signal))})`;
+  const sql = `WITH ${[MOVE_HEAD, ...parts].join()} SELECT ${notify} FROM head`;
   // Planning costs more than writing a tap. Wide commits come in too many shapes to keep a plan for each.
   const name = parts.length <= 6 ? createHash('sha1').update(sql).digest('hex') : undefined;
   return { head, run: async (db) => (await db.query(sql, values, name)).length > 0 };

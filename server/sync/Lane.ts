@@ -17,7 +17,7 @@ interface WaitingPush extends Push {
 }
 
 /** Large enough to spread a commit's cost, small enough that a live tap does not wait long behind one. */
-const SHARED_ITEMS = 400;
+const SHARED_ITEMS = 600;
 
 /** One organization's work in this process, one piece at a time, so it holds one connection at most. */
 export class Lane {
@@ -111,6 +111,8 @@ export class Lane {
         return ledger.carryOut(proposal, decide);
       };
       this.inTurn(() => together().catch((error: unknown) => receiveApart(ledger, batch, error, context.log)))
+        // The next statement leaves first, so that PostgreSQL is not idle while the replies are written.
+        .then((results) => setImmediate(results))
         .then((results) => results.forEach((own, i) => batch[i]?.answer(own)))
         .catch((error: unknown) => batch.forEach((push) => push.fail(error)))
         .finally(begun);

@@ -39,6 +39,8 @@ export class NeedsLock extends Error {}
 export interface Decision<Outcome> {
   before: Records;
   writes: Writes;
+  /** `before` with the writes, if that is already at hand. */
+  after?: Records;
   verdicts?: ReadonlyMap<string, KeptVerdict>;
   presumedNew?: string[];
   outcome: Outcome;
@@ -126,10 +128,11 @@ export class Ledger {
 
   private proposalOf<Outcome>(
     { replica, now, locked }: Attempt,
-    { before, writes, verdicts = new Map(), presumedNew = [], outcome }: Decision<Outcome>,
+    decision: Decision<Outcome>,
     parent = replica.head,
   ): Proposal<Outcome> {
     const { orgId, watcher } = this;
+    const { before, writes, verdicts = new Map(), presumedNew = [], outcome } = decision;
     const wroteRecords = ENTITIES.some((entity) => writes.changes[entity] ?? writes.removed[entity]);
     const isEmpty = !wroteRecords && verdicts.size === 0 && parent.dueAt > now;
     // Neither of these moves the head, so neither would find out that it had presumed wrongly.
@@ -147,9 +150,10 @@ export class Ledger {
       };
     }
 
-    const consequences = consequencesOf(before, writes, now);
+    const after = decision.after ?? new RecordStore(before).absorb(writes);
+    const consequences = consequencesOf(before, writes, after, now);
     if (!this.context.pushSender) consequences.noticeIds = [];
-    const news = newsOf(before, writes);
+    const news = newsOf(before, writes, after);
     const { head, run } = commitStatement({
       ...consequences,
       orgId,

@@ -7,9 +7,9 @@ import { earliest, later, type Instant } from '../../domain/time';
 import { idsOf } from '../db/records';
 import type { Consequences } from '../db/writeCommit';
 
-function staleFigures(before: Records, { changes, removed }: Writes): Span[] {
+function staleFigures(before: Records, { changes, removed }: Writes, after: Records): Span[] {
   // Removed records stay at hand here, because a removed task's span is found through its shift.
-  const atHand = new RecordStore(before).absorb({ changes });
+  const atHand = Object.keys(removed).length > 0 ? new RecordStore(before).absorb({ changes }) : after;
   const spans = new Map<Instant, Span>();
   for (const entity of ENTITIES) {
     const touched = [
@@ -31,10 +31,10 @@ function staleFigures(before: Records, { changes, removed }: Writes): Span[] {
   return Array.from(spans.values()).filter(({ from }) => !was || !is || from < later(was, is));
 }
 
-export function consequencesOf(before: Records, writes: Writes, now: Instant): Consequences {
+export function consequencesOf(before: Records, writes: Writes, after: Records, now: Instant): Consequences {
   const { user: users = [], notice: notices = [] } = writes.changes;
   return {
-    dueAt: nextDueAt(new RecordStore(before).absorb(writes), now),
+    dueAt: nextDueAt(after, now),
     invited: users.filter((user) => {
       const was = before.get('user', user.id);
       return user.active && user.invited && !(was?.active && was.invited && was.email === user.email);
@@ -43,6 +43,6 @@ export function consequencesOf(before: Records, writes: Writes, now: Instant): C
       users.filter((user) => (!user.active || user.invited) && before.get('user', user.id)),
     ),
     noticeIds: idsOf(notices.filter((notice) => !before.get('notice', notice.id))),
-    staleFigures: staleFigures(before, writes),
+    staleFigures: staleFigures(before, writes, after),
   };
 }

@@ -21,16 +21,11 @@ interface Mentions {
   faults: { recordId: string; equipmentId: string | null }[];
 }
 
-const reference = v.fallback(v.nullish(idField, null), null);
-const pointers = v.object({
-  shiftId: reference,
-  carriedFromId: reference,
-  equipmentId: reference,
-  operatorId: reference,
-  placeId: reference,
-  unitDown: v.optional(v.unknown()),
-  at: v.fallback(v.nullish(instantField), null),
-});
+/** A value that is not well formed refers to nothing, and is left for the rules to refuse. */
+function read(field: v.GenericSchema<string, string>, value: unknown): string | null {
+  const parsed = value ? v.safeParse(field, value) : null;
+  return parsed?.success ? parsed.output : null;
+}
 
 /** The records and times that items refer to, read before the rules have judged them. */
 export function mentionsOf(pushes: ReadPush[], held: Records, now: Instant): Mentions {
@@ -62,17 +57,16 @@ export function mentionsOf(pushes: ReadPush[], held: Records, now: Instant): Men
       const shift = entity === 'task' ? held.get('shift', held.get('task', recordId)?.shiftId) : undefined;
       moments.push(later(item.createdAt, floor), shift?.startAt ?? now);
 
-      const payload = v.safeParse(pointers, item.payload);
-      if (!payload.success) continue;
-
-      const { shiftId, carriedFromId, equipmentId, operatorId, placeId, unitDown, at } = payload.output;
-      mention('shift', shiftId);
-      mention('task', carriedFromId);
+      const payload: Record<string, unknown> = Object(item.payload);
+      const equipmentId = read(idField, payload.equipmentId);
+      const at = read(instantField, payload.at);
+      mention('shift', read(idField, payload.shiftId));
+      mention('task', read(idField, payload.carriedFromId));
       mention('equipment', equipmentId);
-      mention('user', operatorId);
-      mention('place', placeId);
+      mention('user', read(idField, payload.operatorId));
+      mention('place', read(idField, payload.placeId));
       if (at) moments.push(later(at > now ? plus(at, Math.min(0, movedBy)) : at, floor));
-      if (unitDown) faults.push({ recordId, equipmentId });
+      if (payload.unitDown) faults.push({ recordId, equipmentId });
     }
   }
   return { missing, named, deleted, moments, faults };

@@ -6,12 +6,12 @@ import {
   type ReadPush,
 } from '../../domain/authority/receivePushes';
 import { isEntity } from '../../domain/records';
-import { RecordStore, type Records } from '../../domain/RecordStore';
+import type { Records } from '../../domain/RecordStore';
 import { visibleTo } from '../../domain/visibility';
 import type { PushItem, PushResult, Verdict } from '../../domain/wire';
-import { readVerdicts } from '../db/commits';
 import { DatabaseUnavailable } from '../db/database';
 import { idsOf } from '../db/records';
+import { readVerdicts } from '../db/verdicts';
 import { Problem } from '../problems';
 import type { Attempt, Decide, Decision, Ledger } from './Ledger';
 import { withinReach } from './reach';
@@ -46,15 +46,13 @@ export function decideOn(pushes: Push[]): Decide<PushResult[][]> {
     const { db, orgId, now, locked } = attempt;
     const known = locked ? await readVerdicts(db, orgId, itemIds) : new Map<string, KeptVerdict>();
     const before = await withinReach(attempt, read);
-    const { results, verdicts, writes } = receivePushes(before, read, known, now);
-    let after: Records | undefined;
+    const { results, verdicts, writes, after } = receivePushes(before, read, known, now);
     const outcome = read.map(({ authorId, sent }, i) => {
       const own = results[i] ?? [];
       if (pushes[i]?.verdictsOnly) return own;
-      const records = (after ??= new RecordStore(before).absorb(writes));
-      return own.map((result, j) => withRecord(result, sent[j]?.item, authorId, records));
+      return own.map((result, j) => withRecord(result, sent[j]?.item, authorId, after));
     });
-    return { before, writes, verdicts, presumedNew: locked ? [] : itemIds, outcome };
+    return { before, writes, after, verdicts, presumedNew: locked ? [] : itemIds, outcome };
   };
 }
 

@@ -95,6 +95,21 @@ it('ends a breakdown that is reported late where someone else next started the u
   expect(manager.records.get('equipment', loaderId)?.status).toBe('available');
 });
 
+it("knows a step from ten days ago again, even when its id comes back on today's task", async () => {
+  const { a, taskId, history, passDays, addTask, publish } = await mineWithTask();
+  const start = a.item('task', 'update', taskId, { action: 'start' });
+  await a.push([start]);
+  const shiftId = await passDays(10);
+  const todays = await addTask({ shiftId });
+  await publish(shiftId);
+
+  const reused = await a.send('task', 'update', todays, { action: 'start' }, { id: start.id });
+
+  expect([reused, ...(await a.push([start]))]).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+  expect((await history()).changes.taskEntry).toHaveLength(1);
+  expect((await history(shiftId)).changes.taskEntry).toEqual([]);
+});
+
 it('does not let a new record take the id of an old one, or delete what old tasks refer to', async () => {
   const { manager, supervisor, a, b, task, taskId, placeId, loaderId, passDays } = await mineWithTask();
   await a.act(taskId, { action: 'start' });

@@ -51,6 +51,43 @@ describe('push', () => {
     expect(a.records.all('taskEntry')).toHaveLength(2);
   });
 
+  it('answers for a step from its log entry, whatever comes later under that id', async () => {
+    const { supervisor, a, b, addTask, publish } = await setUpMine(server);
+    const id = await addTask();
+    await publish();
+    const applied = a.item('task', 'update', id, { action: 'start' });
+    await a.push([applied]);
+    await supervisor.act(id, { action: 'assign', operatorId: b.user.id });
+    const moved = a.item('task', 'update', id, { action: 'progress', qty: 5 });
+    await a.push([moved]);
+    const clockIn = a.item('attendance', 'create', randomUUID(), {}, { id: applied.id });
+
+    expect(await a.push([applied])).toMatchObject([{ status: 'applied' }]);
+    expect(await a.push([moved])).toMatchObject([{ status: 'conflict', code: 'task_reassigned' }]);
+    expect(await a.push([clockIn])).toMatchObject([{ status: 'applied' }]);
+    expect(await b.push([applied])).toMatchObject([{ status: 'rejected', code: 'duplicate' }]);
+
+    await supervisor.pull();
+    expect(supervisor.records.all('attendance')).toEqual([]);
+    expect(supervisor.records.all('taskEntry')).toHaveLength(3);
+  });
+
+  it('stores a note as it was typed, whatever it means in an array', async () => {
+    const { manager, a, addTask, publish } = await setUpMine(server);
+    const id = await addTask();
+    await publish();
+    const notes = ['NULL', '{"a",b}', 'back\\slash\\', 'two\nlines', '"', "it's"];
+
+    const [{ record }] = await a.push(
+      notes.map((note, qty) => a.item('task', 'update', id, { action: 'progress', qty: qty / 1e7, note })),
+    );
+
+    const { taskEntry } = (await manager.get(`/history/shifts/${record.shiftId}`)).body.changes;
+    expect(taskEntry.sort((x, y) => x.qty - y.qty).map(({ qty, note }) => [qty, note])).toEqual(
+      notes.map((note, qty) => [qty / 1e7, note]),
+    );
+  });
+
   it('leaves the record out when the sender may no longer see it, or asks for verdicts only', async () => {
     const { supervisor, a, b, addTask, publish } = await setUpMine(server);
     const id = await addTask();

@@ -5,6 +5,7 @@ import { ENTITIES } from '../../domain/records';
 import { RecordStore } from '../../domain/RecordStore';
 import { openDatabase } from '../../server/db/database';
 import { EVERY, readRecords } from '../../server/db/records';
+import { readVerdicts } from '../../server/db/verdicts';
 import { startTestServer } from '../support/server';
 import type { Tamper } from './Airwaves';
 import { playShift } from './playShift';
@@ -22,8 +23,8 @@ export async function simulate(parameters: fc.Parameters<unknown>, tamper?: Tamp
 
   async function inspect(world) {
     const truth = new RecordStore().absorb({ changes: await readRecords(db, world.orgId, EVERYTHING) });
-    const rows = await db.query('SELECT * FROM verdicts WHERE org_id = $1', [world.orgId]);
-    const verdicts = new Map(rows.map((row) => [row.item_id, row]));
+    const kept = await readVerdicts(db, world.orgId, [...world.confirmedIds, ...world.sent.keys()]);
+    const verdicts = new Map(Array.from(kept, ([id, { verdict }]) => [id, { code: null, ...verdict }]));
     const accepted = [...world.sent.values()].filter(
       ({ item }) => verdicts.get(item.id)?.status !== 'rejected',
     );
@@ -42,7 +43,7 @@ export async function simulate(parameters: fc.Parameters<unknown>, tamper?: Tamp
     count('schedules');
     count('changes', world.sent.size);
     count('restarts', world.restarts);
-    for (const { status, code } of rows) if (code) count(`${status} ${code}`);
+    for (const { status, code } of verdicts.values()) if (code) count(`${status} ${code}`);
   }
 
   // Every schedule begins at the same moment: sign-ins would add up to the limit, and old mines live on.
