@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import type { IdSet, RecordSet, TaskEntry } from './records';
 import type { Records } from './RecordStore';
 import { heldFrom } from './shifts';
@@ -31,14 +32,16 @@ export function agedOut(records: Records, now: Instant): IdSet {
   const contents = old.map((id) => recordsOfShift(records, id));
   const idsOf = (entity: keyof ShiftRecords): string[] =>
     contents.flatMap((shift) => shift[entity].map(({ id }) => id));
-  const superseded = records.all('equipment').flatMap((unit) => {
-    const events = inEventOrder(records.where('equipmentEvent', 'equipmentId', unit.id)).filter(
-      (event) => event.at < firstHeld,
-    );
-    // The last status set from Fleet says whether a restart may end a breakdown that is reported after it.
-    const lastSet = events.filter((event) => !event.reportedBy).at(-1);
-    return events.slice(0, -1).filter((event) => event !== lastSet);
-  });
+  const oldEvents = records.all('equipmentEvent').filter((event) => event.at < firstHeld);
+  const superseded = Array.from(groupBy(oldEvents, (event) => event.equipmentId).values()).flatMap(
+    (ofUnit) => {
+      if (ofUnit.length === 1) return [];
+      const events = inEventOrder(ofUnit);
+      // The last status set from Fleet says whether a restart may end a breakdown that is reported after it.
+      const lastSet = events.filter((event) => !event.reportedBy).at(-1);
+      return events.slice(0, -1).filter((event) => event !== lastSet);
+    },
+  );
   return {
     shift: old,
     task: idsOf('task'),

@@ -11,9 +11,7 @@ import { Heard, type News } from './Heard';
 import { RecordCache, type Pulled } from './RecordCache';
 
 /** With more than this heard, a pull folds it into the records. A larger pull would stall the screen. */
-const MOST_HEARD = 300;
-/** More than this is left to be stored with the records. */
-const MOST_HEARD_STORED = 200;
+const MOST_HEARD = 150;
 
 interface StoredNews {
   cursor: string | null;
@@ -141,7 +139,7 @@ export class Replica {
   }
 
   private saveHeard(): void {
-    if (this.isFlooded || this.heard.size > MOST_HEARD_STORED) return;
+    if (this.isFlooded || this.heard.size > MOST_HEARD) return;
     const stored: StoredNews = { cursor: this.pulled.cursor, news: this.heard.all() };
     void this.context.store.remember(this.heardKey, stored, CACHE_FORMAT);
   }
