@@ -25,7 +25,7 @@ function shiftUnderWay() {
   const flags = (kind?: FlagKind, { role = 'supervisor' as Role, queued = new Set<string>() } = {}) => {
     const { records, now } = mine;
     const all = needsAttention({ records, scope: scopeOf(records, undefined, now)!, role, queued, now });
-    return all.filter((flag) => !kind || flag.kind === kind);
+    return [...all].flat().filter((flag) => !kind || flag.kind === kind);
   };
   const order = (time: string, action: string, fields = {}, id = task) =>
     mine.act(mine.supervisor, id, time, action, fields);

@@ -33,12 +33,12 @@ function remainingTasks(records: Records, scope: BoardScope, now: Instant): Task
   );
 }
 
-/** What needs a supervisor, the most pressing kind first and, within a kind, what has waited longest. */
-export function needsAttention(board: Omit<Watch, 'remaining'>): Flag[] {
+/** What needs a supervisor, a kind at a time: the most pressing first and, within each, what has waited longest. */
+export function* needsAttention(board: Omit<Watch, 'remaining'>): Generator<Flag[]> {
   const watch = { ...board, remaining: remainingTasks(board.records, board.scope, board.now) };
-  return FLAG_KINDS.flatMap((kind) =>
-    WATCHERS[kind](watch).sort(
+  for (const kind of FLAG_KINDS) {
+    yield WATCHERS[kind](watch).sort(
       (a, b) => compareInstants(a.since ?? '', b.since ?? '') || (a.key < b.key ? -1 : 1),
-    ),
-  );
+    );
+  }
 }

@@ -85,7 +85,7 @@ export function throttled(clock: Clock, restMs: number, run: () => void): Thrott
   return { ask, stop: () => rest.clear() };
 }
 
-const LONGEST_SPELL_MS = 16;
+export const LONGEST_SPELL_MS = 16;
 
 /** For a long job. Awaited between its steps, it lets the screen draw about once a frame. */
 export function pacer(clock: Clock): () => Promise<void> {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import type { DateRange } from '../../../domain/figures/dateRange';
 import { addDays, mineDate } from '../../../domain/mineTime';
 import type { Shift } from '../../../domain/records';
@@ -23,7 +23,11 @@ interface ShiftChooserProps {
 const WEEK = 7;
 
 /** Chooses a shift of any age: those that the device holds at once, and older ones from the server. */
-export function ShiftChooser({ shift, range, onChoose }: ShiftChooserProps): ReactElement {
+export const ShiftChooser = memo(function ShiftChooser({
+  shift,
+  range,
+  onChoose,
+}: ShiftChooserProps): ReactElement {
   const mine = useMine();
   const now = useNow();
   const held = useRecords((records) => records.all('shift'));
@@ -83,4 +87,4 @@ export function ShiftChooser({ shift, range, onChoose }: ShiftChooserProps): Rea
       listFooter={(!range || older.error) && footer}
     />
   );
-}
+});

@@ -1,6 +1,8 @@
-import { memo, use, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, use, useCallback, useState, type ReactElement } from 'react';
 import { needsAttention } from '../../../../domain/board/attention';
+import type { Flag } from '../../../../domain/board/flag';
 import type { Records } from '../../../../domain/RecordStore';
+import type { Instant } from '../../../../domain/time';
 import { formatNumber } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { HStack } from '../../../components/layout/HStack';
@@ -8,7 +10,8 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { VStack } from '../../../components/layout/VStack';
-import { useOverview } from '../../../hooks/useOverview';
+import type { Steps } from '../../../hooks/overview';
+import { useOverviewInSteps } from '../../../hooks/useOverview';
 import { useRememberedIds } from '../../../hooks/useRememberedIds';
 import { useUser } from '../../../hooks/useUser';
 import { Refusals } from '../Refusals';
@@ -32,22 +35,23 @@ export const Attention = memo(function Attention({
 }: AttentionProps): ReactElement {
   const { scope, from, queued } = useBoard();
   const { role } = useUser();
-  // Deferred, so that working out the flags and redrawing every clock on the board are two short tasks.
-  const now = useDeferredValue(use(NowContext));
   const [wavedOff, setWavedOff] = useRememberedIds('wavedOffFlags');
   const [more, setMore] = useState(0);
   const shown = atFirst + more;
-  const { flags, count } = useOverview(
+  const { flags, count } = useOverviewInSteps(
     useCallback(
-      (records: Records) => {
+      function* (records: Records, now: Instant): Steps<{ flags: Flag[]; count: number }> {
         const hidden = new Set(wavedOff);
-        const all = needsAttention({ records, scope, role, queued, now }).filter(
-          ({ key }) => !hidden.has(key),
-        );
+        let all: Flag[] = [];
+        for (const ofKind of needsAttention({ records, scope, role, queued, now })) {
+          yield;
+          all = all.concat(ofKind.filter(({ key }) => !hidden.has(key)));
+        }
         return { flags: all.slice(0, shown), count: all.length };
       },
-      [scope, role, queued, now, wavedOff, shown],
+      [scope, role, queued, wavedOff, shown],
     ),
+    use(NowContext),
     from,
   );
   const waveOff = useCallback(

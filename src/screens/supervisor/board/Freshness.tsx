@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { dotted } from '../../../../domain/descriptions';
 import { mineTime } from '../../../../domain/mineTime';
 import { minutesBetween } from '../../../../domain/time';
@@ -9,7 +9,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { NowContext } from './BoardContext';
 
 /** Says Live only while changes are streaming in; otherwise, how old the screen is. */
-export function Freshness(): ReactElement {
+export const Freshness = memo(function Freshness(): ReactElement {
   const { live, asOf } = useSyncStatus();
   const mine = useMine();
   const now = use(NowContext);
@@ -19,4 +19,4 @@ export function Freshness(): ReactElement {
     ? dotted(`As of ${mineTime(mine, asOf)}`, Number(age) >= 1 && `${formatDuration(Number(age))} old`)
     : 'Connecting…';
   return <Badge label={words} tone="ochre" icon="cloud-offline" solid />;
-}
+});
