@@ -8,10 +8,10 @@ import { useSelection } from './useSelection';
 
 const whole = <T>(selected: T): T => selected;
 
-/** `useOverview` for a selection that is too long for one task, and that also follows a clock's `tick`. */
-export function useOverviewInSteps<T, Tick>(
-  select: (records: Records, tick: Tick) => Steps<T>,
-  tick: Tick,
+/** `useOverview` for a selection that is too long for one task, and runs again when `tick` changes. */
+export function useOverviewInSteps<T>(
+  select: (records: Records) => Steps<T>,
+  tick: unknown,
   from?: Records,
 ): T {
   const { clock } = useDevice().context;
@@ -19,7 +19,7 @@ export function useOverviewInSteps<T, Tick>(
   const [ticks] = useState(() => new Observable(tick));
   useEffect(() => ticks.set(tick), [ticks, tick]);
   const overview = useMemo(
-    () => overviewOf(clock, [records, ticks], () => select(from ?? records.get(), ticks.get())),
+    () => overviewOf(clock, [records, ticks], () => select(from ?? records.get())),
     [clock, records, ticks, select, from],
   );
   return useSelection<T, T>(overview, whole);

@@ -2,7 +2,6 @@ import { memo, use, useCallback, useState, type ReactElement } from 'react';
 import { needsAttention } from '../../../../domain/board/attention';
 import type { Flag } from '../../../../domain/board/flag';
 import type { Records } from '../../../../domain/RecordStore';
-import type { Instant } from '../../../../domain/time';
 import { formatNumber } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { HStack } from '../../../components/layout/HStack';
@@ -11,6 +10,7 @@ import { RowGroup } from '../../../components/layout/RowGroup';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { VStack } from '../../../components/layout/VStack';
 import type { Steps } from '../../../hooks/overview';
+import { useClock } from '../../../hooks/useClock';
 import { useOverviewInSteps } from '../../../hooks/useOverview';
 import { useRememberedIds } from '../../../hooks/useRememberedIds';
 import { useUser } from '../../../hooks/useUser';
@@ -35,21 +35,22 @@ export const Attention = memo(function Attention({
 }: AttentionProps): ReactElement {
   const { scope, from, queued } = useBoard();
   const { role } = useUser();
+  const clock = useClock();
   const [wavedOff, setWavedOff] = useRememberedIds('wavedOffFlags');
   const [more, setMore] = useState(0);
   const shown = atFirst + more;
   const { flags, count } = useOverviewInSteps(
     useCallback(
-      function* (records: Records, now: Instant): Steps<{ flags: Flag[]; count: number }> {
+      function* (records: Records): Steps<{ flags: Flag[]; count: number }> {
         const hidden = new Set(wavedOff);
         let all: Flag[] = [];
-        for (const ofKind of needsAttention({ records, scope, role, queued, now })) {
+        for (const ofKind of needsAttention({ records, scope, role, queued, now: clock() })) {
           yield;
           all = all.concat(ofKind.filter(({ key }) => !hidden.has(key)));
         }
         return { flags: all.slice(0, shown), count: all.length };
       },
-      [scope, role, queued, wavedOff, shown],
+      [scope, role, queued, clock, wavedOff, shown],
     ),
     use(NowContext),
     from,
