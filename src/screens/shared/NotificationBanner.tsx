@@ -2,10 +2,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { useNotifications } from '../../hooks/useNotifications';
 import { usePreference } from '../../hooks/usePreference';
+import { useUser } from '../../hooks/useUser';
 
 /** Says why before the system asks for permission, and says once what a refusal means. */
 export function NotificationBanner(): ReactElement | null {
   const { permission, request } = useNotifications();
+  const { role } = useUser();
   const [asked, setAsked] = usePreference('notificationsAsked');
 
   function allow(): Promise<void> {
@@ -14,7 +16,8 @@ export function NotificationBanner(): ReactElement | null {
   }
 
   if (permission === 'denied') return <DeniedBanner />;
-  if (permission !== 'undetermined' || asked) return null;
+  // Only operators are sent notices.
+  if (permission !== 'undetermined' || asked || role !== 'operator') return null;
   return (
     <Callout
       flush

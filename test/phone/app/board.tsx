@@ -4,7 +4,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { press, renderApp } from '../support/renderApp';
 
 test('a supervisor with no signal moves work off a broken unit, and the order goes when signal returns', async () => {
-  const { records, send, setSignal } = await renderApp({ as: 'supervisor', demo: { places: 5 } });
+  const { records, send, setSignal } = await renderApp({
+    as: 'supervisor',
+    demo: { places: 5 },
+    permission: 'undetermined',
+  });
   await screen.findByText('Live');
   const [placeId, equipmentId, spareId, taskId] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
   const { shiftId, operatorId } = records.all('task').find(({ status }) => status === 'in_progress')!;
@@ -22,6 +26,7 @@ test('a supervisor with no signal moves work off a broken unit, and the order go
   });
 
   await press(/LH-90 is down, 1 task waiting on it/);
+  expect(screen.queryByText('Get notified when your tasks change.')).toBeNull();
   await setSignal(false);
   await press('Reassign unit');
   await press(/LH-91/, 'radio');
