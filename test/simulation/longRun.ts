@@ -38,6 +38,9 @@ async function shareOut() {
   console.table(totals);
 }
 
+// Ids and timing are not seeded, so shrinking a rare failure would go on for hours.
 if (process.send)
-  void simulate({ seed: firstSeed, numRuns: schedules }).then((counts) => process.send(counts));
+  void simulate({ seed: firstSeed, numRuns: schedules, endOnFailure: true }).then((counts) =>
+    process.send(counts),
+  );
 else void shareOut();

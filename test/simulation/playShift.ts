@@ -96,7 +96,10 @@ export async function playShift(server: TestServer, { owners, happenings }, insp
     // A change brings notices, and those bring receipts.
     for (let pushes = -1; pushes < airwaves.pushes;) {
       pushes = airwaves.pushes;
+      // A push that is still on its way could land after another device's last pull.
+      await rest();
       await Promise.all(devices.map((device) => device.syncNow()));
+      await rest();
     }
   }
 
